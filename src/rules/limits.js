@@ -1,0 +1,15 @@
+const MB = 1024 * 1024;
+
+export const LIMITS = {
+  titleLength: 80,
+  descriptionLength: 500,
+  textLength: 300,
+  distractors: 3,
+  itemsPerCollection: 50_000,
+  importBytes: 20 * MB,
+  requestBytes: 4 * MB,
+  syncPageRows: 500,
+  imageBytes: 10 * MB,
+  videoBytes: 50 * MB,
+  videoSeconds: 60,
+};

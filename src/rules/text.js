@@ -1,0 +1,24 @@
+const LATIN_AND_GREEK_ACCENTS = /[\u0300-\u036f]/g;
+const SIMPLE = /^[\x21-\x7e]+(?: [\x21-\x7e]+)*$/;
+
+/**
+ * Texts with the same key count as the same text. Letter case, spacing and Unicode form do not
+ * matter; accents do.
+ */
+export function comparisonKey(text) {
+  const lower = text.toLowerCase();
+  if (SIMPLE.test(lower)) return lower;
+  return lower.replace(/ß/g, 'ss').replace(/ς/g, 'σ').replace(/\s+/g, ' ').trim().normalize('NFC');
+}
+
+/** Looser than comparisonKey, so that "citta" finds "città". */
+export function searchKey(text) {
+  const key = comparisonKey(text);
+  if (SIMPLE.test(key)) return key;
+  return key.normalize('NFD').replace(LATIN_AND_GREEK_ACCENTS, '').normalize('NFC');
+}
+
+/** Counts an emoji or a rare kanji as one character, not as two UTF-16 units. */
+export function isLongerThan(text, limit) {
+  return text.length > limit && (text.length > limit * 2 || [...text].length > limit);
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { LIMITS } from './limits.js';
+import { Refusal } from './Refusal.js';
+import { comparisonKey, isLongerThan } from './text.js';
+
+// Each message below is a code: forms, the importer and the API word it their own way.
+
+// PostgreSQL stores no NUL, and half a surrogate pair does not survive UTF-8.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+const LANGUAGE_TAG = /^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$/;
+
+export const optionalText = (limit) =>
+  z
+    .string('required')
+    .trim()
+    .normalize('NFC')
+    .refine((text) => !isLongerThan(text, limit), { error: 'tooLong', params: { limit } })
+    .refine((text) => !UNSTORABLE.test(text), 'unstorable');
+
+export const requiredText = (limit) => optionalText(limit).min(1, 'required');
+
+export const languageTag = z.string('language').regex(LANGUAGE_TAG, 'language');
+
+export const collectionContent = z.object({
+  title: requiredText(LIMITS.titleLength),
+  description: optionalText(LIMITS.descriptionLength).default(''),
+});
+
+export const itemContent = z
+  .object({
+    prompt: requiredText(LIMITS.textLength),
+    answer: requiredText(LIMITS.textLength),
+    // Blanks are dropped last, so that an error's index is that of the form's field.
+    distractors: z
+      .array(optionalText(LIMITS.textLength))
+      .max(LIMITS.distractors, 'tooManyDistractors')
+      .default([]),
+    promptLang: languageTag,
+    answerLang: languageTag,
+    promptSayAs: optionalText(LIMITS.textLength).default(''),
+    answerSayAs: optionalText(LIMITS.textLength).default(''),
+  })
+  .superRefine(({ answer, distractors }, context) => {
+    distractors.forEach((distractor, index) => {
+      if (distractor && comparisonKey(distractor) === comparisonKey(answer)) {
+        context.addIssue({ code: 'custom', message: 'sameAsAnswer', path: ['distractors', index] });
+      }
+    });
+  })
+  .overwrite((item) => ({ ...item, distractors: item.distractors.filter(Boolean) }));
+
+/** Gives `{ value }`, or `{ errors }` with the first `{ code, limit? }` of each field path. */
+export function validate(schema, input) {
+  const result = schema.safeParse(input);
+  if (result.success) return { value: result.data };
+  const errors = {};
+  for (const issue of result.error.issues) {
+    errors[issue.path.join('.')] ??= { code: issue.message, ...issue.params };
+  }
+  return { errors };
+}
+
+/** Gives the cleaned value, or throws the Refusal `invalid` with the errors of `validate`. */
+export function requireValid(schema, input) {
+  const { value, errors } = validate(schema, input);
+  if (errors) throw new Refusal('invalid', { errors });
+  return value;
+}

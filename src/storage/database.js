@@ -1,0 +1,50 @@
+import { Refusal } from '../rules/Refusal.js';
+import { MIGRATIONS } from './migrations/index.js';
+
+function statementsOn(connection) {
+  return {
+    exec: (text) => connection.execAsync(text),
+    run: (text, values = []) => connection.runAsync(text, values),
+    all: (text, values = []) => connection.getAllAsync(text, values),
+    first: (text, values = []) => connection.getFirstAsync(text, values),
+  };
+}
+
+/**
+ * Migrates an expo-sqlite connection and puts all access to it through one queue, because
+ * overlapping transactions on one connection would commit or roll back each other's work.
+ */
+export async function openDatabase(connection, migrations = MIGRATIONS) {
+  const sql = statementsOn(connection);
+  let tail = Promise.resolve();
+
+  function read(work) {
+    const result = tail.then(() => work(sql));
+    tail = result.catch(() => {});
+    return result;
+  }
+
+  const write = (work) =>
+    read(async () => {
+      await sql.exec('BEGIN IMMEDIATE');
+      try {
+        const result = await work(sql);
+        await sql.exec('COMMIT');
+        return result;
+      } catch (error) {
+        // On a full disk SQLite has rolled back by itself, and a second rollback fails.
+        await sql.exec('ROLLBACK').catch(() => {});
+        throw error;
+      }
+    });
+
+  const { user_version: version } = await sql.first('PRAGMA user_version');
+  if (version > migrations.length) throw new Refusal('databaseTooNew');
+  // 32 MB keeps a large collection's indexes in memory; deleted text is overwritten on disk.
+  await sql.exec('PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON');
+  if (version < migrations.length) {
+    const steps = migrations.slice(version).join(';\n');
+    await write(() => sql.exec(`${steps};\nPRAGMA user_version = ${migrations.length}`));
+  }
+  return { read, write };
+}

@@ -1,0 +1,69 @@
+import { comparisonKey, searchKey } from '../rules/text.js';
+
+// Rows cross to and from SQLite as one JSON value, which is many times quicker than one by one.
+
+const ITEM_JSON = `json_object(
+  'id', id, 'collectionId', collection_id, 'position', position,
+  'prompt', prompt, 'answer', answer, 'distractors', json(distractors),
+  'promptLang', prompt_lang, 'answerLang', answer_lang,
+  'promptSayAs', prompt_say_as, 'answerSayAs', answer_say_as,
+  'mediaType', media_type, 'mediaId', media_id,
+  'updatedAt', updated_at, 'deletedAt', deleted_at, 'syncState', sync_state,
+  'box', box, 'dueAt', due_at)`;
+
+/** The items that `SELECT * FROM items <clauses>` would give, in its order. */
+export async function selectItems(sql, clauses, values) {
+  const { json } = await sql.first(
+    `SELECT json_group_array(${ITEM_JSON}) AS json FROM (SELECT * FROM items ${clauses})`,
+    values,
+  );
+  return JSON.parse(json);
+}
+
+export const EMPTY_ITEM_CONTENT = Object.freeze({
+  prompt: '',
+  answer: '',
+  distractors: [],
+  promptLang: '',
+  answerLang: '',
+  promptSayAs: '',
+  answerSayAs: '',
+  mediaType: 'none',
+  mediaId: null,
+});
+
+const COLUMNS = Object.entries({
+  id: (item) => item.id,
+  collection_id: (item) => item.collectionId,
+  position: (item) => item.position,
+  prompt: (item) => item.prompt,
+  answer: (item) => item.answer,
+  distractors: (item) => item.distractors,
+  prompt_lang: (item) => item.promptLang,
+  answer_lang: (item) => item.answerLang,
+  prompt_say_as: (item) => item.promptSayAs ?? '',
+  answer_say_as: (item) => item.answerSayAs ?? '',
+  media_type: (item) => item.mediaType ?? 'none',
+  media_id: (item) => item.mediaId,
+  updated_at: (item) => item.updatedAt,
+  deleted_at: (item) => item.deletedAt,
+  prompt_key: (item) => comparisonKey(item.prompt),
+  answer_key: (item) => comparisonKey(item.answer),
+  search_text: (item) => `${searchKey(item.prompt)}\n${searchKey(item.answer)}`,
+});
+const NAMES = COLUMNS.map(([name]) => name);
+
+const UPSERT = `
+  INSERT INTO items (owner_id, sync_state, box, due_at, ${NAMES.join(', ')})
+  SELECT $owner, $state, coalesce(progress.box, 0), progress.due_at,
+    ${NAMES.map((_, index) => `value ->> ${index}`).join(', ')}
+  FROM json_each($rows) LEFT JOIN progress ON owner_id = $owner AND item_id = value ->> 0
+  WHERE true
+  ON CONFLICT DO UPDATE SET sync_state = $state,
+    ${NAMES.slice(1).map((name) => `${name} = excluded.${name}`)}`;
+
+/** The one way that item content is written: it keeps the derived columns right. */
+export async function upsertItems(sql, ownerId, items, syncState) {
+  const rows = items.map((item) => COLUMNS.map(([, valueOf]) => valueOf(item)));
+  await sql.run(UPSERT, { $owner: ownerId, $state: syncState, $rows: JSON.stringify(rows) });
+}

@@ -1,0 +1,124 @@
+import { LIMITS } from '../rules/limits.js';
+import { Refusal } from '../rules/Refusal.js';
+import { searchKey } from '../rules/text.js';
+import { itemContent, languageTag, requireValid } from '../rules/validation.js';
+import { insertCollection, requireEditable } from './collections.js';
+import { EMPTY_ITEM_CONTENT, selectItems, upsertItems } from './itemRows.js';
+
+const BATCH_ROWS = 2500;
+const IN_COLLECTION = `INDEXED BY items_in_order
+  WHERE owner_id = ? AND collection_id = ? AND deleted_at IS NULL`;
+
+const withMedia = ({ mediaType = 'none', mediaId = null, ...input }) => ({
+  ...requireValid(itemContent, input),
+  mediaType,
+  mediaId,
+});
+
+export function itemRepository(scope) {
+  const { ownerId, clock, newId, editedState, read, write } = scope;
+
+  async function find(sql, id) {
+    const clauses = 'WHERE owner_id = ? AND id = ? AND deleted_at IS NULL';
+    const [item] = await selectItems(sql, clauses, [ownerId, id]);
+    return item ?? null;
+  }
+
+  async function append(sql, collectionId, contents, onProgress) {
+    await requireEditable(sql, ownerId, collectionId);
+    const { count, last } = await sql.first(
+      `SELECT count(*) AS count, coalesce(max(position), 0) AS last FROM items ${IN_COLLECTION}`,
+      [ownerId, collectionId],
+    );
+    if (count + contents.length > LIMITS.itemsPerCollection) {
+      throw new Refusal('collectionFull', { limit: LIMITS.itemsPerCollection });
+    }
+    const updatedAt = clock.corrected();
+    const ids = [];
+    for (let start = 0; start < contents.length; start += BATCH_ROWS) {
+      const batch = contents.slice(start, start + BATCH_ROWS).map((content, index) => {
+        const position = last + start + index + 1;
+        return { ...content, id: newId(), collectionId, position, updatedAt };
+      });
+      await upsertItems(sql, ownerId, batch, editedState);
+      ids.push(...batch.map((item) => item.id));
+      onProgress?.(ids.length / contents.length);
+    }
+    return ids;
+  }
+
+  async function revise(sql, id, changes) {
+    const item = await find(sql, id);
+    if (!item) throw new Refusal('itemGone');
+    await requireEditable(sql, ownerId, item.collectionId);
+    const updatedAt = Math.max(clock.corrected(), item.updatedAt + 1);
+    await upsertItems(sql, ownerId, [{ ...item, ...changes, updatedAt }], editedState);
+  }
+
+  return {
+    get: (id) => read((sql) => find(sql, id)),
+
+    /** In the order they were added. A negative limit gives them all. */
+    list: (collectionId, { search = '', limit = -1 } = {}) =>
+      read((sql) =>
+        selectItems(
+          sql,
+          `${IN_COLLECTION} AND instr(search_text, ?) ORDER BY position, id LIMIT ?`,
+          [ownerId, collectionId, searchKey(search), limit],
+        ),
+      ),
+
+    /** The item added last, whose languages the next one starts with. */
+    last: (collectionId) =>
+      read(async (sql) => {
+        const clauses = `${IN_COLLECTION} ORDER BY position DESC LIMIT 1`;
+        return (await selectItems(sql, clauses, [ownerId, collectionId]))[0] ?? null;
+      }),
+
+    /** `[promptKey, answerKey]` of every item, for finding duplicates. */
+    keys: (collectionId) =>
+      read(async (sql) => {
+        const { json } = await sql.first(
+          `SELECT json_group_array(json_array(prompt_key, answer_key)) AS json
+          FROM items ${IN_COLLECTION}`,
+          [ownerId, collectionId],
+        );
+        return JSON.parse(json);
+      }),
+
+    add: (collectionId, input) =>
+      write(async (sql) => (await append(sql, collectionId, [withMedia(input)]))[0]),
+
+    /**
+     * Adds already validated items, all or none, to `{ collectionId }` or to a new
+     * `{ collection: { title } }`. Gives the collection's id.
+     */
+    addMany: ({ collectionId, collection }, contents, onProgress) =>
+      write(async (sql) => {
+        const id = collectionId ?? (await insertCollection(sql, scope, collection));
+        await append(sql, id, contents, onProgress);
+        return id;
+      }),
+
+    update: (id, input) => write((sql) => revise(sql, id, withMedia(input))),
+
+    remove: (id) =>
+      write(async (sql) => {
+        await revise(sql, id, { ...EMPTY_ITEM_CONTENT, deletedAt: clock.corrected() });
+        await sql.run('DELETE FROM progress WHERE owner_id = ? AND item_id = ?', [ownerId, id]);
+      }),
+
+    setLanguages: (collectionId, { promptLang, answerLang }) =>
+      write(async (sql) => {
+        const tags = [promptLang, answerLang].map((tag) => requireValid(languageTag, tag));
+        await requireEditable(sql, ownerId, collectionId);
+        await sql.run(
+          `UPDATE items SET (prompt_lang, answer_lang) = (?, ?),
+            updated_at = max(?, updated_at + 1), sync_state = ?
+          WHERE owner_id = ? AND collection_id = ? AND deleted_at IS NULL
+            AND (prompt_lang, answer_lang) != (?, ?)`,
+          [...tags, clock.corrected(), editedState, ownerId, collectionId, ...tags],
+        );
+      }),
+  };
+}

@@ -1,0 +1,49 @@
+import { collectionRepository } from './collections.js';
+import { itemRepository } from './items.js';
+import { progressRepository } from './progress.js';
+import { sessionRepository } from './sessions.js';
+import { studyRepository } from './study.js';
+
+export const GUEST = 'guest';
+
+/** Opens the repositories for one owner, so that no query can reach another's rows. */
+export async function openLibrary(database, ownerId, { now, newId }) {
+  const position = await database.read((sql) =>
+    sql.first('SELECT clock_offset FROM sync_positions WHERE owner_id = ?', [ownerId]),
+  );
+  const listeners = new Set();
+  const clock = {
+    /** How far the server's clock is ahead of this device's. Sync keeps it up to date. */
+    offset: position?.clock_offset ?? 0,
+    device: now,
+    corrected: () => now() + clock.offset,
+  };
+  const scope = {
+    ownerId,
+    clock,
+    newId,
+    editedState: ownerId === GUEST ? 'local' : 'pending',
+    read: database.read,
+
+    /** One transaction. Listeners hear of it once it is committed. */
+    async write(work, change = { origin: 'local' }) {
+      const result = await database.write(work);
+      listeners.forEach((listener) => listener(change));
+      return result;
+    },
+  };
+  return {
+    ownerId,
+    clock,
+    scope,
+    collections: collectionRepository(scope),
+    items: itemRepository(scope),
+    progress: progressRepository(scope),
+    sessions: sessionRepository(scope),
+    study: studyRepository(scope),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { RANKED_MINIMUM_QUESTIONS } from '../rules/scoring.js';
+
+const SELECT = `
+  SELECT id, collection_id AS collectionId, course_id AS courseId, mode, started_at AS startedAt,
+    ended_at AS endedAt, score, correct, total, ranked, submitted, report
+  FROM sessions WHERE owner_id = ?`;
+
+const toSession = (row) =>
+  row && {
+    ...row,
+    ranked: Boolean(row.ranked),
+    submitted: Boolean(row.submitted),
+    report: JSON.parse(row.report),
+  };
+
+/** Finished sessions. `report` holds what Results shows beyond the score. */
+export function sessionRepository({ ownerId, clock, newId, editedState, read, write }) {
+  return {
+    get: (id) => read(async (sql) => toSession(await sql.first(`${SELECT} AND id = ?`, [ownerId, id]))),
+
+    add: ({ collectionId, courseId, mode, startedAt, score, correct, total, report }) =>
+      write(async (sql) => {
+        const id = newId();
+        const signedIn = editedState === 'pending';
+        const ranked = signedIn && courseId !== null && total >= RANKED_MINIMUM_QUESTIONS;
+        const endedAt = Math.max(startedAt, clock.corrected());
+        await sql.run(
+          `INSERT INTO sessions (owner_id, id, collection_id, course_id, mode, started_at,
+            ended_at, score, correct, total, ranked, report)
+          VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+          [ownerId, id, collectionId, courseId, mode, startedAt, endedAt]
+            .concat([score, correct, total, Number(ranked), JSON.stringify(report)]),
+        );
+        return id;
+      }),
+
+    remove: (id) =>
+      write((sql) => sql.run('DELETE FROM sessions WHERE owner_id = ? AND id = ?', [ownerId, id])),
+
+    /** Ranked sessions that the leaderboard has not had yet, oldest first. */
+    toSubmit: () =>
+      read(async (sql) => {
+        const clauses = 'AND ranked AND NOT submitted ORDER BY ended_at';
+        return (await sql.all(`${SELECT} ${clauses}`, [ownerId])).map(toSession);
+      }),
+
+    /** Takes a session off the queue. One that the server refused is no longer ranked. */
+    settle: (id, { accepted }) =>
+      write(
+        (sql) =>
+          sql.run('UPDATE sessions SET submitted = ?, ranked = ? WHERE owner_id = ? AND id = ?', [
+            Number(accepted),
+            Number(accepted),
+            ownerId,
+            id,
+          ]),
+        { origin: 'sync' },
+      ),
+  };
+}

@@ -1,0 +1,20 @@
+import Database from 'better-sqlite3';
+
+// expo-sqlite takes named values with their prefix, and better-sqlite3 without it.
+const bindable = (values) =>
+  Array.isArray(values)
+    ? values
+    : Object.fromEntries(Object.entries(values).map(([name, value]) => [name.slice(1), value]));
+
+/** Real SQLite behind the part of expo-sqlite's interface that the app uses. */
+export function nodeConnection(file = ':memory:') {
+  const raw = new Database(file);
+  return {
+    raw,
+    execAsync: async (text) => void raw.exec(text),
+    runAsync: async (text, values) => raw.prepare(text).run(bindable(values)),
+    getAllAsync: async (text, values) => raw.prepare(text).all(bindable(values)),
+    getFirstAsync: async (text, values) => raw.prepare(text).get(bindable(values)) ?? null,
+    closeAsync: async () => void raw.close(),
+  };
+}
