@@ -1,0 +1,28 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+// A token is 256 random bits, so a fast hash is enough to make a stolen table useless.
+const hashOf = (token) => createHash('sha256').update(token).digest('base64url');
+
+export async function issueToken(db, userId, now) {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('tokens')
+    .values({ hash: hashOf(token), userId, createdAt: now })
+    .execute();
+  return token;
+}
+
+export async function findTokenOwner(db, token) {
+  const query = db.selectFrom('tokens').select('userId').where('hash', '=', hashOf(token));
+  return (await query.executeTakeFirst())?.userId ?? null;
+}
+
+export const revokeToken = (db, token) =>
+  db.deleteFrom('tokens').where('hash', '=', hashOf(token)).execute();
+
+export const revokeOtherTokens = (db, userId, keptToken = '') =>
+  db
+    .deleteFrom('tokens')
+    .where('userId', '=', userId)
+    .where('hash', '!=', hashOf(keptToken))
+    .execute();

@@ -1,0 +1,51 @@
+import cors from '@fastify/cors';
+import Fastify from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { LIMITS } from '../src/rules/limits.js';
+import { Refusal } from '../src/rules/Refusal.js';
+import { MINUTE } from '../src/rules/time.js';
+import { api } from './api.js';
+import { readEpoch } from './database/epoch.js';
+import { sendError } from './http/errors.js';
+import { loggerOptions } from './http/logger.js';
+import { validatorCompiler } from './http/schemas.js';
+import { webApp } from './http/webApp.js';
+
+/** Builds the server on an open database, without listening. Routes find the rest in `settings`. */
+export async function buildApp({ db, now = Date.now, ...settings }) {
+  const { webRoot, trustProxy = false, allowedOrigins = [], logLevel, logStream } = settings;
+  const app = Fastify({
+    bodyLimit: LIMITS.requestBytes,
+    // Long enough to send the largest video over a poor connection.
+    requestTimeout: 15 * MINUTE,
+    trustProxy,
+    logger: logLevel && loggerOptions({ level: logLevel, stream: logStream }),
+    frameworkErrors: sendError,
+  });
+  app.decorate('db', db).decorate('now', now).decorate('settings', settings);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+
+  if (allowedOrigins.length > 0) {
+    const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
+    await app.register(cors, { origin: allowedOrigins, methods, maxAge: 3600 });
+  }
+
+  const health = { response: { 200: z.object({ status: z.literal('ok') }) } };
+  app.get('/health', { schema: health }, async () => {
+    await readEpoch(db);
+    return { status: 'ok' };
+  });
+  await app.register(api, { prefix: '/api' });
+
+  if (webRoot) {
+    await app.register(webApp, { webRoot });
+  } else {
+    app.setNotFoundHandler(() => {
+      throw new Refusal('notFound');
+    });
+  }
+  return app;
+}

@@ -1,0 +1,6 @@
+import * as core from './001-core.js';
+
+/** Applied in the order of their names. A released migration is never edited. */
+export const migrations = {
+  '001-core': core,
+};

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { planAt, PRODUCT_TIERS, PURCHASE_DAYS, TRIAL_DAYS } from '../../src/rules/plans.js';
+import { DAY } from '../../src/rules/time.js';
+import { withUser } from '../accounts/withUser.js';
+
+export const planStatus = z.object({
+  plan: z.enum(['free', 'study', 'premium']),
+  trialUsed: z.boolean(),
+  trialEndsAt: z.int().nullable(),
+  entitlements: z.array(
+    z.object({
+      id: z.string(),
+      productId: z.string(),
+      tier: z.enum(['study', 'premium']),
+      expiresAt: z.int(),
+      isTrial: z.boolean(),
+      source: z.enum(['store', 'referral']),
+    }),
+  ),
+});
+
+export async function readPlanStatus(db, userId, now) {
+  const rows = await db
+    .selectFrom('entitlements')
+    .select(['id', 'productId', 'tier', 'expiresAt', 'isTrial', 'source'])
+    .where('userId', '=', userId)
+    .orderBy('expiresAt')
+    .orderBy('id')
+    .execute();
+  const entitlements = rows.map((row) => ({ ...row, isTrial: Boolean(row.isTrial) }));
+  const trial = entitlements.find(({ isTrial }) => isTrial);
+  return {
+    plan: planAt(entitlements, now),
+    trialUsed: Boolean(trial),
+    trialEndsAt: trial?.expiresAt ?? null,
+    entitlements,
+  };
+}
+
+/**
+ * The one way that a purchase becomes an entitlement, and so the place to check a store's receipt.
+ * Today it takes the device's word. A purchase id that is already recorded changes nothing.
+ */
+export function recordPurchase(db, userId, { id, productId, purchasedAt = Infinity }, now) {
+  return withUser(db, userId, async (trx) => {
+    const { trialUsed } = await readPlanStatus(trx, userId, now);
+    const days = trialUsed ? PURCHASE_DAYS : TRIAL_DAYS;
+    await trx
+      .insertInto('entitlements')
+      .values({
+        userId,
+        id,
+        productId,
+        tier: PRODUCT_TIERS[productId],
+        source: 'store',
+        isTrial: Number(!trialUsed),
+        expiresAt: Math.min(purchasedAt, now) + days * DAY,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { isLongerThan } from './text.js';
+import { optionalText, requiredText } from './validation.js';
+
+// As in validation.js, each message is a code.
+
+export const ACCOUNT_LIMITS = {
+  emailLength: 254,
+  password: { min: 8, max: 200 },
+  displayName: { min: 3, max: 20 },
+  ttsRate: { min: 0.5, max: 2 },
+};
+
+// A name is shown to other players, so it may not break a line or turn the text around it.
+const CONTROLS = /[\p{Cc}\p{Zl}\p{Zp}\u202a-\u202e\u2066-\u2069]/u;
+const VISIBLE = /[\p{L}\p{N}\p{P}\p{S}]/u;
+
+const atLeast = (limit) => [
+  (text) => isLongerThan(text, limit - 1),
+  { error: 'tooShort', params: { limit } },
+];
+
+export const email = requiredText(ACCOUNT_LIMITS.emailLength)
+  .toLowerCase()
+  .regex(z.regexes.unicodeEmail, 'email');
+
+/** Spaces count in a password. Its Unicode form does not, since keyboards differ in that. */
+const typedPassword = z
+  .string('required')
+  .min(1, 'required')
+  .normalize('NFKC')
+  .refine((text) => !isLongerThan(text, ACCOUNT_LIMITS.password.max), {
+    error: 'tooLong',
+    params: { limit: ACCOUNT_LIMITS.password.max },
+  });
+
+export const password = typedPassword.refine(...atLeast(ACCOUNT_LIMITS.password.min));
+
+export const displayName = optionalText(ACCOUNT_LIMITS.displayName.max)
+  .regex(VISIBLE, 'required')
+  .refine(...atLeast(ACCOUNT_LIMITS.displayName.min))
+  .refine((text) => !CONTROLS.test(text), 'unstorable');
+
+export const ttsRate = z
+  .number('required')
+  .min(ACCOUNT_LIMITS.ttsRate.min, 'outOfRange')
+  .max(ACCOUNT_LIMITS.ttsRate.max, 'outOfRange');
+
+export const referralCode = z
+  .string('required')
+  .trim()
+  .min(1, 'required')
+  .toUpperCase()
+  .regex(/^[A-Z0-9]{6,10}$/, 'referralInvalid');
+
+export const signUpForm = z.object({ email, password, displayName });
+
+export const signInForm = z.object({ email, password: typedPassword });
+
+export const passwordForm = z.object({ currentPassword: typedPassword, newPassword: password });
+
+export const accountChanges = z.object({ displayName, ttsRate }).partial();
