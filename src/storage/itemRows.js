@@ -60,10 +60,15 @@ const UPSERT = `
   FROM json_each($rows) LEFT JOIN progress ON owner_id = $owner AND item_id = value ->> 0
   WHERE true
   ON CONFLICT DO UPDATE SET sync_state = $state,
-    ${NAMES.slice(1).map((name) => `${name} = excluded.${name}`)}`;
+    ${NAMES.slice(1).map((name) => `${name} = excluded.${name}`)}
+  WHERE $state != 'synced' OR sync_state = 'synced'`;
 
-/** The one way that item content is written: it keeps the derived columns right. */
+/**
+ * The one way that item content is written: it keeps the derived columns right. What comes from the
+ * server, as `synced`, never replaces an edit that has yet to go there.
+ */
 export async function upsertItems(sql, ownerId, items, syncState) {
+  if (items.length === 0) return;
   const rows = items.map((item) => COLUMNS.map(([, valueOf]) => valueOf(item)));
   await sql.run(UPSERT, { $owner: ownerId, $state: syncState, $rows: JSON.stringify(rows) });
 }

@@ -6,6 +6,9 @@ CREATE TABLE sync_positions (
   clock_offset INTEGER NOT NULL DEFAULT 0
 );
 
+-- In the three synced tables, refusal is why the server last turned the row down, and resent_stamp
+-- equals updated_at while a row is pending only because the server was restored from a backup.
+-- A course's generation rises each time that it is added again after a removal.
 CREATE TABLE collections (
   owner_id TEXT NOT NULL,
   id TEXT NOT NULL,
@@ -15,10 +18,13 @@ CREATE TABLE collections (
   course_id TEXT,
   course_version INTEGER,
   premium INTEGER NOT NULL DEFAULT 0,
+  generation INTEGER NOT NULL DEFAULT 0,
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL,
   deleted_at INTEGER,
   sync_state TEXT NOT NULL,
+  refusal TEXT,
+  resent_stamp INTEGER,
   PRIMARY KEY (owner_id, id)
 );
 
@@ -41,6 +47,8 @@ CREATE TABLE items (
   updated_at INTEGER NOT NULL,
   deleted_at INTEGER,
   sync_state TEXT NOT NULL,
+  refusal TEXT,
+  resent_stamp INTEGER,
   prompt_key TEXT NOT NULL,
   answer_key TEXT NOT NULL,
   search_text TEXT NOT NULL,
@@ -52,6 +60,7 @@ CREATE INDEX items_in_order
   ON items (owner_id, collection_id, deleted_at, position, prompt_key, answer_key);
 CREATE INDEX items_by_box ON items (owner_id, collection_id, deleted_at, box, due_at);
 CREATE INDEX items_pending ON items (owner_id) WHERE sync_state = 'pending';
+CREATE INDEX items_refused ON items (owner_id) WHERE refusal IS NOT NULL;
 
 CREATE TABLE progress (
   owner_id TEXT NOT NULL,
@@ -64,10 +73,13 @@ CREATE TABLE progress (
   due_at INTEGER,
   updated_at INTEGER NOT NULL,
   sync_state TEXT NOT NULL,
+  refusal TEXT,
+  resent_stamp INTEGER,
   PRIMARY KEY (owner_id, item_id)
 );
 CREATE INDEX progress_by_collection ON progress (owner_id, collection_id, last_seen_at);
 CREATE INDEX progress_pending ON progress (owner_id) WHERE sync_state = 'pending';
+CREATE INDEX progress_refused ON progress (owner_id) WHERE refusal IS NOT NULL;
 
 CREATE TRIGGER progress_inserted AFTER INSERT ON progress BEGIN
   UPDATE items SET box = new.box, due_at = new.due_at
