@@ -47,6 +47,19 @@ export const SYNC_KINDS = Object.keys(SYNC_FIELDS);
 /** How far past the server's clock a stamp may be. */
 export const STAMP_TOLERANCE = 5 * MINUTE;
 
+/** What a deleted item keeps. */
+export const EMPTY_ITEM_CONTENT = Object.freeze({
+  prompt: '',
+  answer: '',
+  distractors: [],
+  promptLang: '',
+  answerLang: '',
+  promptSayAs: '',
+  answerSayAs: '',
+  mediaType: 'none',
+  mediaId: null,
+});
+
 export const packRow = (kind, row) => SYNC_FIELDS[kind].map((field) => row[field]);
 
 export function unpackRow(kind, values) {

@@ -1,5 +1,7 @@
 import { comparisonKey, searchKey } from '../rules/text.js';
 
+export { EMPTY_ITEM_CONTENT } from '../rules/syncRows.js';
+
 // Rows cross to and from SQLite as one JSON value, which is many times quicker than one by one.
 
 const ITEM_JSON = `json_object(
@@ -19,18 +21,6 @@ export async function selectItems(sql, clauses, values) {
   );
   return JSON.parse(json);
 }
-
-export const EMPTY_ITEM_CONTENT = Object.freeze({
-  prompt: '',
-  answer: '',
-  distractors: [],
-  promptLang: '',
-  answerLang: '',
-  promptSayAs: '',
-  answerSayAs: '',
-  mediaType: 'none',
-  mediaId: null,
-});
 
 const COLUMNS = Object.entries({
   id: (item) => item.id,

@@ -27,7 +27,7 @@ export async function syncLibrary(context) {
     const pushed = countRows(request);
     done += pushed + Math.max(0, reply.cursor - request.cursor - pushed);
     request = await readRequest(library);
-    if (!reply.more && countRows(request) === 0) return;
+    if (reply.cursor === reply.latest && countRows(request) === 0) return;
 
     toPush -= pushed;
     if (toPush <= 0) toPush = await scope.read((sql) => countPending(sql, ownerId));

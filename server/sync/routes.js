@@ -1,0 +1,22 @@
+import { syncReply, syncRequest } from '../../src/rules/syncSchemas.js';
+import { readEpoch } from '../database/epoch.js';
+import { answerSync } from './answerSync.js';
+import { rowStore } from './rowStore.js';
+
+export async function syncRoutes(app) {
+  app.post(
+    '/sync',
+    {
+      schema: {
+        summary: 'Push and pull a page of collections, items and progress',
+        body: syncRequest,
+        response: { 200: syncReply },
+      },
+    },
+    async ({ userId, body }, reply) => {
+      const moment = { epoch: await readEpoch(app.db), now: app.now() };
+      const text = await answerSync(rowStore(app.db, userId), body, moment);
+      return reply.type('application/json').send(text);
+    },
+  );
+}
