@@ -3,10 +3,14 @@ import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { accountRoutes } from './accounts/routes.js';
+import { courseRoutes } from './courses/routes.js';
 import { authenticate } from './http/authenticate.js';
 import { failure } from './http/schemas.js';
+import { leaderboardRoutes } from './leaderboards/routes.js';
+import { planRoutes } from './plans/routes.js';
+import { syncRoutes } from './sync/routes.js';
 
-const FEATURES = [accountRoutes];
+const FEATURES = [accountRoutes, planRoutes, courseRoutes, leaderboardRoutes, syncRoutes];
 
 // Replies here are never pages, so these few do the work of the web app's kilobyte of headers.
 const HEADERS = {

@@ -1,5 +1,6 @@
 import { isIPv6 } from 'node:net';
 import { buildApp } from './app.js';
+import { storeBundledCourses } from './courses/storeBundledCourses.js';
 import { openDatabase } from './database/openDatabase.js';
 import { prepareDataFolder } from './dataFolder.js';
 import { OperatorError } from './OperatorError.js';
@@ -36,6 +37,7 @@ export async function startServer({ host = DEFAULT_HOST, port = DEFAULT_PORT, ..
   }
 
   try {
+    await storeBundledCourses(db);
     app = await buildApp({ db, ...settings });
     await app.ready();
     await listen(app, { host, port });

@@ -1,6 +1,8 @@
 import * as core from './001-core.js';
+import * as sync from './002-sync.js';
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations = {
   '001-core': core,
+  '002-sync': sync,
 };

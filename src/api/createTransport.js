@@ -1,0 +1,52 @@
+import { create, isAxiosError } from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
+import { Refusal } from '../rules/Refusal.js';
+
+const TIMEOUT_MS = 20_000;
+const COMPRESS_FROM_LENGTH = 1024;
+
+// Neither axios nor the platforms compress a request, and a page of items shrinks several times over.
+function encode(body) {
+  if (body === undefined) return { headers: {} };
+  const json = JSON.stringify(body);
+  const headers = { 'Content-Type': 'application/json' };
+  if (json.length < COMPRESS_FROM_LENGTH) return { data: json, headers };
+  const { buffer } = gzipSync(strToU8(json), { level: 1 });
+  return { data: buffer, headers: { ...headers, 'Content-Encoding': 'gzip' } };
+}
+
+const isObject = (data) => typeof data === 'object' && data !== null;
+
+function toRefusal({ response }) {
+  const { code, details } = isObject(response?.data) ? response.data : {};
+  if (typeof code === 'string' && isObject(details)) return new Refusal(code, details);
+  // No answer, or one from something in between, such as a proxy whose server is down.
+  return new Refusal(response?.status === 413 ? 'tooLarge' : 'offline');
+}
+
+/** Gives `send(request, options)`, which resolves to the reply's JSON or rejects with a Refusal. */
+export function createTransport({ baseUrl, getToken, onUnauthorized, timeoutMs = TIMEOUT_MS }) {
+  const http = create({ baseURL: `${baseUrl.replace(/\/+$/, '')}/api`, transformRequest: [] });
+
+  return async function send({ method, path, body, anonymous, slow }, options = {}) {
+    const token = anonymous ? null : (options.token ?? (await getToken?.()));
+    const { data, headers } = encode(body);
+    if (token) headers.Authorization = `Bearer ${token}`;
+    const timeout = slow ? 3 * timeoutMs : timeoutMs;
+
+    let response;
+    try {
+      const { signal } = options;
+      response = await http.request({ method, url: path, data, headers, timeout, signal });
+    } catch (error) {
+      if (!isAxiosError(error)) throw error;
+      const refusal = toRefusal(error);
+      if (refusal.code === 'unauthorized' && token) onUnauthorized?.(token);
+      throw refusal;
+    }
+    if (response.status === 204) return undefined;
+    // A hotel's sign-in page answers 200 too.
+    if (!isObject(response.data)) throw new Refusal('offline');
+    return response.data;
+  };
+}
