@@ -10,7 +10,7 @@ const EMOJI =
   /(?:\p{Extended_Pictographic}\ufe0f|\p{Emoji_Presentation})(?:\u200d\p{Extended_Pictographic}|[\ufe0f\u{e0020}-\u{e007f}])*/gu;
 const SLASH = /\s*[/／]\s*/g;
 const WORD_BEFORE = /([\p{L}\p{M}]+)[.!?)]*$/u;
-const WORD_AFTER = /^[¿¡(]*([\p{L}\p{M}]+)/u;
+const WORD_AFTER = /^[¿¡(]*(?:\p{L}['’])?([\p{L}\p{M}]+)/u;
 const FORMULA_OR_ADDRESS = /=|:\/\/|www\./;
 const PER_UNIT = /^(?:[hsmgl]|hr|hour|min|sec|day|mol|[kmc][gml]|dl)$/i;
 const ALPHABETIC = /^[a-zà-žα-ω]+$/i;
