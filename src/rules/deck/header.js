@@ -1,0 +1,73 @@
+import { languageNamed } from '../languages.js';
+import { searchKey } from '../text.js';
+import { isFilled } from './splitRows.js';
+
+const ROLE_NAMES = {
+  prompt: `prompt, front, front side, question, term, word, expression, phrase, vocabulary, vocab,
+    kanji, hanzi, side, source, domanda, fronte, parola, termine, pregunta, anverso, palabra,
+    termino, recto, mot, terme, frage, vorderseite, wort, begriff, vokabel, pergunta, frente`,
+  answer: `answer, back, back side, correct answer, right answer, definition, meaning, translation,
+    target, risposta, retro, traduzione, significato, definizione, respuesta, reverso, traduccion,
+    significado, definicion, verso, reponse, traduction, antwort, ruckseite, ubersetzung,
+    bedeutung, resposta, traducao`,
+  wrong: 'wrong answer, wrong answers, wrong, incorrect answer, incorrect, distractor',
+  promptLang: 'prompt language, prompt lang, front language',
+  answerLang: 'answer language, answer lang, back language',
+  promptSayAs: 'prompt say it as, prompt say as, say it as, say as',
+  answerSayAs: 'answer say it as, answer say as',
+  reading: 'reading, kana, furigana, hiragana',
+  other: 'id, guid, #, tags, tag, notes, deck, category, level, lesson',
+};
+const ROLES = new Map(
+  Object.entries(ROLE_NAMES).flatMap(([role, names]) =>
+    names.split(/,\s+/).map((name) => [name.replaceAll(' ', ''), role]),
+  ),
+);
+const MAX_NAME_LENGTH = 40;
+const MAX_ROWS_ABOVE = 10;
+
+/** What a column's name says of it, as in "Wrong answer 2", "Italian" or "Front (Italian)". */
+export function describeColumnName(cell = '') {
+  if (cell.length > MAX_NAME_LENGTH) return {};
+  const parts = [cell, ...cell.normalize('NFKC').split(/[()]/)];
+  const [role] = parts.flatMap(
+    (part) => ROLES.get(searchKey(part).replace(/[\s\d_:.-]/g, '')) ?? [],
+  );
+  const [language] = parts.flatMap((part) => languageNamed(part) ?? []);
+  return { role, language };
+}
+
+/**
+ * Two known names are needed, with different meanings: `question,domanda` and `italiano,Italian`
+ * are items.
+ */
+export function isHeader(cells) {
+  const names = cells.slice(0, 30).map(describeColumnName);
+  const meanings = new Set(names.map(({ role, language }) => language ?? role).filter(Boolean));
+  const namesASide = ({ role, language }) => language || role === 'prompt' || role === 'answer';
+  return meanings.size >= 2 && names.some(namesASide);
+}
+
+export const isFullRow = (row) => row.cells.filter(isFilled).length >= 2;
+
+/** `#1` and `#fff` can be prompts, so a comment needs its space. */
+export const isComment = (row) => row.hashed && /^#+ /.test(row.cells[0]);
+
+/**
+ * Where the table begins, below any title, and whether its first row names the columns. A title
+ * with a comma in it looks like an item, so the header below it needs a gap or a capital:
+ * `front,back` may be the second item in a list of opposites.
+ */
+export function findTableStart(rows) {
+  const top = rows.slice(0, MAX_ROWS_ABOVE);
+  const first = top.findIndex((row) => isFullRow(row) && !isComment(row));
+  if (first < 0) return { start: 0, header: false };
+  if (isHeader(top[first].cells)) return { start: first, header: true };
+  const second = top[first + 1];
+  const standsOut = second && (second.afterGap || /^\s*[A-Z]/.test(second.cells[0]));
+  if (standsOut && isHeader(second.cells)) return { start: first + 1, header: true };
+
+  let start = first;
+  while (start > 0 && !top[start].afterGap && !isComment(top[start - 1])) start -= 1;
+  return { start, header: false };
+}
