@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LANGUAGES } from './languages.js';
 import { readingMs, speechPieces } from './speechPieces.js';
 import { spokenText } from './spokenText.js';

@@ -13,7 +13,7 @@ export const optionalText = (limit) =>
   z
     .string('required')
     .trim()
-    .normalize('NFC')
+    .overwrite((text) => text.replace(/\r\n?/g, '\n').normalize('NFC'))
     .refine((text) => !isLongerThan(text, limit), { error: 'tooLong', params: { limit } })
     .refine((text) => !UNSTORABLE.test(text), 'unstorable');
 

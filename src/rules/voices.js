@@ -45,6 +45,13 @@ export function groupVoices(listed) {
   return groups;
 }
 
+/** A voice with no region is the language's homeland form, which is no help to Latin America. */
+function soundsLike(voiceRegion, { language, region }) {
+  if (voiceRegion === region) return true;
+  if (language === 'es' && region !== 'es') return voiceRegion !== null && voiceRegion !== 'es';
+  return voiceRegion === null;
+}
+
 /** The voices of a tag's language, best first. `deviceTag` settles which English "en" means. */
 export function rankVoices(groups, tag, deviceTag = '') {
   const { language, region } = readTag(tag);
@@ -52,11 +59,13 @@ export function rankVoices(groups, tag, deviceTag = '') {
   const merits = [
     (voice) => !voice.novelty,
     (voice) => voice.region === region,
+    (voice) => region !== null && soundsLike(voice.region, { language, region }),
     (voice) => voice.enhanced,
     (voice) => !voice.network,
     (voice) => device.language === language && voice.region === device.region,
     (voice) => voice.region === (USUAL_REGIONS[language] ?? language),
     (voice) => voice.isDefault,
+    (voice) => voice.tag.split('-').length <= 2,
   ];
   const scoreOf = (voice) => merits.reduce((score, has) => score * 2 + Number(has(voice)), 0);
   return (groups.get(language) ?? [])

@@ -78,3 +78,12 @@ test('the pick wins, unless it is gone or the item asks for a region that has a 
   assert.equal(chosen('en-GB', { 'en-GB': 'indian' }), 'indian');
   assert.equal(chosen('it', { it: 'indian' }), undefined);
 });
+
+test('a region without a voice of its own gets the nearest accent', () => {
+  const voices = ['pt-BR', 'pt', 'es', 'es-419', 'en-GB-scotland', 'en-GB'].map((tag) => [
+    tag,
+    tag,
+  ]);
+  const best = ['pt-PT', 'es-MX', 'es-ES', 'en-GB'].map((tag) => order(tag, voices)[0]);
+  assert.deepEqual(best, ['pt', 'es-419', 'es', 'en-GB']);
+});

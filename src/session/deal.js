@@ -23,7 +23,16 @@ const cycled = (list, count) =>
  * Options come from a random sample of the collection, which is as fair as the whole and costs the
  * same at any size. Only when the sample falls short is the whole collection read.
  */
-async function drawWithOptions({ library, collectionId, groups, draw, count, fill, reverse, random }) {
+async function drawWithOptions({
+  library,
+  collectionId,
+  groups,
+  draw,
+  count,
+  fill,
+  reverse,
+  random,
+}) {
   const resolve = (references) => library.study.resolve(collectionId, references);
   const formAll = (items, pool) =>
     fill(items).map((item) => ({ ...toQuestion(item, reverse), ...pool.form(item, random) }));

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { deal } from './deal.js';
 
 export const THINKING_SECONDS = { min: 1, max: 10, step: 1 };
-export const BETWEEN_ITEMS_MS = 1200;
+const BETWEEN_ITEMS_MS = 1200;
 
 // About half an hour. A player without an end would keep a sleeper's screen lit all night.
 const ROUND_LENGTH = 200;
@@ -72,17 +72,13 @@ export function createListenPlayer({ questions, speaker, getSettings }) {
 
     /** Starts the item over, since an answer without its prompt means nothing. */
     play() {
-      const { playing, step, position } = store.getState();
+      const { playing, position } = store.getState();
       if (playing) return;
       store.setState({ playing: true });
-      goTo(step === 'finished' ? 0 : position);
+      goTo(position);
     },
 
-    back() {
-      const { step, position } = store.getState();
-      goTo(step === 'finished' ? position : Math.max(0, position - 1));
-    },
-
+    back: () => goTo(Math.max(0, store.getState().position - 1)),
     forward: () => goTo(store.getState().position + 1),
     toggleRepeat: () => store.setState(({ repeating }) => ({ repeating: !repeating })),
   };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MODE_IDS, MODES } from '../rules/modes.js';
 import { seededRandom } from '../rules/random.js';
 import { PLATFORMS } from '../speech/testing/platforms.js';

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { TOP_BOX } from '../rules/leitner.js';
 import { deal } from './deal.js';
 import * as moves from './moves.js';
 import { createSaveQueue } from './saveQueue.js';
@@ -12,15 +13,22 @@ function reportOn({ answers }) {
     if (!correct) missed.set(question.itemId, { prompt: question.prompt, answer: question.answer });
   }
   const graded = answers.filter((answer) => answer.movesBox);
-  const movedUp = graded.filter((answer) => answer.correct).length;
-  return { missed: [...missed.values()], movedUp, reset: graded.length - movedUp };
+  return {
+    missed: [...missed.values()],
+    movedUp: graded.filter(({ correct, question }) => correct && question.box < TOP_BOX).length,
+    reset: graded.filter(({ correct }) => !correct).length,
+  };
 }
 
 /**
  * Deals and runs one session of any mode. `store` holds the state of moves.js, plus `saveError`
  * and, once a finished session is stored, its `recordId`.
  */
-export async function startSession(library, request, { courseId = null, random = Math.random } = {}) {
+export async function startSession(
+  library,
+  request,
+  { courseId = null, random = Math.random } = {},
+) {
   const { collectionId, mode } = request;
   const { questions, masteryBefore } = await deal(library, request, random);
   const startedAt = library.clock.corrected();
@@ -35,7 +43,6 @@ export async function startSession(library, request, { courseId = null, random =
   const progressBefore = new Map();
   let storedId = null;
   let timer = null;
-  let isOpen = true;
   let whenReady = async () => {};
 
   function saveAnswer(answer) {
@@ -71,7 +78,7 @@ export async function startSession(library, request, { courseId = null, random =
     clearTimeout(timer);
     timer = null;
     const { phase, outcome, paused } = store.getState();
-    if (!isOpen || paused || phase !== 'feedback' || !outcome.correct) return;
+    if (paused || phase !== 'feedback' || !outcome.correct) return;
     const own = setTimeout(async () => {
       await whenReady();
       if (timer === own) play(moves.next);
@@ -103,7 +110,10 @@ export async function startSession(library, request, { courseId = null, random =
     next: () => play(moves.next),
     fiftyFifty: () => play(moves.fiftyFifty, random),
     skip: () => play(moves.skip),
-    setPaused: (paused) => play((state) => (state.paused === paused ? state : { ...state, paused })),
+
+    /** Paused, a session does not move on by itself. Answers already given are still saved. */
+    setPaused: (paused) =>
+      play((state) => (state.paused === paused ? state : { ...state, paused })),
 
     /** Moving on by itself first awaits `wait()`, which must always settle. */
     holdNextUntil(wait) {
@@ -112,11 +122,5 @@ export async function startSession(library, request, { courseId = null, random =
 
     /** Tries any failed write again. Resolves when the queue is empty or has failed. */
     save: saves.flush,
-
-    /** Stops the timer. Answers already given are still saved. */
-    close() {
-      isOpen = false;
-      scheduleNext();
-    },
   };
 }

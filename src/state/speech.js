@@ -75,7 +75,7 @@ export function useNarrator(session) {
 }
 
 /** Stops what is being said under `key`, and leaves any other speech alone. */
-export function stopSpeaking(key) {
+function stopSpeaking(key) {
   if (speaker.store.getState().speakingKey === key) speaker.stop();
 }
 

@@ -1,6 +1,7 @@
 import { summarise } from '../rules/mastery.js';
 import { Refusal } from '../rules/Refusal.js';
 import { collectionContent, requireValid } from '../rules/validation.js';
+import { emptyCollection } from './syncTables.js';
 
 const SELECT_LIVE = `
   SELECT id, title, description, source, course_id AS courseId, course_version AS courseVersion,
@@ -53,7 +54,9 @@ export function collectionRepository(scope) {
 
   return {
     get: (id) =>
-      read(async (sql) => toCollection(await sql.first(`${SELECT_LIVE} AND id = ?`, [ownerId, id]))),
+      read(async (sql) =>
+        toCollection(await sql.first(`${SELECT_LIVE} AND id = ?`, [ownerId, id])),
+      ),
 
     figures: (id) => read((sql) => figuresOf(sql, id)),
 
@@ -102,13 +105,7 @@ export function collectionRepository(scope) {
           WHERE owner_id = ? AND id = ?`,
           [stamp, stamp, editedState, ownerId, id],
         );
-        for (const table of ['items', 'progress', 'sessions']) {
-          const keepQueued = table === 'sessions' ? 'AND (submitted OR NOT ranked)' : '';
-          await sql.run(
-            `DELETE FROM ${table} WHERE owner_id = ? AND collection_id = ? ${keepQueued}`,
-            [ownerId, id],
-          );
-        }
+        await emptyCollection(sql, ownerId, id);
       }),
   };
 }

@@ -41,7 +41,9 @@ export async function openDatabase(connection, migrations = MIGRATIONS) {
   const { user_version: version } = await sql.first('PRAGMA user_version');
   if (version > migrations.length) throw new Refusal('databaseTooNew');
   // 32 MB keeps a large collection's indexes in memory; deleted text is overwritten on disk.
-  await sql.exec('PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON');
+  await sql.exec(
+    'PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON',
+  );
   if (version < migrations.length) {
     const steps = migrations.slice(version).join(';\n');
     await write(() => sql.exec(`${steps};\nPRAGMA user_version = ${migrations.length}`));

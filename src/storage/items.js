@@ -102,11 +102,9 @@ export function itemRepository(scope) {
 
     update: (id, input) => write((sql) => revise(sql, id, withMedia(input))),
 
+    /** Its progress stays, unseen, in case a later edit on another device brings the item back. */
     remove: (id) =>
-      write(async (sql) => {
-        await revise(sql, id, { ...EMPTY_ITEM_CONTENT, deletedAt: clock.corrected() });
-        await sql.run('DELETE FROM progress WHERE owner_id = ? AND item_id = ?', [ownerId, id]);
-      }),
+      write((sql) => revise(sql, id, { ...EMPTY_ITEM_CONTENT, deletedAt: clock.corrected() })),
 
     setLanguages: (collectionId, { promptLang, answerLang }) =>
       write(async (sql) => {

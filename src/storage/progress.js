@@ -22,8 +22,10 @@ export function progressRepository({ ownerId, clock, editedState, read, write })
         wrong_count = excluded.wrong_count, last_seen_at = excluded.last_seen_at,
         due_at = excluded.due_at, sync_state = excluded.sync_state,
         updated_at = max(excluded.updated_at, progress.updated_at + 1)`,
-      [box, correctCount, wrongCount, lastSeenAt, dueAt, clock.corrected(), editedState]
-        .concat([ownerId, itemId]),
+      [box, correctCount, wrongCount, lastSeenAt, dueAt, clock.corrected(), editedState].concat([
+        ownerId,
+        itemId,
+      ]),
     );
 
   return {

@@ -16,7 +16,8 @@ const toSession = (row) =>
 /** Finished sessions. `report` holds what Results shows beyond the score. */
 export function sessionRepository({ ownerId, clock, newId, editedState, read, write }) {
   return {
-    get: (id) => read(async (sql) => toSession(await sql.first(`${SELECT} AND id = ?`, [ownerId, id]))),
+    get: (id) =>
+      read(async (sql) => toSession(await sql.first(`${SELECT} AND id = ?`, [ownerId, id]))),
 
     add: ({ collectionId, courseId, mode, startedAt, score, correct, total, report }) =>
       write(async (sql) => {
@@ -28,8 +29,13 @@ export function sessionRepository({ ownerId, clock, newId, editedState, read, wr
           `INSERT INTO sessions (owner_id, id, collection_id, course_id, mode, started_at,
             ended_at, score, correct, total, ranked, report)
           VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-          [ownerId, id, collectionId, courseId, mode, startedAt, endedAt]
-            .concat([score, correct, total, Number(ranked), JSON.stringify(report)]),
+          [ownerId, id, collectionId, courseId, mode, startedAt, endedAt].concat([
+            score,
+            correct,
+            total,
+            Number(ranked),
+            JSON.stringify(report),
+          ]),
         );
         return id;
       }),

@@ -1,0 +1,12 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.phone.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/phoneSetup.js'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|bcp-47|is-|uuid|entities|@exodus|react-error-boundary))',
+  ],
+});
+
+export default { projects: [project('ios'), project('android')], testTimeout: 90_000 };

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { styles } from '../styles/components/Panel.styles.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+
+export function Panel({ title, style, children, ...props }) {
+  return (
+    <View style={[styles.panel, style]} {...props}>
+      {title && (
+        <AppText variant="panelTitle" level={2}>
+          {title}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function Badge({ label, icon }) {
+  return (
+    <View style={styles.badge}>
+      {icon && <Icon name={icon} size={14} tone="ink" />}
+      <AppText variant="figure" tone="ink">
+        {label}
+      </AppText>
+    </View>
+  );
+}

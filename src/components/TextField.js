@@ -1,0 +1,105 @@
+import { useId } from 'react';
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { styles } from '../styles/components/TextField.styles.js';
+import { layout } from '../styles/layout.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+
+// The control carries the label as its name, so a screen reader need not hear it twice.
+const FieldLabel = ({ children }) => (
+  <AppText variant="figure" aria-hidden>
+    {children}
+  </AppText>
+);
+
+export function TextField({
+  label,
+  error,
+  hint,
+  accessory,
+  multiline,
+  style,
+  inputStyle,
+  ...props
+}) {
+  const noteId = useId();
+  return (
+    <View style={[styles.field, style]}>
+      <FieldLabel>{label}</FieldLabel>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <TextInput
+            mode="outlined"
+            dense
+            multiline={multiline}
+            error={Boolean(error)}
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            aria-describedby={error || hint ? noteId : undefined}
+            style={[styles.input, multiline && styles.multiline, inputStyle]}
+            contentStyle={multiline && styles.multilineContent}
+            {...props}
+          />
+        </View>
+        {accessory}
+      </View>
+      {error ? (
+        <AppText id={noteId} role="alert" aria-live="polite" variant="caption" tone="wrong">
+          {error}
+        </AppText>
+      ) : hint ? (
+        <AppText id={noteId} variant="caption">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+export function SearchField({ label, ...props }) {
+  return (
+    <View>
+      <TextInput
+        mode="outlined"
+        dense
+        aria-label={label}
+        placeholder={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+        contentStyle={styles.searchContent}
+        {...props}
+      />
+      <View style={styles.searchIcon}>
+        <Icon name="magnify" tone="muted" />
+      </View>
+    </View>
+  );
+}
+
+/** Looks like a field, and opens a list to choose from. */
+export function PickerField({ label, value, onPress, style }) {
+  const valueId = useId();
+  return (
+    <View style={[styles.field, style]}>
+      <FieldLabel>{label}</FieldLabel>
+      <Touchable
+        aria-label={label}
+        aria-describedby={valueId}
+        accessibilityHint={value}
+        onPress={onPress}
+        style={styles.picker}
+      >
+        <View style={layout.row}>
+          <AppText id={valueId} style={layout.fill}>
+            {value}
+          </AppText>
+          <Icon name="chevron-down" tone="muted" />
+        </View>
+      </Touchable>
+    </View>
+  );
+}

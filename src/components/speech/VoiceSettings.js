@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { describeLanguage } from '../../rules/languages.js';
+import { useSettings } from '../../state/settings.js';
+import { speaker, useSpeech } from '../../state/speech.js';
+import { sampleIn, useVoiceLanguages } from '../../state/voices.js';
+import { styles } from '../../styles/components/Speech.styles.js';
+import { layout } from '../../styles/layout.js';
+import { AppText } from '../AppText.js';
+import { Button } from '../Button.js';
+import { LanguageDialog } from '../LanguageField.js';
+import { Panel } from '../Panel.js';
+import { SpeakButton } from '../SpeakButton.js';
+import { PickerField } from '../TextField.js';
+import { noticeMessage } from './noticeMessage.js';
+import { VoiceDialog } from './VoiceDialog.js';
+
+function LanguageVoice({ tag, onOpen }) {
+  const { t } = useTranslation();
+  const pickedId = useSettings((settings) => settings.voices[tag]);
+  const voice = useSpeech(() => speaker.voiceFor(tag));
+  const isLoading = useSpeech(({ voiceStatus }) => ['unasked', 'loading'].includes(voiceStatus));
+  const label = t('speech.voices.pickerTitle', { language: describeLanguage(tag).name });
+
+  function voiceName() {
+    if (!voice) return t(isLoading ? 'speech.voices.loading' : 'speech.voices.none');
+    return voice.id === pickedId ? voice.name : t('speech.voices.automaticAs', { name: voice.name });
+  }
+
+  return (
+    <View style={styles.voiceRow}>
+      <PickerField label={label} value={voiceName()} onPress={onOpen} style={layout.fill} />
+      <SpeakButton
+        speechKey={`voice-of-${tag}`}
+        side={sampleIn(tag)}
+        label={t('speech.voices.preview', { name: label })}
+        kind="outline"
+      />
+    </View>
+  );
+}
+
+export function VoiceSettings() {
+  const { t } = useTranslation();
+  const tags = useVoiceLanguages();
+  const hasNoEngine = useSpeech((speech) => speech.voiceStatus === 'empty');
+  // Null, or the open dialog: `{}` to choose a language, then `{ tag }` to choose its voice.
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
+
+  if (hasNoEngine) {
+    return (
+      <Panel title={t('speech.voices.title')}>
+        <AppText tone="muted">{noticeMessage({ kind: 'noEngine' })}</AppText>
+      </Panel>
+    );
+  }
+  return (
+    <Panel title={t('speech.voices.title')}>
+      {tags.map((tag) => (
+        <LanguageVoice key={tag} tag={tag} onOpen={() => setDialog({ tag })} />
+      ))}
+      <Button
+        kind="quiet"
+        icon="plus"
+        label={t('speech.voices.another')}
+        onPress={() => setDialog({})}
+      />
+      {dialog?.tag && <VoiceDialog tag={dialog.tag} onClose={close} />}
+      {dialog && !dialog.tag && (
+        <LanguageDialog
+          title={t('speech.voices.another')}
+          onChoose={(tag) => setDialog({ tag })}
+          onClose={close}
+        />
+      )}
+    </Panel>
+  );
+}

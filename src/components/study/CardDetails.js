@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { nextBox, TOP_BOX } from '../../rules/leitner.js';
+import { styles } from '../../styles/components/StudyLayout.styles.js';
+import { boxColors } from '../../styles/theme.js';
+import { AppText } from '../AppText.js';
+import { SpeechTools } from './SpeechTools.js';
+
+/** The panel under the card: the item's box, which moves with the answer, and the speech buttons. */
+export function CardDetails({ state: { question, outcome }, narrator }) {
+  const { t } = useTranslation();
+  const hasMoved = Boolean(outcome?.movesBox);
+  const box = hasMoved ? nextBox(question.box, outcome.correct) : question.box;
+  return (
+    <View style={styles.details}>
+      <View style={styles.standing}>
+        <AppText variant="figure">
+          {question.isNew && !hasMoved ? t('study.newItem') : t('study.box', { box, top: TOP_BOX })}
+        </AppText>
+        <View style={styles.steps}>
+          {boxColors.slice(1).map((color, step) => (
+            <View key={color} style={[styles.step, step < box && { backgroundColor: color }]} />
+          ))}
+        </View>
+      </View>
+      <SpeechTools narrator={narrator} hasOptions={question.options?.length > 1} />
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { useWindowShape } from '../../state/useWindowShape.js';
+import { styles } from '../../styles/components/CardFrame.styles.js';
+import { layout } from '../../styles/layout.js';
+import { colors } from '../../styles/theme.js';
+import { AppText } from '../AppText.js';
+import { Icon } from '../Icon.js';
+import { SpokenText } from './SpokenText.js';
+
+const SIZES_BY_LENGTH = [
+  [6, 52],
+  [14, 38],
+  [40, 28],
+  [90, 22],
+  [170, 18],
+  [Infinity, 15],
+];
+
+function textSize(text, { width, height }) {
+  const [, base] = SIZES_BY_LENGTH.find(([length]) => text.length <= length);
+  const fontSize = Math.round(Math.min(width, height) >= 600 ? base * 1.35 : base);
+  return { fontSize, lineHeight: Math.round(fontSize * 1.3) };
+}
+
+/** The three rising steps of the app's icon. */
+const Watermark = memo(function Watermark() {
+  return (
+    <View style={styles.watermark} aria-hidden>
+      <Svg width="100%" height="100%" viewBox="0 0 36 28" preserveAspectRatio="xMaxYMax meet">
+        {[8, 16, 24].map((height, step) => (
+          <Rect
+            key={step}
+            x={step * 11 + 2}
+            y={28 - height}
+            width={9}
+            height={height + 4}
+            rx={2.5}
+            fill={colors.ground}
+            opacity={0.06}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+});
+
+/**
+ * The card of every mode: the white `prompt` face or the gold `answer` face. Text too long for it
+ * scrolls. `concealed` hides the text, for By ear. Children stand below the text.
+ */
+export function CardFrame({ face = 'prompt', side, concealed = false, onPress, children }) {
+  const { t } = useTranslation();
+  const shape = useWindowShape();
+  return (
+    <View style={[styles.card, styles[face]]}>
+      <Watermark />
+      <ScrollView nestedScrollEnabled contentContainerStyle={layout.grow}>
+        {/* A button beside the card does the same, so this stays plain text to screen readers. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.content}>
+          {concealed ? (
+            <>
+              <Icon name="ear-hearing" size={56} tone="ground" />
+              <AppText variant="strong" tone="ink">
+                {t('study.listen')}
+              </AppText>
+            </>
+          ) : (
+            <SpokenText
+              testID={face}
+              side={side}
+              speechKey={face}
+              maxFontSizeMultiplier={side.text.length > 40 ? undefined : 1.4}
+              style={[styles.text, textSize(side.text, shape)]}
+            />
+          )}
+          {children}
+        </Pressable>
+      </ScrollView>
+    </View>
+  );
+}

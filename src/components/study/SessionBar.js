@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useScreenTitle } from '../../state/useScreenTitle.js';
+import { styles } from '../../styles/components/StudyLayout.styles.js';
+import { layout } from '../../styles/layout.js';
+import { AppText } from '../AppText.js';
+import { IconButton } from '../Button.js';
+import { Icon } from '../Icon.js';
+import { MeterBar } from '../MeterBar.js';
+
+export function SessionBar({ state: { mode, answers, phase, length, score } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const modeName = t(`modes.${mode}.name`);
+  const heading = useScreenTitle(modeName);
+  const number = answers.length + (phase === 'asking' ? 1 : 0);
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="close" label={t('study.leave')} onPress={navigation.goBack} />
+      <AppText
+        ref={heading}
+        level={1}
+        variant="strong"
+        aria-label={t('study.position', { mode: modeName, number, length })}
+      >
+        {t('study.counter', { number, length })}
+      </AppText>
+      <MeterBar
+        label={t('study.progress')}
+        percent={Math.round((100 * answers.length) / length)}
+        tone="sky"
+        style={layout.fill}
+      />
+      <View accessible role="img" aria-label={t('study.score', { score })} style={styles.score}>
+        <Icon name="star" tone="gold" size={20} />
+        <AppText testID="score" variant="strong" tone="title">
+          {score}
+        </AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import account from './en/account.js';
+import common from './en/common.js';
+import decks from './en/decks.js';
+import errors from './en/errors.js';
+import games from './en/games.js';
+import library from './en/library.js';
+import media from './en/media.js';
+import speech from './en/speech.js';
+import study from './en/study.js';
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  initAsync: false,
+  resources: {},
+  // React escapes what it draws, and users' text must reach it unchanged.
+  interpolation: { escapeValue: false },
+});
+for (const area of [common, errors, library, study, account, speech, decks, games, media]) {
+  i18n.addResourceBundle('en', 'translation', area, true);
+}

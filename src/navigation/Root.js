@@ -1,0 +1,37 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SpeechNotice } from '../components/speech/SpeechNotice.js';
+import { Toast } from '../components/Toast.js';
+import { StartUpScreen } from '../screens/StartUpScreen.js';
+import { useStartUp } from '../state/startUp.js';
+import { navigationColors } from '../styles/theme.js';
+import { linking } from './links.js';
+import { Stack } from './Stack.js';
+
+const theme = { ...DarkTheme, colors: navigationColors };
+
+preventAutoHideAsync();
+
+export function Root() {
+  const { status, error } = useStartUp();
+  useEffect(() => {
+    if (status !== 'starting') hide();
+  }, [status]);
+
+  if (status === 'starting') return null;
+  if (status !== 'ready') return <StartUpScreen error={error} />;
+  return (
+    <>
+      <SpeechNotice />
+      {/* Measured apart, so that screens under a notice do not clear the notch a second time. */}
+      <SafeAreaProvider>
+        <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+          <Stack />
+        </NavigationContainer>
+      </SafeAreaProvider>
+      <Toast />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, Suspense } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Unavailable } from '../components/Unavailable.js';
+import { CollectionEditorScreen } from '../screens/CollectionEditorScreen.js';
+import { CollectionScreen } from '../screens/CollectionScreen.js';
+import { ItemEditorScreen } from '../screens/ItemEditorScreen.js';
+import { ListenScreen } from '../screens/ListenScreen.js';
+import { ResultsScreen } from '../screens/ResultsScreen.js';
+import { FaultScreen } from '../screens/StartUpScreen.js';
+import { StudyScreen } from '../screens/StudyScreen.js';
+import { WelcomeScreen } from '../screens/WelcomeScreen.js';
+import { useLibrary } from '../state/library.js';
+import { useReducedMotion } from '../state/useReducedMotion.js';
+import { guarded } from './guarded.js';
+import { Tabs } from './Tabs.js';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+
+// The deck reader's libraries are large, and most visits never need them.
+const ImportScreen = lazy(async () => ({
+  default: (await import('../screens/ImportScreen.js')).ImportScreen,
+}));
+
+const LIBRARY_SCREENS = {
+  Tabs,
+  Collection: CollectionScreen,
+  CollectionEditor: guarded(CollectionEditorScreen),
+  ItemEditor: guarded(ItemEditorScreen),
+  Import: guarded(ImportScreen),
+  Listen: guarded(ListenScreen),
+  Study: StudyScreen,
+  Results: ResultsScreen,
+};
+
+// A swipe in a session rates a card; it must not leave the session.
+const OPTIONS = { Study: { gestureEnabled: false } };
+
+function screenLayout({ navigation, children }) {
+  const renderFault = ({ resetErrorBoundary }) => (
+    <FaultScreen onRecover={navigation.canGoBack() ? navigation.goBack : resetErrorBoundary} />
+  );
+  return (
+    <ErrorBoundary fallbackRender={renderFault}>
+      <Suspense fallback={<Unavailable />}>{children}</Suspense>
+    </ErrorBoundary>
+  );
+}
+
+export function Stack() {
+  const hasLibrary = useLibrary() !== null;
+  const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  return (
+    <Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false, animation }}>
+      {hasLibrary ? (
+        Object.entries(LIBRARY_SCREENS).map(([name, component]) => (
+          <Screen key={name} name={name} component={component} options={OPTIONS[name]} />
+        ))
+      ) : (
+        <Screen name="Welcome" component={WelcomeScreen} />
+      )}
+    </Navigator>
+  );
+}

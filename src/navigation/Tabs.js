@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon.js';
+import { HomeScreen } from '../screens/HomeScreen.js';
+import { ProfileScreen } from '../screens/ProfileScreen.js';
+import { useWindowShape } from '../state/useWindowShape.js';
+import { colors, fonts } from '../styles/theme.js';
+
+const { Navigator, Screen } = createBottomTabNavigator();
+
+const BAR_HEIGHT = 62;
+const TABS = [
+  { name: 'Home', icon: 'home', component: HomeScreen },
+  { name: 'Profile', icon: 'account-circle', component: ProfileScreen },
+];
+
+export function Tabs() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { width, height, isWide } = useWindowShape();
+  // On its side a screen has width to spare and no height.
+  const isRail = isWide && width > height;
+  return (
+    <Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isRail ? 'left' : 'bottom',
+        tabBarVariant: isRail ? 'material' : 'uikit',
+        tabBarLabelPosition: 'below-icon',
+        tabBarHideOnKeyboard: !isRail,
+        tabBarActiveTintColor: colors.gold,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: { fontFamily: fonts.heavy, fontSize: 12, lineHeight: 16 },
+        tabBarStyle: isRail ? undefined : { height: BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.map(({ name, icon, component }) => (
+        <Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarAccessibilityLabel: t(`tabs.${name}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size={26} tone={focused ? 'gold' : 'muted'} />
+            ),
+          }}
+        />
+      ))}
+    </Navigator>
+  );
+}

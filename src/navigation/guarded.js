@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { Unavailable } from '../components/Unavailable.js';
+import { offerPlan, requireAccess } from '../state/access.js';
+import { useLoadedOnce } from '../state/useLoadedOnce.js';
+
+/** Holds a link or a reload to the same plan rule as the button that opens this screen. */
+export function guarded(ScreenComponent) {
+  return function GuardedScreen(props) {
+    const { navigation, route } = props;
+    const { name, params } = route;
+    const { data: isAllowed, error } = useLoadedOnce(() =>
+      requireAccess(name, params).then(() => true),
+    );
+    useEffect(() => {
+      if (error) offerPlan(navigation.replace, error, () => navigation.navigate(name, params));
+    }, [error, navigation, name, params]);
+    return isAllowed ? <ScreenComponent {...props} /> : <Unavailable error={error} />;
+  };
+}

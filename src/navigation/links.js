@@ -1,0 +1,38 @@
+import { getStateFromPath } from '@react-navigation/native';
+
+const config = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Welcome: 'welcome',
+    SignIn: 'sign-in',
+    SignUp: 'sign-up',
+    Tabs: {
+      screens: { Home: '', Courses: 'courses', Leaderboards: 'leaderboards', Profile: 'profile' },
+    },
+    Course: 'courses/:courseId',
+    Paywall: 'plans',
+    Collection: 'collections/:collectionId',
+    CollectionEditor: 'collection-editor/:collectionId?',
+    Import: 'import/:collectionId?',
+    ItemEditor: 'collections/:collectionId/item/:itemId?',
+    Listen: 'collections/:collectionId/listen',
+    Study: 'collections/:collectionId/study/:mode',
+    Results: 'collections/:collectionId/results/:recordId',
+  },
+};
+
+/** After a reload inside a collection, Back leads to that collection rather than to Home. */
+function withCollectionBelow(state) {
+  const top = state?.routes.at(-1);
+  const collectionId = top?.params?.collectionId;
+  if (!collectionId || top.name === 'Collection') return state;
+  const collection = { name: 'Collection', params: { collectionId } };
+  const routes = [...state.routes.slice(0, -1), collection, top];
+  return { ...state, routes, index: routes.length - 1 };
+}
+
+export const linking = {
+  prefixes: ['flashcardstudy://'],
+  config,
+  getStateFromPath: (path, options) => withCollectionBelow(getStateFromPath(path, options)),
+};

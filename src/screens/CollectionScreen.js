@@ -1,0 +1,137 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, View } from 'react-native';
+import { AppText } from '../components/AppText.js';
+import { Button, IconButton } from '../components/Button.js';
+import { CollectionTools } from '../components/collection/CollectionTools.js';
+import { ItemRow } from '../components/collection/ItemRow.js';
+import { MasteryPanel } from '../components/collection/MasteryPanel.js';
+import { ModePicker } from '../components/collection/ModePicker.js';
+import { ErrorNotice, Notice } from '../components/Notice.js';
+import { Screen } from '../components/Screen.js';
+import { SearchField } from '../components/TextField.js';
+import { Unavailable } from '../components/Unavailable.js';
+import { MODE_VIEWS } from '../modes/registry.js';
+import { missingTier } from '../rules/plans.js';
+import { Refusal } from '../rules/Refusal.js';
+import { useGuardedNavigate } from '../state/access.js';
+import { useCollection, useItemList } from '../state/collections.js';
+import { usePlan } from '../state/plan.js';
+import { useWindowShape } from '../state/useWindowShape.js';
+import { layout } from '../styles/layout.js';
+import { styles } from '../styles/screens/Collection.styles.js';
+
+function Overview({ collection, isLocked }) {
+  const { t } = useTranslation();
+  const { description, source, figures } = collection;
+  return (
+    <View style={layout.stack}>
+      {description !== '' && <AppText tone="muted">{description}</AppText>}
+      {isLocked && <Notice message={t('collection.premiumLocked')} />}
+      {!isLocked && figures.itemCount === 0 && <Notice message={t(`collection.empty.${source}`)} />}
+      <MasteryPanel figures={figures} />
+      <ModePicker collection={collection} modes={MODE_VIEWS} />
+    </View>
+  );
+}
+
+export function CollectionScreen({ route }) {
+  const { t } = useTranslation();
+  const { collectionId } = route.params;
+  const { data: collection, error, refetch } = useCollection(collectionId);
+  const list = useItemList(collectionId);
+  const { isWide } = useWindowShape();
+  const plan = usePlan();
+  const open = useGuardedNavigate();
+  const editItem = useCallback(
+    (itemId) => open('ItemEditor', { collectionId, itemId }),
+    [open, collectionId],
+  );
+
+  if (collection === null) return <Unavailable error={new Refusal('collectionGone')} />;
+  if (!collection) return <Unavailable error={error} onRetry={refetch} />;
+
+  const isOwn = collection.source === 'own';
+  const isLocked = Boolean(missingTier(plan, { action: 'read', collection }));
+  const items = isLocked ? [] : list.items;
+  const { itemCount } = collection.figures;
+  const overview = <Overview collection={collection} isLocked={isLocked} />;
+  const addButtons = isOwn && (
+    <View style={[layout.wrap, layout.grow, layout.shrink]}>
+      <Button
+        icon="plus"
+        label={t('collection.addItem')}
+        onPress={() => open('ItemEditor', { collectionId })}
+        style={layout.grow}
+      />
+      <Button
+        kind="outline"
+        icon="tray-arrow-down"
+        label={t('collection.import')}
+        onPress={() => open('Import', { collectionId })}
+        style={layout.grow}
+      />
+    </View>
+  );
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {isWide ? addButtons : overview}
+      <View style={layout.tightStack}>
+        <AppText variant="heading" level={2}>
+          {t('common.items', { count: itemCount })}
+        </AppText>
+        <CollectionTools collection={collection} />
+        {itemCount > 0 && !isLocked && (
+          <SearchField
+            label={t('collection.search')}
+            value={list.search}
+            onChangeText={list.setSearch}
+          />
+        )}
+        <ErrorNotice error={list.error} />
+        {list.search !== '' && items?.length === 0 && (
+          <AppText tone="muted">{t('collection.noMatch')}</AppText>
+        )}
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen
+      wide={isWide}
+      scroll={false}
+      title={collection.title}
+      footer={!isWide && addButtons}
+      actions={
+        isOwn && (
+          <IconButton
+            icon="pencil"
+            label={t('collection.edit')}
+            onPress={() => open('CollectionEditor', { collectionId })}
+          />
+        )
+      }
+    >
+      <View style={styles.columns}>
+        {isWide && (
+          <ScrollView style={layout.fill} contentContainerStyle={styles.pane}>
+            {overview}
+          </ScrollView>
+        )}
+        <FlatList
+          style={layout.fill}
+          contentContainerStyle={styles.pane}
+          data={items}
+          keyboardShouldPersistTaps="handled"
+          initialNumToRender={8}
+          windowSize={5}
+          onEndReached={list.showMore}
+          ListHeaderComponent={listHeader}
+          renderItem={({ item, index }) => (
+            <ItemRow item={item} number={index + 1} onEdit={isOwn ? editItem : undefined} />
+          )}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../components/AppText.js';
+import { Button } from '../components/Button.js';
+import { DeleteButton } from '../components/DeleteButton.js';
+import { DiscardDialog } from '../components/DiscardDialog.js';
+import { LanguageField } from '../components/LanguageField.js';
+import { ErrorNotice } from '../components/Notice.js';
+import { Panel } from '../components/Panel.js';
+import { Screen } from '../components/Screen.js';
+import { SpeakButton } from '../components/SpeakButton.js';
+import { TextField } from '../components/TextField.js';
+import { Unavailable } from '../components/Unavailable.js';
+import { sidesOf } from '../rules/sides.js';
+import { DISTRACTOR_FIELDS, loadItem, useItemForm } from '../state/itemForm.js';
+import { currentLibrary } from '../state/library.js';
+import { showToast } from '../state/toast.js';
+import { useDiscardGuard } from '../state/useDiscardGuard.js';
+import { useLoadedOnce } from '../state/useLoadedOnce.js';
+import { layout } from '../styles/layout.js';
+import { styles } from '../styles/screens/ItemEditor.styles.js';
+
+/** `name` is `prompt` or `answer`. */
+function SideFields({ name, form, autoFocus }) {
+  const { t } = useTranslation();
+  const side = sidesOf(form.values)[name];
+  const [wantsSayAs, setWantsSayAs] = useState(side.sayAs !== '');
+  return (
+    <Panel>
+      <TextField
+        label={t(`item.${name}`)}
+        multiline
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        accessory={
+          <SpeakButton
+            kind="secondary"
+            speechKey={`preview-${name}`}
+            side={side}
+            label={t(`item.${name}Preview`)}
+          />
+        }
+        {...form.field(name)}
+      />
+      <View style={styles.speech}>
+        <LanguageField
+          label={t(`item.${name}Lang`)}
+          value={side.lang}
+          onChange={(tag) => form.set(`${name}Lang`, tag)}
+          style={styles.language}
+        />
+        {!wantsSayAs && (
+          <Button
+            kind="quiet"
+            label={t('item.sayAs')}
+            aria-label={t(`item.${name}SayAs`)}
+            onPress={() => setWantsSayAs(true)}
+          />
+        )}
+      </View>
+      {wantsSayAs && (
+        <TextField
+          label={t(`item.${name}SayAs`)}
+          hint={t('item.sayAsHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...form.field(`${name}SayAs`)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+function ItemForm({ navigation, collectionId, item }) {
+  const { t } = useTranslation();
+  const { form, saving, save } = useItemForm(collectionId, item, {
+    onSaved: ({ addAnother }) => (addAnother ? showToast(t('item.saved')) : leave()),
+  });
+  const guard = useDiscardGuard(form.isDirty);
+  function leave() {
+    guard.release();
+    navigation.goBack();
+  }
+
+  const footer = (
+    <View style={[layout.fill, layout.tightStack]}>
+      <ErrorNotice error={saving.error} />
+      <View style={layout.wrap}>
+        <Button label={t('common.save')} onPress={() => save()} style={layout.grow} />
+        {!item.id && (
+          <Button
+            kind="outline"
+            label={t('item.saveAndAdd')}
+            onPress={() => save({ addAnother: true })}
+            style={layout.grow}
+          />
+        )}
+      </View>
+    </View>
+  );
+  return (
+    <Screen title={t(item.id ? 'item.editTitle' : 'item.newTitle')} footer={footer}>
+      <SideFields name="prompt" form={form} autoFocus={!item.id} />
+      <SideFields name="answer" form={form} />
+      <Panel title={t('item.distractors')}>
+        <AppText variant="caption">{t('item.distractorsHint')}</AppText>
+        {DISTRACTOR_FIELDS.map((name, index) => (
+          <TextField
+            key={name}
+            label={t('item.distractor', { number: index + 1 })}
+            autoCapitalize="none"
+            autoCorrect={false}
+            {...form.field(name)}
+          />
+        ))}
+      </Panel>
+      {item.id && (
+        <DeleteButton
+          label={t('item.delete')}
+          title={t('item.deleteTitle')}
+          message={t('item.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          onDelete={() => currentLibrary().items.remove(item.id)}
+          onDone={leave}
+        />
+      )}
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}
+
+export function ItemEditorScreen({ navigation, route: { params } }) {
+  const { data: item, error } = useLoadedOnce((library) => loadItem(library, params));
+  if (!item) return <Unavailable error={error} />;
+  return <ItemForm navigation={navigation} collectionId={params.collectionId} item={item} />;
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../components/AppText.js';
+import { Button } from '../components/Button.js';
+import { MeterBar } from '../components/MeterBar.js';
+import { EmptyState } from '../components/Notice.js';
+import { Screen } from '../components/Screen.js';
+import { ListenControls } from '../components/speech/ListenControls.js';
+import { CardFrame } from '../components/study/CardFrame.js';
+import { StudyLayout } from '../components/study/StudyLayout.js';
+import { Unavailable } from '../components/Unavailable.js';
+import { useListeningRound, useListenPlayer } from '../state/listen.js';
+import { layout } from '../styles/layout.js';
+
+function Standing({ state: { position, length, step, playing } }) {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.tightStack}>
+      <View style={[layout.row, layout.spread]}>
+        <AppText variant="panelTitle">{t(`listen.steps.${playing ? step : 'paused'}`)}</AppText>
+        <AppText variant="figure">{t('study.counter', { number: position + 1, length })}</AppText>
+      </View>
+      <MeterBar
+        label={t('listen.progress')}
+        percent={Math.round((100 * position) / length)}
+        tone="sky"
+        height={6}
+      />
+    </View>
+  );
+}
+
+function Player({ questions, onPlayAgain }) {
+  const { t } = useTranslation();
+  const { player, state } = useListenPlayer(questions);
+  const face = state.step === 'answer' ? 'answer' : 'prompt';
+
+  if (state.step === 'finished') {
+    return (
+      <Screen title={t('listen.title')}>
+        <EmptyState
+          icon="headphones"
+          title={t('listen.finished')}
+          message={t('listen.finishedMessage', { count: state.length })}
+        >
+          <Button icon="play" label={t('listen.again')} onPress={onPlayAgain} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen wide scroll={false} title={t('listen.title')}>
+      <StudyLayout
+        card={
+          <CardFrame
+            key={`${state.position}-${face}`}
+            face={face}
+            side={state.question[face]}
+            onPress={state.playing ? player.pause : player.play}
+          />
+        }
+        details={<Standing state={state} />}
+        controls={<ListenControls player={player} state={state} />}
+      />
+    </Screen>
+  );
+}
+
+function Round({ params, onPlayAgain }) {
+  const { data: questions, error } = useListeningRound(params);
+  if (!questions) return <Unavailable error={error} />;
+  return <Player questions={questions} onPlayAgain={onPlayAgain} />;
+}
+
+export function ListenScreen({ route }) {
+  const [round, setRound] = useState(0);
+  return <Round key={round} params={route.params} onPlayAgain={() => setRound(round + 1)} />;
+}

@@ -1,0 +1,128 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../components/AppText.js';
+import { Button } from '../components/Button.js';
+import { Icon } from '../components/Icon.js';
+import { Panel } from '../components/Panel.js';
+import { Screen } from '../components/Screen.js';
+import { SpeakButton } from '../components/SpeakButton.js';
+import { Unavailable } from '../components/Unavailable.js';
+import { Refusal } from '../rules/Refusal.js';
+import { useLibraryQuery } from '../state/queries.js';
+import { undoFor, useStartStudy } from '../state/study.js';
+import { layout } from '../styles/layout.js';
+import { styles } from '../styles/screens/Results.styles.js';
+
+// The buttons appear under the thumb that gave the last answer, and must not take its second tap.
+const DOUBLE_TAP_MS = 400;
+
+function useHasSettled() {
+  const [hasSettled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasSettled;
+}
+
+function praiseFor({ correct, total }) {
+  if (correct === total) return 'perfect';
+  return correct * 2 >= total ? 'good' : 'start';
+}
+
+const Stat = ({ value, caption }) => (
+  <Panel style={styles.stat}>
+    <AppText variant="heading">{value}</AppText>
+    <AppText variant="caption">{caption}</AppText>
+  </Panel>
+);
+
+function Missed({ missed }) {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.tightStack}>
+      <AppText variant="heading" level={2}>
+        {t('results.missed')}
+      </AppText>
+      {missed.map(({ prompt, answer }, index) => (
+        <View key={index} style={styles.missed}>
+          <View style={layout.fill}>
+            <AppText variant="strong" lang={prompt.lang} dir="auto">
+              {prompt.text}
+            </AppText>
+            <AppText tone="muted" lang={answer.lang} dir="auto">
+              {answer.text}
+            </AppText>
+          </View>
+          <SpeakButton
+            speechKey={`missed-${index}`}
+            side={prompt}
+            label={t('collection.playItem', { prompt: prompt.text })}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function ResultsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { recordId } = route.params;
+  const { data: record, error } = useLibraryQuery(['session', recordId], (library) =>
+    library.sessions.get(recordId),
+  );
+  const playAgain = useStartStudy({ replace: true });
+  const hasSettled = useHasSettled();
+  if (!record) return <Unavailable error={record === null ? new Refusal('resultsGone') : error} />;
+
+  const { mode, score, correct, total, report } = record;
+  const undo = undoFor(navigation, record);
+  const button = { disabled: !hasSettled, style: layout.grow };
+  const footer = (
+    <>
+      <Button kind="outline" label={t('common.back')} onPress={navigation.goBack} {...button} />
+      <Button
+        icon="replay"
+        label={t('results.playAgain')}
+        onPress={() => playAgain(report.request)}
+        {...button}
+      />
+    </>
+  );
+  return (
+    <Screen
+      back={false}
+      title={t('results.title')}
+      footer={footer}
+      actions={undo && <Button kind="quiet" icon="undo" label={t('study.undo')} onPress={undo} />}
+    >
+      <Panel style={styles.summary}>
+        <Icon name={correct === total ? 'trophy' : 'star-circle'} size={48} tone="gold" />
+        <AppText variant="heading" style={layout.centreText}>
+          {t(`results.praise.${praiseFor(record)}`)}
+        </AppText>
+        <AppText testID="score" variant="display" tone="title">
+          {t('common.number', { value: score })}
+        </AppText>
+        <AppText variant="caption">
+          {t('results.points', { mode: t(`modes.${mode}.name`) })}
+        </AppText>
+      </Panel>
+      <View style={styles.stats}>
+        <Stat value={t('results.fraction', { correct, total })} caption={t('results.correct')} />
+        <Stat
+          value={t('results.masteryChange', {
+            before: report.masteryBefore,
+            after: report.masteryAfter,
+          })}
+          caption={t('collection.mastery')}
+        />
+      </View>
+      <AppText tone="muted" style={layout.centreText}>
+        {t('results.moves', { up: report.movedUp, reset: report.reset })}
+      </AppText>
+      {report.missed.length > 0 && <Missed missed={report.missed} />}
+    </Screen>
+  );
+}

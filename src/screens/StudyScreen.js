@@ -1,0 +1,39 @@
+import { Suspense } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { ErrorNotice } from '../components/Notice.js';
+import { SessionBar } from '../components/study/SessionBar.js';
+import { Unavailable } from '../components/Unavailable.js';
+import { MODE_VIEWS } from '../modes/registry.js';
+import { useNarrator } from '../state/speech.js';
+import { useRouteSession } from '../state/study.js';
+import { useRunningSession } from '../state/useRunningSession.js';
+import { styles } from '../styles/components/StudyLayout.styles.js';
+
+function RunningSession({ session }) {
+  const state = useStore(session.store);
+  useRunningSession(session);
+  const narrator = useNarrator(session);
+  const { View: ModeView } = MODE_VIEWS[state.mode];
+  return (
+    <SafeAreaView role="main" style={styles.screen}>
+      <View style={styles.page}>
+        <SessionBar state={state} />
+        {state.saveError && (
+          <View style={styles.alert}>
+            <ErrorNotice error={state.saveError} onRetry={session.save} />
+          </View>
+        )}
+        <Suspense>
+          <ModeView session={session} state={state} narrator={narrator} />
+        </Suspense>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+export function StudyScreen({ route }) {
+  const { session, error } = useRouteSession(route.params);
+  return session ? <RunningSession session={session} /> : <Unavailable error={error} />;
+}

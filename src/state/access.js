@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { missingTier } from '../rules/plans.js';
+import { Refusal } from '../rules/Refusal.js';
+import { currentLibrary } from './library.js';
+import { currentPlan } from './plan.js';
+import { showError } from './toast.js';
+import { useAction } from './useAction.js';
+
+/** Refuses with `needsPlan` unless the plan allows a request of rules/plans.js. */
+export function requirePlan(request) {
+  const tier = missingTier(currentPlan(), request);
+  if (tier) throw new Refusal('needsPlan', { tier, action: request.action });
+}
+
+export async function requireCollection(library, collectionId) {
+  const collection = await library.collections.get(collectionId);
+  if (!collection) throw new Refusal('collectionGone');
+  return collection;
+}
+
+/** What opening each of these screens amounts to, from its params. */
+export const GUARDED_SCREENS = {
+  CollectionEditor: ({ collectionId }) => (collectionId ? 'manage' : 'create'),
+  Import: ({ collectionId }) => (collectionId ? 'edit' : 'create'),
+  ItemEditor: () => 'edit',
+  Listen: () => 'read',
+};
+
+export async function requireAccess(screen, params = {}) {
+  const library = currentLibrary();
+  const action = GUARDED_SCREENS[screen](params);
+  if (action === 'create') {
+    return requirePlan({ action, ownCount: await library.collections.countOwn() });
+  }
+  const collection = await requireCollection(library, params.collectionId);
+  if (action === 'edit' && collection.source !== 'own') throw new Refusal('readOnly');
+  if (action !== 'manage') requirePlan({ action, collection });
+}
+
+let afterPurchase = null;
+
+/** What the user was doing when the Paywall opened. It can be taken once. */
+export function takeAfterPurchase() {
+  const action = afterPurchase;
+  afterPurchase = null;
+  return action;
+}
+
+/** Opens the Paywall for a `needsPlan` refusal, and tells whether it was one. */
+export function offerPlan(open, error, carryOn) {
+  if (error.code !== 'needsPlan') return false;
+  afterPurchase = carryOn;
+  open('Paywall', { tier: error.details.tier, reason: error.details.action });
+  return true;
+}
+
+/** Like useAction, but a plan's refusal opens the Paywall, and a purchase runs the action again. */
+export function usePlanAction(action, { onDone } = {}) {
+  const navigation = useNavigation();
+  const planAction = useAction(action, {
+    onDone,
+    onError(error, ...values) {
+      const carryOn = () => planAction.run(...values);
+      if (!offerPlan(navigation.navigate, error, carryOn)) showError(error);
+    },
+  });
+  return planAction;
+}
+
+/** `navigate`, for the screens that a plan can lock. */
+export function useGuardedNavigate() {
+  const navigation = useNavigation();
+  const onDone = (_, screen, params) => navigation.navigate(screen, params);
+  return usePlanAction(requireAccess, { onDone }).run;
+}

@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { SESSION_LENGTHS } from '../rules/modes.js';
+import { jsonStorage } from './jsonStorage.js';
+
+/** This device's preferences. Change them with `useSettings.setState`. */
+export const useSettings = create(
+  persist(
+    () => ({
+      sessionLength: SESSION_LENGTHS[0],
+      /** By collection id: the `{ mode, reverse, byEar }` it was last studied with. */
+      studyChoices: {},
+      speechRate: 1,
+      voices: {},
+      autoRead: 'off',
+      readOptions: false,
+      readNotes: false,
+      listenPauseSeconds: 3,
+      noticedLanguages: [],
+    }),
+    { name: 'settings', storage: jsonStorage, skipHydration: true },
+  ),
+);

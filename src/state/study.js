@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { startSession } from '../session/session.js';
+import { offerPlan, requireCollection, requirePlan, usePlanAction } from './access.js';
+import { currentLibrary } from './library.js';
+import { rememberStudyChoices } from './studyChoices.js';
+import { toStudyParams, toStudyRequest } from './studyRequest.js';
+
+/** Every session starts here, so every one passes the plan's rule. */
+async function openSession(request) {
+  const library = currentLibrary();
+  const collection = await requireCollection(library, request.collectionId);
+  // Dealt first, so that a mode which cannot start says so rather than asking for money.
+  const session = await startSession(library, request, { courseId: collection.courseId });
+  requirePlan({ action: 'study', collection, mode: request.mode });
+  rememberStudyChoices(request.collectionId, { mode: request.mode });
+  return session;
+}
+
+// A session dealt before its screen opens lets the first render show the first card.
+let handedOver = null;
+let lastFinished = null;
+
+function showSession(open, session) {
+  handedOver = session;
+  open('Study', toStudyParams(session.request));
+}
+
+export function useStartStudy({ replace = false } = {}) {
+  const navigation = useNavigation();
+  const onDone = (session) => showSession(navigation[replace ? 'replace' : 'navigate'], session);
+  return usePlanAction((params) => openSession(toStudyRequest(params)), { onDone }).run;
+}
+
+/** The Study screen's session: the one handed over, or after a reload or a link, a new one. */
+export function useRouteSession(params) {
+  const navigation = useNavigation();
+  const [state, setState] = useState({ session: handedOver, error: null });
+  const { session } = state;
+
+  useEffect(() => {
+    handedOver = null;
+    if (session) return undefined;
+    let isWanted = true;
+    openSession(toStudyRequest(params)).then(
+      (opened) => isWanted && setState({ session: opened, error: null }),
+      (error) => {
+        const carryOn = () => navigation.navigate('Study', params);
+        if (!isWanted || offerPlan(navigation.replace, error, carryOn)) return;
+        setState({ session: null, error });
+      },
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [navigation, params, session]);
+
+  return state;
+}
+
+export function showResults(navigation, session) {
+  lastFinished = session;
+  const { recordId } = session.store.getState();
+  navigation.replace('Results', { collectionId: session.request.collectionId, recordId });
+}
+
+/** Takes back the rating that ended a Flashcards session, if that session is still in memory. */
+export function undoFor(navigation, record) {
+  const session = lastFinished;
+  if (record.mode !== 'flashcards' || session?.store.getState().recordId !== record.id) return null;
+  return () => {
+    session.undo();
+    showSession(navigation.replace, session);
+  };
+}

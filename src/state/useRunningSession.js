@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { i18n } from '../locales/i18n.js';
+import { announce } from '../platform/announce';
+import { feelAnswer, feelFlip } from '../platform/haptics.js';
+import { showResults } from './study.js';
+import { showError } from './toast.js';
+
+function announcementOf({ kind, correct, question }) {
+  if (kind === 'rated') return i18n.t(correct ? 'study.heard.knewIt' : 'study.heard.didNot');
+  if (correct) return i18n.t('study.heard.right');
+  return i18n.t('study.heard.wrong', { answer: question.answer.text });
+}
+
+function giveFeedback(state, before, { byEar }) {
+  if (state.answers.length > before.answers.length) {
+    feelAnswer(state.answers.at(-1).correct);
+    announce(announcementOf(state.answers.at(-1)));
+  }
+  if (state.turn !== before.turn) {
+    if (!byEar) announce(state.question.prompt.text);
+  } else if (state.face !== before.face) {
+    feelFlip();
+    announce(state.question[state.face].text);
+  }
+}
+
+/** Ties a session to its screen: haptics, announcements, pausing in the background, and Results. */
+export function useRunningSession(session) {
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    session.setPaused(false);
+    const appState = AppState.addEventListener('change', (status) =>
+      session.setPaused(status !== 'active'),
+    );
+    const unsubscribe = session.store.subscribe((state, before) => {
+      giveFeedback(state, before, session.request);
+      if (state.recordId && !before.recordId) showResults(navigation, session);
+    });
+    return () => {
+      appState.remove();
+      unsubscribe();
+      session.setPaused(true);
+      session.save().then(() => {
+        const { saveError } = session.store.getState();
+        if (saveError) showError(saveError);
+      });
+    };
+  }, [navigation, session]);
+}

@@ -1,0 +1,11 @@
+import { useWindowDimensions } from 'react-native';
+import { size } from '../styles/theme.js';
+
+const SHORT = 500;
+
+/** `isWide` has room for two columns; `isShort` is a phone on its side. */
+export function useWindowShape() {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isShort = height < SHORT && width > height;
+  return { width, height, isShort, isWide: width / Math.max(1, fontScale) >= size.twoColumns };
+}

@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { cannedCourses } from '../api/testing/cannedCourses.js';
+import { markCourseAdded, saveCourseVersion } from './courseRows.js';
+import { adoptGuestLibrary, eraseOwner, guestHasData } from './owners.js';
+import { readPendingPage } from './syncQueue.js';
+import { addCollection, numberedItems, testLibrary } from './testing/testLibrary.js';
+
+const [, course] = cannedCourses();
+const COURSE = 'course-italian-numbers';
+
+async function setUp() {
+  let time = 0;
+  const { library: guest, open, database, connection } = await testLibrary({ now: () => ++time });
+  const { raw } = connection;
+  raw.exec('CREATE TABLE later (owner_id TEXT, sync_state TEXT)');
+  const pendingOf = ({ ownerId }) => database.read((sql) => readPendingPage(sql, ownerId));
+  return { guest, account: await open('ada'), database, raw, pendingOf };
+}
+
+const addVersion = ({ scope, ownerId }, changes) =>
+  scope.write(async (sql) => {
+    await markCourseAdded(sql, scope, course);
+    await saveCourseVersion(sql, ownerId, { ...course, ...changes });
+  });
+
+const answer = (library, item, correct) =>
+  library.progress.recordAnswer(`${COURSE}~${item}`, correct);
+
+test('adoption moves all that the guest has, as pending, and no deleted rows', async () => {
+  const { guest, account, database, raw, pendingOf } = await setUp();
+  await guest.collections.remove(await addCollection(guest, numberedItems(1)));
+  assert.equal(await guestHasData(database), false);
+  const id = await addCollection(guest, numberedItems(3));
+  const [first, second] = await guest.items.list(id);
+  await guest.progress.recordAnswer(first.id, true);
+  await guest.items.remove(second.id);
+  raw.exec("INSERT INTO later VALUES ('guest', 'local')");
+  assert.equal(await guestHasData(database), true);
+
+  await adoptGuestLibrary(account);
+  const { collections, items, progress } = await pendingOf(account);
+  assert.deepEqual([collections.length, items.length, progress.length], [1, 2, 1]);
+  assert.equal((await account.items.get(first.id)).box, 1);
+  assert.deepEqual(raw.prepare('SELECT * FROM later').raw().all(), [['ada', 'pending']]);
+  assert.equal(await guestHasData(database), false);
+});
+
+test('an adoption that fails moves nothing', async () => {
+  const { guest, account, raw } = await setUp();
+  const id = await addCollection(guest, numberedItems(3));
+  raw.exec(`INSERT INTO later VALUES ('guest', 'local');
+    CREATE TRIGGER full BEFORE UPDATE ON later BEGIN SELECT raise(ABORT, 'disk full'); END`);
+  await assert.rejects(adoptGuestLibrary(account), /disk full/);
+  assert.equal((await guest.items.list(id)).length, 3);
+  assert.deepEqual(await account.collections.list(), []);
+});
+
+for (const newer of ['guest', 'account']) {
+  test(`a shared course keeps each item's later progress and the ${newer}'s version`, async () => {
+    const libraries = await setUp();
+    const { guest, account, pendingOf } = libraries;
+    await addVersion(guest);
+    await addVersion(account);
+    await addVersion(libraries[newer], { version: 2, items: course.items.slice(0, 4) });
+    await answer(guest, 'one', true);
+    await answer(account, 'two', true);
+    await answer(account, 'three', false);
+    await answer(guest, 'three', true);
+    await answer(guest, 'four', true);
+    await answer(account, 'four', false);
+
+    await adoptGuestLibrary(account);
+    const [{ courseVersion }, ...others] = await account.collections.list();
+    assert.deepEqual([courseVersion, others], [2, []]);
+    const boxes = (await account.items.list(COURSE)).map(({ box }) => box);
+    assert.deepEqual(boxes, [1, 1, 1, 0]);
+    assert.equal((await pendingOf(account)).items, undefined);
+  });
+}
+
+test('the guest’s removals of a course do not restart it for the account', async () => {
+  const { guest, account, raw } = await setUp();
+  await addVersion(guest);
+  await guest.collections.remove(COURSE);
+  await addVersion(guest);
+  await adoptGuestLibrary(account);
+  assert.equal(raw.prepare('SELECT generation FROM collections').pluck().get(), 0);
+  assert.equal((await account.items.list(COURSE)).length, course.items.length);
+});
+
+test('erasing an owner empties every table of theirs, and leaves the others', async () => {
+  const { guest, account, database, raw } = await setUp();
+  for (const library of [guest, account]) {
+    await addVersion(library);
+    await answer(library, 'one', true);
+  }
+  raw.exec(`INSERT INTO later VALUES ('ada', 'synced'), ('guest', 'local');
+    INSERT INTO sync_positions (owner_id) VALUES ('ada'), ('guest')`);
+  await eraseOwner(database, 'ada');
+  for (const table of ['collections', 'items', 'progress', 'sync_positions', 'later']) {
+    const owners = raw.prepare(`SELECT DISTINCT owner_id FROM ${table}`).pluck().all();
+    assert.deepEqual(owners, ['guest'], table);
+  }
+});

@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../theme.js';
+
+export const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 300,
+    maxWidth: '100%',
+    padding: space.md,
+    borderRadius: radius.panel,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.panel,
+    overflow: 'hidden',
+  },
+  resume: { borderColor: colors.gold, backgroundColor: colors.panelDeep, gap: 12 },
+});

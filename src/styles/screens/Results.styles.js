@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../theme.js';
+
+export const styles = StyleSheet.create({
+  summary: { alignItems: 'center', paddingVertical: space.lg },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  stat: { flexGrow: 1, flexBasis: 130, alignItems: 'center', gap: 0 },
+  missed: {
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    paddingRight: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.field,
+  },
+});
