@@ -1,6 +1,6 @@
 import { readingMs } from '../rules/speechPieces.js';
 
-export const START_WAIT_MS = 4000;
+const START_WAIT_MS = 4000;
 
 const longestReadingMs = (text, rate) => 3000 + 2.5 * readingMs(text, rate);
 

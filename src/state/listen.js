@@ -4,14 +4,13 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useScreenAwake } from '../platform/keepAwake.js';
 import { createListenPlayer, dealListening } from '../session/listenPlayer.js';
-import { currentLibrary } from './library.js';
 import { useSettings } from './settings.js';
 import { speaker } from './speech.js';
-import { fromStudyParams } from './studyRequest.js';
+import { toStudyRequest } from './studyRequest.js';
 import { useLoadedOnce } from './useLoadedOnce.js';
 
 export const useListeningRound = (params) =>
-  useLoadedOnce(() => dealListening(currentLibrary(), fromStudyParams(params)));
+  useLoadedOnce((library) => dealListening(library, toStudyRequest(params)));
 
 /** Plays while the screen is in front, and keeps it lit. Gives the player and its state. */
 export function useListenPlayer(questions) {

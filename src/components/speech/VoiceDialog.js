@@ -64,7 +64,9 @@ export function VoiceDialog({ tag, onClose }) {
 
   function emptyMessage() {
     if (voices.length > 0) return t('speech.voices.noMatch');
-    return isListed ? noticeMessage({ kind: 'missingVoice', lang: tag }) : t('speech.voices.loading');
+    return isListed
+      ? noticeMessage({ kind: 'missingVoice', lang: tag })
+      : t('speech.voices.loading');
   }
 
   const automatic = (

@@ -25,7 +25,9 @@ function LanguageVoice({ tag, onOpen }) {
 
   function voiceName() {
     if (!voice) return t(isLoading ? 'speech.voices.loading' : 'speech.voices.none');
-    return voice.id === pickedId ? voice.name : t('speech.voices.automaticAs', { name: voice.name });
+    return voice.id === pickedId
+      ? voice.name
+      : t('speech.voices.automaticAs', { name: voice.name });
   }
 
   return (
