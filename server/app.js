@@ -7,6 +7,7 @@ import { Refusal } from '../src/rules/Refusal.js';
 import { MINUTE } from '../src/rules/time.js';
 import { api } from './api.js';
 import { readEpoch } from './database/epoch.js';
+import { closeGracefully } from './http/closeGracefully.js';
 import { sendError } from './http/errors.js';
 import { loggerOptions } from './http/logger.js';
 import { validatorCompiler } from './http/schemas.js';
@@ -20,6 +21,7 @@ export async function buildApp({ db, now = Date.now, ...settings }) {
     // Long enough to send the largest video over a poor connection.
     requestTimeout: 15 * MINUTE,
     trustProxy,
+    forceCloseConnections: false,
     logger: logLevel && loggerOptions({ level: logLevel, stream: logStream }),
     frameworkErrors: sendError,
   });
@@ -27,6 +29,7 @@ export async function buildApp({ db, now = Date.now, ...settings }) {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  closeGracefully(app);
 
   if (allowedOrigins.length > 0) {
     const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];

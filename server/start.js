@@ -6,8 +6,6 @@ import { prepareDataFolder } from './dataFolder.js';
 import { OperatorError } from './OperatorError.js';
 import { DEFAULT_HOST, DEFAULT_PORT } from './settings.js';
 
-const CLOSE_GRACE_MS = 5000;
-
 async function listen(app, { host, port }) {
   try {
     await app.listen({ host, port });
@@ -30,9 +28,7 @@ export async function startServer({ host = DEFAULT_HOST, port = DEFAULT_PORT, ..
   let app;
 
   async function close() {
-    const cutOff = setTimeout(() => app.server.closeAllConnections(), CLOSE_GRACE_MS);
     await app?.close();
-    clearTimeout(cutOff);
     await db.destroy();
   }
 

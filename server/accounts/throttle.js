@@ -45,7 +45,13 @@ export async function countAttempt(request, action, account) {
 
   const addressBucket = bucketOf(action, 'address', normalizeIP(request.ip));
   await spend(db, addressBucket, ALLOWANCES.address, now);
-  if (account) await spend(db, bucketOf(action, 'account', account), ALLOWANCES.account, now);
+  try {
+    if (account) await spend(db, bucketOf(action, 'account', account), ALLOWANCES.account, now);
+  } catch (error) {
+    // One locked-out pupil who keeps trying must not lock out the class.
+    await refund(db, addressBucket);
+    throw error;
+  }
 
   return async () => {
     await refund(db, addressBucket);

@@ -26,7 +26,7 @@ export async function requireCourse(db, id, extras) {
   return course;
 }
 
-function toRow({ id, title, subject, description, premium = false, items }) {
+function toRow({ id, title, subject, description, premium, items }) {
   const content = { title, subject, description, premium: Number(premium), items: JSON.stringify(items) };
   const preview = items
     .slice(0, PREVIEW_ITEMS)
@@ -57,10 +57,9 @@ function upsert(db, course, { bundled, changes, onlyIf = sql`true` }) {
     .execute();
 }
 
-/** Publishes for staff. A course that does not say whether it is premium stays as it was. */
+/** Publishes for staff. From then on, a bundled course of that id no longer replaces it. */
 export async function publishCourse(db, course) {
-  const premium = course.premium ?? (await findCourse(db, course.id))?.premium;
-  await upsert(db, { ...course, premium }, { bundled: 0, changes: { bundled: 0, published: 1 } });
+  await upsert(db, course, { bundled: 0, changes: { bundled: 0, published: 1 } });
   return findCourse(db, course.id);
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../../src/rules/limits.js';
-import { courseId } from '../../src/rules/submissions.js';
+import { slug } from '../../src/rules/submissions.js';
 import {
   collectionContent,
   itemContent,
@@ -10,7 +10,7 @@ import {
 
 const SUBJECT_LENGTH = 40;
 
-const courseItem = itemContent.safeExtend({ id: z.string('required').regex(/^[\w-]{1,40}$/, 'id') });
+const courseItem = itemContent.safeExtend({ id: slug });
 
 /** Items take the course's languages unless they name their own. */
 function spreadLanguages(course) {
@@ -30,9 +30,9 @@ function refuseRepeatedIds(items, context) {
 export const courseFile = z.preprocess(
   spreadLanguages,
   collectionContent.extend({
-    id: courseId,
+    id: slug,
     subject: requiredText(SUBJECT_LENGTH),
-    premium: z.boolean('boolean').optional(),
+    premium: z.boolean('boolean').default(false),
     promptLang: languageTag.optional(),
     answerLang: languageTag.optional(),
     items: z

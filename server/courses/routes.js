@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { missingTier } from '../../src/rules/plans.js';
 import { Refusal } from '../../src/rules/Refusal.js';
-import { courseId } from '../../src/rules/submissions.js';
+import { slug } from '../../src/rules/submissions.js';
 import { readPlanStatus } from '../plans/entitlements.js';
 import { listCourses, requireCourse } from './catalog.js';
 
-const params = z.object({ id: courseId });
+const params = z.object({ id: slug });
 
 const summary = z.object({
   id: z.string(),

@@ -41,6 +41,7 @@ export async function webApp(app, { webRoot }) {
   });
   await app.register(fastifyStatic, {
     root,
+    dotfiles: 'ignore',
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, file) {

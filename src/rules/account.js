@@ -11,6 +11,9 @@ export const ACCOUNT_LIMITS = {
   ttsRate: { min: 0.5, max: 2 },
 };
 
+// Loose on purpose: no mail is sent, so this only has to catch a slip.
+const EMAIL = /^[^\s\p{C}@]{1,64}@(?:[^\s\p{C}@.,]{1,63}\.){1,8}[^\s\p{C}@.,]{2,63}$/u;
+
 // A name is shown to other players, so it may not break a line or turn the text around it.
 const CONTROLS = /[\p{Cc}\p{Zl}\p{Zp}\u202a-\u202e\u2066-\u2069]/u;
 const VISIBLE = /[\p{L}\p{N}\p{P}\p{S}]/u;
@@ -20,9 +23,7 @@ const atLeast = (limit) => [
   { error: 'tooShort', params: { limit } },
 ];
 
-export const email = requiredText(ACCOUNT_LIMITS.emailLength)
-  .toLowerCase()
-  .regex(z.regexes.unicodeEmail, 'email');
+export const email = requiredText(ACCOUNT_LIMITS.emailLength).toLowerCase().regex(EMAIL, 'email');
 
 /** Spaces count in a password. Its Unicode form does not, since keyboards differ in that. */
 const typedPassword = z

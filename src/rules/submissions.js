@@ -16,10 +16,11 @@ const CLOCK_LEEWAY = MINUTE;
 const recordId = z.string('required').regex(/^[\w.:-]{1,100}$/, 'id');
 const time = z.int('required').positive('outOfRange');
 
-export const courseId = z.string('required').regex(/^[a-z0-9][a-z0-9-]{0,39}$/, 'id');
+/** The id of a course, or of an item within its course. */
+export const slug = z.string('required').regex(/^[a-z0-9][a-z0-9-]{0,39}$/, 'id');
 
 export const boardAddress = z.object({
-  courseId,
+  courseId: slug,
   mode: z.enum(MODE_IDS, 'unknown'),
   period: z.enum(['week', 'all'], 'unknown'),
 });

@@ -1,0 +1,55 @@
+import { OperatorError } from '../../server/OperatorError.js';
+import { readSettings } from '../../server/settings.js';
+import { dataOption, withDatabase } from './storage.js';
+
+const AFTER_RESTORE = 'Every device will sign in again, and then send all that it holds.';
+
+function embeddedDataDir(options, advice) {
+  const { dataDir, databaseUrl } = readSettings(options);
+  if (databaseUrl) throw new OperatorError(`DATABASE_URL selects PostgreSQL: ${advice}`);
+  return dataDir;
+}
+
+async function backup(folder, options) {
+  const dataDir = embeddedDataDir(options, 'use pg_dump, and copy the data folder for the media.');
+  const { BACKUP_DAYS, createBackup } = await import('../../server/backups.js');
+  const { path, expired } = await createBackup(dataDir, folder);
+  console.log(`Saved ${path}`);
+  for (const name of expired)
+    console.log(`Removed ${name}, which was over ${BACKUP_DAYS} days old.`);
+}
+
+async function restore(path, options) {
+  const dataDir = embeddedDataDir(options, 'use pg_restore, then `flashcard-study new-epoch`.');
+  const { restoreBackup } = await import('../../server/backups.js');
+  console.log(`Restored ${await restoreBackup(path, dataDir, options)}\n${AFTER_RESTORE}`);
+}
+
+async function newEpoch(options) {
+  const { startNewEpoch } = await import('../../server/database/epoch.js');
+  await withDatabase(options, startNewEpoch);
+  console.log(AFTER_RESTORE);
+}
+
+export function addBackups(program) {
+  program
+    .command('backup')
+    .description('back up the embedded database and the media, and remove backups over 30 days old')
+    .argument('<folder>', 'where backups are kept')
+    .addOption(dataOption())
+    .action(backup);
+  program
+    .command('restore')
+    .description('restore the embedded database and the media, with the server stopped')
+    .argument('<backup>', 'a backup, or a folder of backups for its newest')
+    .option('--replace', 'overwrite the database and the media that are there')
+    .addOption(dataOption())
+    .action(restore);
+  program
+    .command('new-epoch')
+    .description(
+      'after restoring PostgreSQL: sign out every device and have it send its data again',
+    )
+    .addOption(dataOption())
+    .action(newEpoch);
+}

@@ -1,0 +1,132 @@
+import { existsSync } from 'node:fs';
+import { copyFile, cp, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { DAY } from '../src/rules/time.js';
+import { startNewEpoch } from './database/epoch.js';
+import { openDatabase } from './database/openDatabase.js';
+import { databaseFile, mediaFolder, prepareDataFolder } from './dataFolder.js';
+import { OperatorError } from './OperatorError.js';
+
+// A backup is a folder laid out like the data folder, and named after the time it was made.
+
+/** A deleted account has to be gone within 30 days, from the backups too. */
+export const BACKUP_DAYS = 30;
+
+const BACKUP_NAME = /^flashcard-backup-\d{8}T\d{9}Z$/;
+const nameAt = (time) => `flashcard-backup-${new Date(time).toISOString().replace(/[-:.]/g, '')}`;
+const remove = (path) => rm(path, { recursive: true, force: true });
+
+async function backupsIn(folder) {
+  const names = existsSync(folder) ? await readdir(folder) : [];
+  return names.filter((name) => BACKUP_NAME.test(name)).sort();
+}
+
+function withSqlite(file, options, work) {
+  const database = new Database(file, { fileMustExist: true, ...options });
+  try {
+    return work(database);
+  } finally {
+    database.close();
+  }
+}
+
+/** A running server may delete a file between its listing and its copy, so the copy starts over. */
+async function copyMedia(from, to, triesLeft = 5) {
+  if (!existsSync(mediaFolder(from))) return;
+  try {
+    await cp(mediaFolder(from), mediaFolder(to), { recursive: true, force: false });
+  } catch (error) {
+    if (error.code !== 'ENOENT' || triesLeft === 0) throw error;
+    await copyMedia(from, to, triesLeft - 1);
+  }
+}
+
+/** Work is done in a folder of its own, so that a failure leaves nothing that looks finished. */
+async function inStagingFolder(parent, work) {
+  const staging = await mkdtemp(join(parent, '.unfinished-'));
+  try {
+    await work(staging);
+  } finally {
+    await remove(staging);
+  }
+}
+
+/** Adds a backup to `folder`, with the server running or not, and removes the expired ones there. */
+export async function createBackup(dataDir, folder, now = Date.now()) {
+  const source = databaseFile(dataDir);
+  if (!existsSync(source)) throw new OperatorError(`There is no database in ${dataDir}.`);
+  await mkdir(folder, { recursive: true });
+  const path = join(folder, nameAt(now));
+  await inStagingFolder(folder, async (staging) => {
+    withSqlite(source, {}, (database) =>
+      database.prepare('VACUUM INTO ?').run(databaseFile(staging)),
+    );
+    await copyMedia(dataDir, staging);
+    await rename(staging, path);
+  });
+
+  const expired = (await backupsIn(folder)).filter(
+    (name) => name <= nameAt(now - BACKUP_DAYS * DAY),
+  );
+  for (const name of expired) await remove(join(folder, name));
+  return { path, expired };
+}
+
+async function findBackup(path) {
+  const newest = (await backupsIn(path)).at(-1);
+  const backup = newest ? join(path, newest) : path;
+  if (!existsSync(databaseFile(backup))) throw new OperatorError(`There is no backup in ${path}.`);
+  return backup;
+}
+
+function isSound(file) {
+  try {
+    return withSqlite(
+      file,
+      {},
+      (database) =>
+        database.pragma('quick_check', { simple: true }) === 'ok' &&
+        database.prepare('SELECT epoch FROM history').get() !== undefined,
+    );
+  } catch {
+    return false;
+  }
+}
+
+/** SQLite leaves its write-ahead mode only when nobody else has the database open. */
+function isInUse(file) {
+  try {
+    withSqlite(file, { timeout: 0 }, (database) => database.pragma('journal_mode = DELETE'));
+    return false;
+  } catch (error) {
+    // Any other error means a missing or damaged database, which is what a restore is for.
+    return error.code === 'SQLITE_BUSY';
+  }
+}
+
+/** Restores a backup, or the newest in a folder of them, under a new epoch. Gives its path. */
+export async function restoreBackup(path, dataDir, { replace = false } = {}) {
+  const backup = await findBackup(path);
+  const target = databaseFile(dataDir);
+  if (existsSync(target) && !replace) {
+    throw new OperatorError(`${dataDir} already has a database. Add --replace to overwrite it.`);
+  }
+  await prepareDataFolder(dataDir);
+
+  await inStagingFolder(dataDir, async (staging) => {
+    await copyFile(databaseFile(backup), databaseFile(staging));
+    if (!isSound(databaseFile(staging)))
+      throw new OperatorError(`The backup ${backup} is damaged.`);
+    const db = await openDatabase({ dataDir: staging });
+    await startNewEpoch(db).finally(() => db.destroy());
+    await mkdir(mediaFolder(staging));
+    await copyMedia(backup, staging);
+
+    if (isInUse(target)) throw new OperatorError(`Stop the server that is using ${dataDir} first.`);
+    for (const old of [`${target}-wal`, `${target}-shm`, mediaFolder(dataDir)]) await remove(old);
+    await rename(mediaFolder(staging), mediaFolder(dataDir));
+    await rename(databaseFile(staging), target);
+  });
+  return backup;
+}

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { mkdirSync, readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { test } from 'node:test';
+import { DAY } from '../src/rules/time.js';
+import { createBackup, restoreBackup } from './backups.js';
+import { databaseFile, userMediaFolder } from './dataFolder.js';
+import { fillAccount, push } from './testing/fixtures.js';
+import { PASSWORD, startTestServer, temporaryFolder } from './testing/harness.js';
+
+async function backedUpServer(t) {
+  const server = await startTestServer(t);
+  const user = await server.signUp();
+  await fillAccount(user, server.clock.now());
+  const media = userMediaFolder(server.dataDir, user.id);
+  mkdirSync(media, { recursive: true });
+  writeFileSync(join(media, 'picture'), 'bytes');
+  const folder = temporaryFolder();
+  const { path } = await createBackup(server.dataDir, folder);
+  return { server, user, media, folder, path };
+}
+
+test('a restore brings back the rows and files of a running server, under a new epoch', async (t) => {
+  const { server, user, media, folder } = await backedUpServer(t);
+  const before = (await push(user)).body;
+  const latecomer = await server.signUp();
+  writeFileSync(join(media, 'later'), 'bytes');
+  await server.close();
+
+  await restoreBackup(folder, server.dataDir, { replace: true });
+  const { request } = await startTestServer(t, server.storage);
+  const signIn = ({ email }) =>
+    request('POST', '/api/auth/sign-in', { body: { email, password: PASSWORD } });
+  assert.equal((await request('GET', '/api/account', { token: user.token })).status, 401);
+  assert.equal((await signIn(latecomer)).body.code, 'wrongCredentials');
+
+  const { token, account } = (await signIn(user)).body;
+  const after = (await request('POST', '/api/sync', { token, body: { epoch: null, cursor: 0 } }))
+    .body;
+  assert.equal(account.plan, 'study');
+  assert.notEqual(after.epoch, before.epoch);
+  assert.deepEqual([after.items, after.progress], [before.items, before.progress]);
+  assert.deepEqual(readdirSync(media), ['picture']);
+  assert.equal(readFileSync(join(media, 'picture'), 'utf8'), 'bytes');
+});
+
+test('a restore changes nothing unasked, under a running server, or from a damaged backup', async (t) => {
+  const { server, user, path } = await backedUpServer(t);
+  const replace = { replace: true };
+  await assert.rejects(restoreBackup(path, server.dataDir), /Add --replace/);
+  await assert.rejects(restoreBackup(path, server.dataDir, replace), /Stop the server/);
+  await assert.rejects(
+    restoreBackup(temporaryFolder(), server.dataDir, replace),
+    /There is no backup/,
+  );
+  await server.close();
+  for (const size of [50_000, 0]) {
+    truncateSync(databaseFile(path), size);
+    await assert.rejects(restoreBackup(path, server.dataDir, replace), /is damaged/);
+  }
+
+  assert.deepEqual(readdirSync(server.dataDir).sort(), ['media', 'study.db']);
+  const { request } = await startTestServer(t, server.storage);
+  assert.equal((await request('GET', '/api/account', { token: user.token })).status, 200);
+});
+
+test('a restore replaces a damaged database', async (t) => {
+  const { path, user } = await backedUpServer(t);
+  const dataDir = temporaryFolder();
+  writeFileSync(databaseFile(dataDir), 'noise '.repeat(1000));
+  await restoreBackup(path, dataDir, { replace: true });
+  const { db } = await startTestServer(t, { dataDir });
+  assert.deepEqual(await db.selectFrom('users').select('id').execute(), [{ id: user.id }]);
+});
+
+test('a backup removes those that are 30 days old, and nothing else', async (t) => {
+  const { dataDir } = await startTestServer(t);
+  const folder = temporaryFolder();
+  writeFileSync(join(folder, 'a-note.txt'), '');
+  const names = [];
+  for (const day of [0, 1, 30]) {
+    names.push(basename((await createBackup(dataDir, folder, Date.UTC(2030, 0) + day * DAY)).path));
+  }
+  assert.deepEqual(readdirSync(folder).sort(), ['a-note.txt', names[1], names[2]]);
+});
