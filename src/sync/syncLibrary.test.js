@@ -1,0 +1,186 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startTestServer } from '../../server/testing/harness.js';
+import { NEVER_SEEN } from '../rules/leitner.js';
+import { LIMITS } from '../rules/limits.js';
+import { countRows } from '../rules/syncRows.js';
+import { DAY, MINUTE } from '../rules/time.js';
+import { countPending, listRefused } from '../storage/syncQueue.js';
+import { addCollection, numberedItems, testItem } from '../storage/testing/testLibrary.js';
+import { syncLibrary } from './syncLibrary.js';
+import { backUpRows } from './testing/backUpRows.js';
+import { RECOVERED, syncInTurn, testDevice } from './testing/testDevice.js';
+
+/** Two synced devices of one account, which share a collection of three items. */
+async function twoDevices(t) {
+  const server = await startTestServer(t);
+  const user = await server.signUp();
+  const [phone, tablet] = [await testDevice(server, user), await testDevice(server, user)];
+  const collectionId = await addCollection(phone.library, numberedItems(3));
+  await syncInTurn(phone, tablet);
+  const itemIds = (await phone.library.items.list(collectionId)).map(({ id }) => id);
+  return { server, user, phone, tablet, collectionId, itemIds };
+}
+
+const ask = ({ library }, query) => library.scope.read((sql) => query(sql, library.ownerId));
+
+test('every field of an item reaches the other device, and both call it synced', async (t) => {
+  const { phone, tablet, collectionId } = await twoDevices(t);
+  const id = await phone.library.items.add(collectionId, {
+    ...testItem('città "vecchia" 🏛', 'old\\town', { distractors: ['12', 'null'] }),
+    promptSayAs: 'cittah',
+    answerSayAs: 'old town',
+    mediaType: 'image',
+    mediaId: 'picture-1',
+  });
+  const saved = await phone.library.items.get(id);
+  assert.equal(saved.syncState, 'pending');
+  await syncInTurn(phone, tablet);
+  for (const { library } of [phone, tablet]) {
+    assert.deepEqual(await library.items.get(id), { ...saved, syncState: 'synced' });
+  }
+});
+
+test('fixing a typo on one device keeps the box earned on another, and undo travels', async (t) => {
+  const { phone, tablet, itemIds } = await twoDevices(t);
+  const [id] = itemIds;
+  await phone.library.progress.recordAnswer(id, true);
+  await tablet.library.items.update(id, testItem('fixed', 'word'));
+  await syncInTurn(phone, tablet, phone);
+  for (const { library } of [phone, tablet]) {
+    const { prompt, box } = await library.items.get(id);
+    assert.deepEqual({ prompt, box }, { prompt: 'fixed', box: 1 });
+  }
+  await phone.library.progress.restore(id, NEVER_SEEN);
+  await syncInTurn(phone, tablet);
+  assert.deepEqual(await tablet.library.progress.get(id), NEVER_SEEN);
+});
+
+test('an edit made during a push stays pending, and goes in the next request', async (t) => {
+  const { phone, tablet, itemIds } = await twoDevices(t);
+  await phone.library.items.update(itemIds[0], testItem('first', 'word'));
+  phone.network = async (body, send) => {
+    phone.network = (next, sendNext) => sendNext();
+    await phone.library.items.update(itemIds[0], testItem('second', 'word'));
+    return send();
+  };
+  await syncInTurn(phone, tablet);
+  assert.equal((await tablet.library.items.get(itemIds[0])).prompt, 'second');
+});
+
+test('a clock a day ahead is corrected, and its edits are stamped again', async (t) => {
+  const { server, user, phone } = await twoDevices(t);
+  const early = await testDevice(server, user, { now: () => Date.now() + DAY });
+  const id = await addCollection(early.library, numberedItems(2), 'From tomorrow');
+  await syncInTurn(early, phone);
+  const items = await phone.library.items.list(id);
+  assert.equal(items.length, 2);
+  assert.ok(items.every(({ updatedAt }) => updatedAt <= Date.now()));
+  const reopened = await early.open(user.id);
+  assert.ok(Math.abs(reopened.clock.offset + DAY) < MINUTE);
+});
+
+test('deleting a collection is final, and unsent items move to Recovered items', async (t) => {
+  const { phone, tablet, collectionId, itemIds } = await twoDevices(t);
+  await phone.library.collections.remove(collectionId);
+  await phone.sync();
+  await tablet.library.collections.update(collectionId, { title: 'Renamed later' });
+  await tablet.library.progress.recordAnswer(itemIds[0], true);
+  const added = await tablet.library.items.add(collectionId, testItem('nuovo', 'new'));
+  await tablet.library.progress.recordAnswer(added, true);
+  await syncInTurn(tablet, phone);
+
+  assert.deepEqual(phone.rows(), tablet.rows());
+  const [recovered, ...others] = await phone.library.collections.list();
+  assert.deepEqual([recovered.title, others], [RECOVERED, []]);
+  assert.deepEqual(
+    phone.rows().items.map(({ prompt, box }) => [prompt, box]),
+    [['nuovo', 1]],
+  );
+  assert.equal(phone.rows().progress.length, 1);
+});
+
+test('after a restore, devices push again what the server lost, deletions included', async (t) => {
+  const { server, user, phone, tablet, collectionId } = await twoDevices(t);
+  const restore = await backUpRows(server, user);
+  const laterId = await addCollection(tablet.library, numberedItems(2), 'After the backup');
+  await tablet.sync();
+  await phone.library.collections.remove(collectionId);
+  await phone.sync();
+  await restore();
+
+  const newcomer = await testDevice(server, user);
+  await syncInTurn(phone, tablet, newcomer);
+  const collections = await newcomer.library.collections.list();
+  assert.deepEqual(
+    collections.map(({ id }) => id),
+    [laterId],
+  );
+  assert.equal(newcomer.rows().items.length, 2);
+});
+
+test('a bad row is refused alone, listed, and sent again once it is edited', async (t) => {
+  const { phone, tablet, collectionId, itemIds } = await twoDevices(t);
+  const [bad, good] = itemIds;
+  await phone.library.items.update(bad, testItem('bad', 'word'));
+  await phone.library.items.update(good, testItem('good', 'word'));
+  phone.connection.raw.prepare("UPDATE items SET prompt_lang = '?' WHERE id = ?").run(bad);
+  await syncInTurn(phone, tablet);
+  assert.equal((await tablet.library.items.get(good)).prompt, 'good');
+  assert.equal(await ask(phone, countPending), 0);
+  assert.deepEqual(await ask(phone, listRefused), [
+    { kind: 'items', id: bad, collectionId, label: 'bad', code: 'invalid' },
+  ]);
+
+  await phone.library.items.update(bad, testItem('mended', 'word'));
+  await syncInTurn(phone, tablet);
+  assert.deepEqual(await ask(phone, listRefused), []);
+  assert.deepEqual(phone.rows(), tablet.rows());
+});
+
+test('the longest items go in requests below the size limit', async (t) => {
+  const { phone, tablet } = await twoDevices(t);
+  // JSON spends six bytes on each of these characters.
+  const long = (letter) => '\u0001'.repeat(LIMITS.textLength - 1) + letter;
+  const item = testItem(long('p'), long('a'), {
+    distractors: ['x', 'y', 'z'].map(long),
+    promptSayAs: long('p'),
+    answerSayAs: long('a'),
+  });
+  await addCollection(phone.library, Array(400).fill(item));
+  await syncInTurn(phone, tablet);
+  assert.equal(tablet.rows().items.length, 403);
+  for (const body of phone.requests) {
+    assert.ok(Buffer.byteLength(JSON.stringify(body)) < LIMITS.requestBytes);
+  }
+});
+
+test('a long sync goes in pages, and reports rising progress both ways', async (t) => {
+  const { phone, tablet } = await twoDevices(t);
+  await addCollection(phone.library, numberedItems(1999));
+  for (const device of [phone, tablet]) {
+    const shares = [];
+    await syncLibrary({ ...device.context, onProgress: (share) => shares.push(share) });
+    assert.deepEqual(shares, [0.25, 0.5, 0.75]);
+  }
+  assert.deepEqual(phone.requests.slice(1).map(countRows), [500, 500, 500, 500]);
+  assert.deepEqual(phone.rows(), tablet.rows());
+});
+
+test('one device keeps a cursor and a queue for each account', async (t) => {
+  const { server, phone, collectionId } = await twoDevices(t);
+  await phone.library.items.add(collectionId, testItem('private', 'unsent'));
+  const sibling = await server.signUp();
+  const siblingsOwn = await testDevice(server, sibling);
+  await addCollection(siblingsOwn.library, numberedItems(1), 'Sibling');
+  await siblingsOwn.sync();
+
+  const library = await phone.open(sibling.id);
+  await syncLibrary({ library, api: siblingsOwn.api });
+  assert.deepEqual(siblingsOwn.requests.at(-1), { epoch: null, cursor: 0 });
+  assert.deepEqual(
+    (await library.collections.list()).map(({ title }) => title),
+    ['Sibling'],
+  );
+  assert.equal(await ask(phone, countPending), 1);
+});

@@ -1,0 +1,23 @@
+import { issueToken } from '../../../server/accounts/tokens.js';
+import { startNewEpoch } from '../../../server/database/epoch.js';
+
+const TABLES = ['syncCounters', 'collections', 'items', 'progress'];
+
+/** Copies a user's rows. The function that it gives restores them, and signs the user in again. */
+export async function backUpRows({ db }, user) {
+  const saved = new Map();
+  for (const table of TABLES) {
+    saved.set(
+      table,
+      await db.selectFrom(table).selectAll().where('userId', '=', user.id).execute(),
+    );
+  }
+  return async () => {
+    for (const [table, rows] of saved) {
+      await db.deleteFrom(table).where('userId', '=', user.id).execute();
+      if (rows.length > 0) await db.insertInto(table).values(rows).execute();
+    }
+    await startNewEpoch(db);
+    user.token = await issueToken(db, user.id, Date.now());
+  };
+}
