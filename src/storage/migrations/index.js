@@ -1,4 +1,5 @@
 import library from './001-library.js';
+import media from './002-media.js';
 
 // A migration's number is its place here. Once released, it never changes: add another.
-export const MIGRATIONS = [library];
+export const MIGRATIONS = [library, media];
