@@ -1,0 +1,56 @@
+import { Refusal } from '../rules/Refusal.js';
+import { MINUTE } from '../rules/time.js';
+import { createTransport } from './createTransport.js';
+
+const LONGEST_TRANSFER = 15 * MINUTE;
+
+function toRefusal({ status, body }) {
+  try {
+    const { code, details } = JSON.parse(body);
+    if (typeof code === 'string') return new Refusal(code, details);
+  } catch {
+    // The answer came from something in between, such as a proxy.
+  }
+  return new Refusal(status === 413 ? 'tooLarge' : 'offline');
+}
+
+/** The server's media calls. `files` moves the bytes, so that on a phone they never enter JavaScript. */
+export function createMediaApi({ baseUrl, getToken, files }) {
+  const send = createTransport({ baseUrl, getToken });
+
+  /** Calls `work(url, { headers, signal })`, and gives up on a transfer that has stalled. */
+  async function transfer(id, signal, work) {
+    const url = `${baseUrl.replace(/\/+$/, '')}/api/media/files/${encodeURIComponent(id)}`;
+    const headers = { Authorization: `Bearer ${await getToken()}` };
+    const ending = new AbortController();
+    const end = () => ending.abort();
+    const timer = setTimeout(end, LONGEST_TRANSFER);
+    if (signal.aborted) end();
+    signal.addEventListener('abort', end);
+    try {
+      return await work(url, { headers, signal: ending.signal });
+    } finally {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', end);
+    }
+  }
+
+  return {
+    reconcile: (options) => send({ method: 'POST', path: '/media/reconcile', body: {} }, options),
+    lookUp: (ids, options) =>
+      send({ method: 'POST', path: '/media/lookup', body: { ids } }, options),
+
+    upload: ({ id, name }, { signal }) =>
+      transfer(id, signal, async (url, request) => {
+        const headers = { ...request.headers, 'Content-Type': 'application/octet-stream' };
+        const reply = await files.upload(name, url, { ...request, headers });
+        if (reply.status !== 204) throw toRefusal(reply);
+      }),
+
+    download: ({ id, name, bytes }, { signal }) =>
+      transfer(id, signal, async (url, request) => {
+        // A hotel's sign-in page answers 200 too.
+        if ((await files.download(name, url, request)) !== bytes) throw new Refusal('offline');
+      }),
+  };
+}

@@ -1,0 +1,86 @@
+import { createStore } from 'zustand/vanilla';
+import { MINUTE } from '../rules/time.js';
+import { createRetriedTask } from './createRetriedTask.js';
+import { downloadAbsent, uploadMissing } from './mediaTransfers.js';
+
+const DELAYS = { afterChange: 300, firstRetry: 2000, longestRetry: 5 * MINUTE };
+
+/**
+ * Removes a library's unused files and, given an `api`, sends and fetches the rest, from now until
+ * `stop()`. It only follows what row sync has done, so rows never wait for a file. `status` holds
+ * `refused`: why each file that stays on this device does, by id.
+ */
+export function createMediaUpkeep({ library, store, api, syncStore, delays = DELAYS }) {
+  const media = store.openFor(library.ownerId);
+  const status = createStore(() => ({ refused: {} }));
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const context = { media, api, signal, status, heldIds: store.heldIds };
+  const task = (work) => createRetriedTask(work, { signal, delays });
+
+  const uploads = task(async () => api && uploadMissing(context));
+  const downloads = task(async () => api && downloadAbsent(context));
+
+  let marks = { used: null, shared: null };
+  let hasSwept = false;
+  let mayHaveUnused = true;
+  let isWoken = false;
+  let timer = null;
+
+  // Runs after every answer while studying, so unless media changed it reads one index and ends.
+  const checks = task(async () => {
+    if (!hasSwept) await store.sweep();
+    hasSwept = true;
+    const before = marks;
+    marks = await media.readMarks();
+    if (marks.shared !== before.shared || (isWoken && marks.shared)) uploads.run();
+    if (marks.used !== before.used || isWoken) downloads.run();
+    isWoken = false;
+    if (marks.used === before.used && !mayHaveUnused) return;
+    mayHaveUnused = false;
+    await media.removeUnused();
+  });
+
+  function checkSoon() {
+    timer ??= setTimeout(() => {
+      timer = null;
+      checks.run();
+    }, delays.afterChange);
+  }
+
+  const settled = () => Promise.all([checks, uploads, downloads].map((each) => each.settled()));
+
+  /** Tries at once whatever is waiting. Resolves when that try is over, however it went. */
+  function wake() {
+    isWoken = true;
+    return checks.run().then(settled);
+  }
+
+  let wasCutOff = false;
+  const subscriptions = [
+    library.subscribe(checkSoon),
+    store.subscribe(({ kind }) => {
+      if (kind !== 'released') return;
+      mayHaveUnused = true;
+      checkSoon();
+    }),
+    syncStore?.subscribe(({ status: rows }) => {
+      if (rows === 'idle' && wasCutOff) wake();
+      if (rows !== 'syncing') wasCutOff = rows !== 'idle';
+    }),
+  ];
+  checks.run();
+
+  return {
+    status,
+    wake,
+
+    /** Ends any transfer. Resolves when the upkeep is done with the database and the files. */
+    async stop() {
+      stopping.abort();
+      clearTimeout(timer);
+      subscriptions.forEach((unsubscribe) => unsubscribe?.());
+      await settled();
+    },
+  };
+}
