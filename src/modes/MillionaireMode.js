@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../components/Button.js';
+import { CardDetails } from '../components/study/CardDetails.js';
+import { CardFrame } from '../components/study/CardFrame.js';
+import { OptionList } from '../components/study/OptionList.js';
+import { StudyLayout } from '../components/study/StudyLayout.js';
+import { Verdict } from '../components/study/Verdict.js';
+import { useScreenAwake } from '../platform/keepAwake.js';
+import { useKeys } from '../state/useKeys.js';
+import { useWindowShape } from '../state/useWindowShape.js';
+import { layout } from '../styles/layout.js';
+import { Ladder } from './Ladder.js';
+
+const LIFELINE_ICONS = { fiftyFifty: 'circle-half-full', skip: 'skip-next' };
+
+function Lifelines({ session, lifelines }) {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.row}>
+      {Object.entries(LIFELINE_ICONS).map(([name, icon]) => (
+        <Button
+          key={name}
+          kind={lifelines[name] ? 'secondary' : 'outline'}
+          icon={icon}
+          label={t(`games.millionaire.${name}`)}
+          disabled={!lifelines[name]}
+          onPress={session[name]}
+          style={layout.fill}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function MillionaireMode({ session, state, narrator }) {
+  const { t } = useTranslation();
+  const { isShort } = useWindowShape();
+  useScreenAwake(true);
+  useKeys({ f: session.fiftyFifty, k: session.skip });
+
+  const lifelines = <Lifelines session={session} lifelines={state.lifelines} />;
+  return (
+    <>
+      <Ladder state={state} />
+      <StudyLayout
+        tallControls
+        card={<CardFrame key={state.turn} side={state.question.prompt} />}
+        details={<CardDetails state={state} narrator={narrator} />}
+        controls={
+          <>
+            {!isShort && lifelines}
+            <OptionList state={state} onChoose={session.choose} />
+            <Verdict
+              outcome={state.outcome}
+              onContinue={session.next}
+              keyHint={!isShort && t('games.millionaire.keys')}
+            >
+              {isShort && lifelines}
+            </Verdict>
+          </>
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { AppText } from '../components/AppText.js';
+import { SpokenText } from '../components/study/SpokenText.js';
+import { layout } from '../styles/layout.js';
+import { styles } from '../styles/modes/MissNote.styles.js';
+
+/** Why a question was lost, and its right answer. */
+export function MissNote({ state: { mode, outcome }, style }) {
+  const { t } = useTranslation();
+  const { answer } = outcome.question;
+  return (
+    <ScrollView
+      nestedScrollEnabled
+      style={[styles.note, style]}
+      contentContainerStyle={styles.content}
+    >
+      <AppText variant="caption" tone="text" style={layout.centreText}>
+        {t(outcome.kind === 'crashed' ? `games.${mode}.crashed` : `games.missed.${outcome.kind}`)}
+      </AppText>
+      <SpokenText
+        testID="answer"
+        variant={answer.text.length > 60 ? 'figure' : 'heading'}
+        tone="right"
+        side={answer}
+        speechKey="answer"
+        style={layout.centreText}
+      />
+    </ScrollView>
+  );
+}

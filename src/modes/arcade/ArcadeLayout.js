@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { CardDetails } from '../../components/study/CardDetails.js';
+import { CardFrame } from '../../components/study/CardFrame.js';
+import { useWindowShape } from '../../state/useWindowShape.js';
+import { layout } from '../../styles/layout.js';
+import { styles } from '../../styles/modes/Arcade.styles.js';
+import { MissNote } from '../MissNote.js';
+import { AnswerKey } from './AnswerKey.js';
+import { ArcadeFooter } from './ArcadeFooter.js';
+
+const CARD_HEIGHTS = [
+  [14, 92],
+  [40, 116],
+  [Infinity, 164],
+];
+const MEDIA_HEIGHT = 110;
+const SMALLEST_FIELD_SHARE = 0.28;
+
+function cardHeightFor({ text, media }) {
+  const [, height] = CARD_HEIGHTS.find(([length]) => text.length <= length);
+  return height + (media ? MEDIA_HEIGHT : 0);
+}
+
+function Field({ state, arcade, Scene, style, children }) {
+  const { t } = useTranslation();
+  const [size, setSize] = useState(null);
+  return (
+    <View style={[styles.field, style]}>
+      <View
+        aria-hidden
+        style={styles.cover}
+        onLayout={(event) => setSize(event.nativeEvent.layout)}
+      >
+        {size?.height > 0 && (
+          <Svg width={size.width} height={size.height}>
+            <Scene
+              round={arcade.round}
+              outcome={state.outcome}
+              width={size.width}
+              height={size.height}
+            />
+          </Svg>
+        )}
+      </View>
+      {arcade.isRunning && children}
+      {arcade.miss && (
+        <View style={[styles.cover, styles.overlay]}>
+          <MissNote state={state} style={styles.miss} />
+        </View>
+      )}
+      {arcade.isHeld && (
+        <View style={[styles.cover, styles.overlay, styles.scrim]}>
+          <AppText variant="heading">{t('games.arcade.paused')}</AppText>
+          <Button icon="play" label={t('games.arcade.resume')} onPress={arcade.togglePause} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/**
+ * The reading above the field, or beside it on a screen that is wider than high. Long text scrolls
+ * and the field never does. `Scene` draws the round; the children lie over it and take touches.
+ */
+export function ArcadeLayout({ session, state, narrator, arcade, Scene, onPick, children }) {
+  const { width, height } = useWindowShape();
+  const isBeside = width > height;
+  const { prompt } = state.question;
+  return (
+    <View style={[styles.page, isBeside ? styles.beside : styles.above]}>
+      <View style={[layout.tightStack, isBeside ? layout.fill : layout.shrink]}>
+        <ScrollView
+          key={state.turn}
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          contentContainerStyle={[layout.grow, layout.tightStack]}
+        >
+          <View style={[layout.grow, { height: cardHeightFor(prompt) }]}>
+            <CardFrame side={prompt} />
+          </View>
+          <AnswerKey state={state} onPick={onPick} />
+        </ScrollView>
+        <CardDetails state={state} narrator={narrator} />
+      </View>
+      <View style={[layout.tightStack, isBeside ? layout.fill : layout.grow]}>
+        <Field
+          state={state}
+          arcade={arcade}
+          Scene={Scene}
+          style={{ minHeight: height * SMALLEST_FIELD_SHARE }}
+        >
+          {children}
+        </Field>
+        <ArcadeFooter session={session} state={state} arcade={arcade} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, size, space } from '../theme.js';
+
+export const styles = StyleSheet.create({
+  page: { flex: 1, width: '100%', paddingHorizontal: space.md, paddingBottom: space.sm },
+  above: { gap: space.sm, maxWidth: size.column, alignSelf: 'center' },
+  beside: { flexDirection: 'row', gap: space.md },
+  field: {
+    flexGrow: 1,
+    borderRadius: radius.panel,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.field,
+    overflow: 'hidden',
+    userSelect: 'none',
+  },
+  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  overlay: { alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.sm },
+  scrim: { backgroundColor: colors.scrim },
+  miss: { maxWidth: '100%' },
+  lanes: { flexDirection: 'row' },
+  lane: { flex: 1 },
+  sky: { alignItems: 'center', justifyContent: 'center', touchAction: 'none' },
+  ready: { maxWidth: '44%', textAlign: 'center' },
+  lives: { flexDirection: 'row' },
+  key: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  entry: {
+    flexGrow: 1,
+    flexBasis: '100%',
+    minHeight: size.target,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
+  halfEntry: { flexBasis: '40%' },
+  entryContent: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  entryText: { flex: 1 },
+  letter: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.gold,
+  },
+  rightLetter: { backgroundColor: colors.right },
+  wrongLetter: { backgroundColor: colors.wrong },
+});
