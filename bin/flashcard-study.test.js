@@ -72,6 +72,12 @@ describe('flashcard-study', { concurrency: 3 }, () => {
         ...{ promptLang: 'it', answerLang: 'en', promptSayAs: '', answerSayAs: '' },
       },
     ]);
+    const unnamed = await run(
+      'course',
+      'publish',
+      fileWith('birds.csv', 'id,Prompt,Answer\nowl,il gufo,the owl\n'),
+    );
+    assert.match(unnamed.stderr, /add --prompt-language/);
     const withoutIds = await run('course', 'publish', fileWith('birds.csv', 'il gufo,the owl\n'));
     assert.match(withoutIds.stderr, /needs a header with an "id" column/);
   });

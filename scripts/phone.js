@@ -12,10 +12,10 @@ async function startApi() {
   const { OperatorError } = await import('../server/OperatorError.js');
   const { DEFAULT_PORT, readSettings } = await import('../server/settings.js');
   const { startServer } = await import('../server/start.js');
-  const settings = readSettings();
-  // Expo serves the web app from a port of its own.
-  const allowedOrigins = [...settings.allowedOrigins, /^http:\/\/localhost:\d+$/];
   try {
+    const settings = readSettings();
+    // Expo serves the web app from a port of its own.
+    const allowedOrigins = [...settings.allowedOrigins, /^http:\/\/localhost:\d+$/];
     const server = await startServer({ ...settings, host, allowedOrigins, webRoot: undefined });
     console.log(
       `The API is running at ${server.url}, without HTTPS: use a network that you trust.`,

@@ -9,6 +9,8 @@ import {
   collectionRow,
   fillAccount,
   FREE_COURSE,
+  PICTURE,
+  PICTURE_ID,
   push,
   rowsMentioning,
   sessionOf,
@@ -37,6 +39,7 @@ const GOOD_BODIES = {
   'POST /api/purchases': { id: 'purchase', productId: 'premium.monthly', purchasedAt: 5 },
   'POST /api/referrals': { code: 'NOSUCH00' },
   'POST /api/sessions': sessionOf('session', 20, 5),
+  'POST /api/media/lookup': { ids: [PICTURE_ID] },
   'POST /api/sync': {
     epoch: null,
     cursor: 0,
@@ -67,8 +70,9 @@ async function listRoutes(server) {
     Object.entries(operations).map(([verb, operation]) => {
       const method = verb.toUpperCase();
       const name = `${method} ${template}`;
+      const knownId = template.includes('/media/') ? PICTURE_ID : FREE_COURSE;
       const pathWith = (value) =>
-        template.replace(/\{(\w+)\}/g, (_, key) => value ?? PARAMETERS[key] ?? FREE_COURSE);
+        template.replace(/\{(\w+)\}/g, (_, key) => value ?? PARAMETERS[key] ?? knownId);
       const takesJson = Boolean(operation.requestBody?.content['application/json']);
       assert.equal(name in GOOD_BODIES, takesJson, `${name} needs a row in GOOD_BODIES`);
       return { name, method, operation, pathWith, path: pathWith(), body: GOOD_BODIES[name] };
@@ -121,9 +125,17 @@ onEachEngine('every route', (engine) => {
   test("neither shows nor changes another user's data", async (t) => {
     const server = await engine.start(t);
     const owner = await server.signUp();
-    await fillAccount(owner, server.clock.now(), 'a private prompt');
+    await fillAccount(server, owner, 'a private prompt');
     const before = await rowsMentioning(server.db, owner.id);
-    const secrets = [owner.id, owner.email, owner.referralCode, owner.token, 'a private prompt'];
+    const secrets = [
+      owner.id,
+      owner.email,
+      owner.referralCode,
+      owner.token,
+      'a private prompt',
+      String(PICTURE),
+      'image/gif',
+    ];
 
     for (const { name, method, path, body } of await listRoutes(server)) {
       const stranger = await server.signUp();

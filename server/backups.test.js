@@ -1,20 +1,18 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { readdirSync, truncateSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
 import { DAY } from '../src/rules/time.js';
 import { createBackup, restoreBackup } from './backups.js';
 import { databaseFile, userMediaFolder } from './dataFolder.js';
-import { fillAccount, push } from './testing/fixtures.js';
+import { fillAccount, PICTURE, PICTURE_ID, push } from './testing/fixtures.js';
 import { PASSWORD, startTestServer, temporaryFolder } from './testing/harness.js';
 
 async function backedUpServer(t) {
   const server = await startTestServer(t);
   const user = await server.signUp();
-  await fillAccount(user, server.clock.now());
+  await fillAccount(server, user);
   const media = userMediaFolder(server.dataDir, user.id);
-  mkdirSync(media, { recursive: true });
-  writeFileSync(join(media, 'picture'), 'bytes');
   const folder = temporaryFolder();
   const { path } = await createBackup(server.dataDir, folder);
   return { server, user, media, folder, path };
@@ -40,8 +38,11 @@ test('a restore brings back the rows and files of a running server, under a new 
   assert.equal(account.plan, 'study');
   assert.notEqual(after.epoch, before.epoch);
   assert.deepEqual([after.items, after.progress], [before.items, before.progress]);
-  assert.deepEqual(readdirSync(media), ['picture']);
-  assert.equal(readFileSync(join(media, 'picture'), 'utf8'), 'bytes');
+  assert.deepEqual(readdirSync(media), [PICTURE_ID]);
+  assert.equal(
+    (await request('GET', `/api/media/files/${PICTURE_ID}`, { token })).body,
+    String(PICTURE),
+  );
 });
 
 test('a restore changes nothing unasked, under a running server, or from a damaged backup', async (t) => {
@@ -59,7 +60,7 @@ test('a restore changes nothing unasked, under a running server, or from a damag
     await assert.rejects(restoreBackup(path, server.dataDir, replace), /is damaged/);
   }
 
-  assert.deepEqual(readdirSync(server.dataDir).sort(), ['media', 'study.db']);
+  assert.deepEqual(readdirSync(server.dataDir).sort(), ['media', 'study.db', 'uploads']);
   const { request } = await startTestServer(t, server.storage);
   assert.equal((await request('GET', '/api/account', { token: user.token })).status, 200);
 });

@@ -1,22 +1,54 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
+import { OperatorError } from './OperatorError.js';
 
 export const DEFAULT_HOST = '127.0.0.1';
 export const DEFAULT_PORT = 4380;
 
 const list = (text = '') => text.split(/[\s,]+/).filter(Boolean);
 
+function readMediaQuota(text) {
+  if (!text) return undefined;
+  if (!/^\d{1,9}$/.test(text)) {
+    throw new OperatorError(`FLASHCARD_MEDIA_QUOTA_MB must be a whole number, not "${text}".`);
+  }
+  return Number(text) * 1024 * 1024;
+}
+
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug', 'trace'];
+
+function isAddressRange(text) {
+  const [, address, prefix = 1] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  return prefix >= 1 && prefix <= { 4: 32, 6: 128 }[isIP(address)];
+}
+
+function readProxies(text) {
+  const proxies = list(text);
+  if (!proxies.every(isAddressRange)) {
+    throw new OperatorError(
+      'FLASHCARD_TRUST_PROXY takes addresses or ranges, such as 127.0.0.1,10.0.0.0/8.',
+    );
+  }
+  return proxies.length > 0 && proxies;
+}
+
+function readLogLevel(text) {
+  if (LOG_LEVELS.includes(text)) return text;
+  throw new OperatorError(`FLASHCARD_LOG_LEVEL takes one of ${LOG_LEVELS.join(', ')}.`);
+}
+
 /** The operator's settings, from the environment and the command line's `--data`. */
 export function readSettings({ data } = {}, env = process.env) {
   const defaultDataDir = envPaths('flashcard-study', { suffix: '' }).data;
-  const proxies = list(env.FLASHCARD_TRUST_PROXY);
   return {
     dataDir: resolve(data || env.FLASHCARD_DATA || defaultDataDir),
     databaseUrl: env.DATABASE_URL || undefined,
     webRoot: env.FLASHCARD_WEB_ROOT || fileURLToPath(new URL('../dist', import.meta.url)),
-    trustProxy: proxies.length > 0 && proxies,
+    trustProxy: readProxies(env.FLASHCARD_TRUST_PROXY),
     allowedOrigins: list(env.FLASHCARD_ALLOWED_ORIGINS),
-    logLevel: env.FLASHCARD_LOG_LEVEL || 'warn',
+    mediaQuotaBytes: readMediaQuota(env.FLASHCARD_MEDIA_QUOTA_MB),
+    logLevel: readLogLevel(env.FLASHCARD_LOG_LEVEL || 'warn'),
   };
 }

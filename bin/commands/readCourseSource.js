@@ -37,6 +37,13 @@ function readDeckCourse(file, text, { promptLanguage, answerLanguage }) {
     { promptLang: promptLanguage, answerLang: answerLanguage },
     {},
   );
+  for (const side of ['prompt', 'answer']) {
+    if (!layout[side].language && layout[side].languageColumn === null) {
+      throw new OperatorError(
+        `${file} does not name the language of its ${side}s: add --${side}-language.`,
+      );
+    }
+  }
   const remark = (kind, line) => {
     if (kind === 'extra')
       throw new OperatorError(`${file}, line ${line}: a cell has no column name.`);

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 import { userMediaFolder } from '../dataFolder.js';
 import { addPlayers, fillAccount, rowsMentioning } from '../testing/fixtures.js';
@@ -67,11 +66,7 @@ onEachEngine('accounts', (engine) => {
     const server = await engine.start(t);
     const users = [await server.signUp(), await server.signUp()];
     const folders = users.map(({ id }) => userMediaFolder(server.dataDir, id));
-    for (const [index, user] of users.entries()) {
-      await fillAccount(user, server.clock.now());
-      mkdirSync(folders[index], { recursive: true });
-      writeFileSync(join(folders[index], 'picture'), 'bytes');
-    }
+    for (const user of users) await fillAccount(server, user);
     const kept = await rowsMentioning(server.db, users[1].id);
 
     assert.equal((await users[0].call('DELETE', '/api/account')).status, 204);

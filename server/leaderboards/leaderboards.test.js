@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { BOARD_WEEK } from '../../src/rules/submissions.js';
 import { DAY } from '../../src/rules/time.js';
 import { addPlayers, FREE_COURSE, sessionOf } from '../testing/fixtures.js';

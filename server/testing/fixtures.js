@@ -4,6 +4,9 @@ import { packRow } from '../../src/rules/syncRows.js';
 export const FREE_COURSE = 'italian-beginners';
 export const PREMIUM_COURSE = 'world-capitals';
 
+export const PICTURE_ID = '00000000-0000-4000-8000-000000000001';
+export const PICTURE = Buffer.from('GIF89a, and a private picture');
+
 export const sessionOf = (id, correct, endedAt, changes) => ({
   ...{ id, courseId: FREE_COURSE, mode: 'multiple', startedAt: 1, endedAt },
   ...{ score: correct * 100, correct, total: 20, ...changes },
@@ -18,13 +21,13 @@ export const collectionRow = (id, changes) =>
 export const push = (user, rows) =>
   user.call('POST', '/api/sync', { epoch: null, cursor: 0, ...rows });
 
-/** Gives an account a collection, an item, progress, a purchase and a score. */
-export async function fillAccount(user, now, prompt = 'andare') {
+/** Gives an account a collection, an item with a picture, progress, a purchase and a score. */
+export async function fillAccount(server, user, prompt = 'andare') {
   const shared = { id: 'item', updatedAt: 1, collectionId: 'verbs' };
   const item = packRow('items', {
     ...{ ...shared, deletedAt: null, position: 0, prompt, answer: 'to go', distractors: [] },
     ...{ promptLang: 'it', answerLang: 'en', promptSayAs: '', answerSayAs: '' },
-    ...{ mediaType: 'none', mediaId: null },
+    ...{ mediaType: 'image', mediaId: PICTURE_ID },
   });
   const progress = packRow('progress', {
     ...{
@@ -44,9 +47,14 @@ export async function fillAccount(user, now, prompt = 'andare') {
       progress: [progress],
     }),
     await user.call('POST', '/api/purchases', { id: 'purchase', productId: 'study.monthly' }),
-    await user.call('POST', '/api/sessions', sessionOf('session', 12, now)),
+    await user.call('POST', '/api/sessions', sessionOf('session', 12, server.app.now())),
+    await server.request('PUT', `/api/media/files/${PICTURE_ID}`, {
+      token: user.token,
+      raw: PICTURE,
+      headers: { 'content-type': 'image/gif' },
+    }),
   ];
-  const failed = replies.find(({ status, body }) => status !== 200 || body.refused);
+  const failed = replies.find(({ status, body }) => status >= 300 || body.refused);
   if (failed) throw new Error(JSON.stringify(failed.body));
 }
 

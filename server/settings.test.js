@@ -1,0 +1,23 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readSettings } from './settings.js';
+
+test('by default no proxy and no other site is trusted', () => {
+  const { trustProxy, allowedOrigins, databaseUrl } = readSettings({}, {});
+  assert.deepEqual([trustProxy, allowedOrigins, databaseUrl], [false, [], undefined]);
+});
+
+test('proxies are addresses or ranges, and never everyone', () => {
+  const proxiesOf = (text) => readSettings({}, { FLASHCARD_TRUST_PROXY: text }).trustProxy;
+  assert.deepEqual(proxiesOf('127.0.0.1, 10.0.0.0/8,::1'), ['127.0.0.1', '10.0.0.0/8', '::1']);
+  for (const text of ['true', '1', '0.0.0.0/0', '10.0.0.0/33', '10.0.0.0/8/8']) {
+    assert.throws(() => proxiesOf(text), { name: 'OperatorError' }, text);
+  }
+});
+
+test('an unknown log level is named', () => {
+  assert.throws(
+    () => readSettings({}, { FLASHCARD_LOG_LEVEL: 'loud' }),
+    /FLASHCARD_LOG_LEVEL takes/,
+  );
+});
