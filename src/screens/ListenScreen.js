@@ -11,6 +11,7 @@ import { CardFrame } from '../components/study/CardFrame.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { useListeningRound, useListenPlayer } from '../state/listen.js';
+import { useWindowShape } from '../state/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 
 function Standing({ state: { position, length, step, playing } }) {
@@ -34,6 +35,7 @@ function Standing({ state: { position, length, step, playing } }) {
 function Player({ questions, onPlayAgain }) {
   const { t } = useTranslation();
   const { player, state } = useListenPlayer(questions);
+  const { isShort } = useWindowShape();
   const face = state.step === 'answer' ? 'answer' : 'prompt';
 
   if (state.step === 'finished') {
@@ -50,7 +52,7 @@ function Player({ questions, onPlayAgain }) {
     );
   }
   return (
-    <Screen wide scroll={false} title={t('listen.title')}>
+    <Screen wide={isShort} scroll={false} title={t('listen.title')}>
       <StudyLayout
         card={
           <CardFrame

@@ -174,6 +174,18 @@ for (const os of Object.keys(PLATFORMS)) {
       assert.equal(state().notice?.kind, os === 'android' ? 'voiceFailed' : undefined);
     });
 
+    test('one failure does not cost a language its only voice', async () => {
+      const { say, speaker, faults, voicesHeard, state } = await started(os);
+      faults.silent = true;
+      const request = speaker.speak({ ...CIAO, lang: 'zh-CN' });
+      await time.pass(1000);
+      faults.silent = false;
+      assert.deepEqual(await outcome(request), DONE);
+      speaker.dismissNotice();
+      await say({ ...CIAO, lang: 'zh-CN' });
+      assert.deepEqual([voicesHeard(), state().notice], [['tingting', 'tingting'], null]);
+    });
+
     test('a preview of a broken voice plays no other in its place', async () => {
       const { say, faults, heard } = await started(os);
       faults.brokenVoices = ['alice'];
@@ -234,6 +246,13 @@ for (const os of Object.keys(PLATFORMS)) {
     });
   });
 }
+
+test('an Android engine that starts very late is handed nothing to say out of turn', async () => {
+  const { say, texts } = await started('android', { startMs: 60_000 });
+  assert.deepEqual(await say(CIAO), { status: 'failed', reason: 'noEngine' });
+  assert.deepEqual(await say(HELLO), DONE);
+  assert.deepEqual(texts(), ['hello']);
+});
 
 test('a page that has not been touched yet stays quiet, with no notice', async () => {
   const { say, state } = await started('web', { overrides: { isAllowedToPlay: () => false } });

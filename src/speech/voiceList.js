@@ -26,7 +26,8 @@ export function createVoiceList(engine, store) {
   async function reload() {
     if (!engine.isPresent) return publish('empty');
     clearTimeout(request?.timer);
-    const own = { timer: setTimeout(() => publish('late'), engine.voiceListWaitMs) };
+    const giveUp = () => store.getState().voiceStatus === 'empty' || publish('late');
+    const own = { timer: setTimeout(giveUp, engine.voiceListWaitMs) };
     request = own;
     // Once the list has disappointed, nobody is kept waiting for it again.
     if (['unasked', 'ready'].includes(store.getState().voiceStatus)) {
@@ -61,7 +62,10 @@ export function createVoiceList(engine, store) {
 
     usable(tag) {
       const isOnline = engine.isOnline();
-      return ranked(tag).filter((voice) => (isOnline || !voice.network) && !broken.has(voice.id));
+      const reachable = ranked(tag).filter((voice) => isOnline || !voice.network);
+      const working = reachable.filter((voice) => !broken.has(voice.id));
+      // A voice that failed once is still a better bet than another language.
+      return working.length > 0 ? working : reachable;
     },
 
     /** Passes over a voice that is listed but does not work, until the list is read again. */

@@ -23,8 +23,7 @@ export function SpeechNotice() {
   }, [notice, message]);
   if (!notice) return null;
 
-  // The screen below still leaves room for the status bar, and the banner lies over that room.
-  const insets = { paddingTop: top, marginBottom: -top, paddingLeft: left, paddingRight: right };
+  const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
     <View role="region" aria-label={t('speech.title')} style={[styles.banner, insets]}>
       <View style={styles.bannerContent}>

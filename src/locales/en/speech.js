@@ -62,7 +62,7 @@ export default {
     thinkingTime: 'Time to think',
     seconds: '{{value}} s',
     steps: {
-      prompt: 'Listen',
+      prompt: 'The prompt',
       thinking: 'Your turn',
       answer: 'The answer',
       paused: 'Paused',

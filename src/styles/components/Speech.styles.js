@@ -3,7 +3,6 @@ import { colors, size, space } from '../theme.js';
 
 export const styles = StyleSheet.create({
   banner: {
-    zIndex: 1,
     borderBottomWidth: 1.5,
     borderBottomColor: colors.border,
     backgroundColor: colors.field,
