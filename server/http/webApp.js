@@ -1,4 +1,4 @@
-import { extname, relative, resolve, sep } from 'node:path';
+import { basename, extname, relative, resolve, sep } from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { Refusal } from '../../src/rules/Refusal.js';
@@ -41,7 +41,8 @@ export async function webApp(app, { webRoot }) {
   });
   await app.register(fastifyStatic, {
     root,
-    dotfiles: 'ignore',
+    // Expo keeps an asset's source path, which may pass through a hidden folder.
+    allowedPath: (path) => !basename(path).startsWith('.'),
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, file) {

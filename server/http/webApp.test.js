@@ -6,7 +6,7 @@ import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { startTestServer, temporaryFolder } from '../testing/harness.js';
 
 const SCRIPT = '/_expo/static/js/web/index-0a1b.js';
-const FONT = '/assets/node_modules/@scope/font.0a1b.ttf';
+const FONT = '/assets/.cache/@scope/font.0a1b.ttf';
 
 async function serveBuild(t) {
   // npx installs under a hidden folder, which must not hide the build.
