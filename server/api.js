@@ -7,10 +7,18 @@ import { courseRoutes } from './courses/routes.js';
 import { authenticate } from './http/authenticate.js';
 import { failure } from './http/schemas.js';
 import { leaderboardRoutes } from './leaderboards/routes.js';
+import { mediaRoutes } from './media/routes.js';
 import { planRoutes } from './plans/routes.js';
 import { syncRoutes } from './sync/routes.js';
 
-const FEATURES = [accountRoutes, planRoutes, courseRoutes, leaderboardRoutes, syncRoutes];
+const FEATURES = [
+  accountRoutes,
+  planRoutes,
+  courseRoutes,
+  leaderboardRoutes,
+  syncRoutes,
+  mediaRoutes,
+];
 
 // Replies here are never pages, so these few do the work of the web app's kilobyte of headers.
 const HEADERS = {

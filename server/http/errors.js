@@ -9,8 +9,13 @@ const STATUSES = {
   notFound: 404,
   emailTaken: 409,
   referralUsed: 409,
+  mediaUnused: 409,
   tooLarge: 413,
+  imageTooLarge: 413,
+  mediaQuota: 413,
+  mediaFormat: 415,
   unsupportedType: 415,
+  badRange: 416,
   throttled: 429,
 };
 
