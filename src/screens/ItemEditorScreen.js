@@ -6,6 +6,7 @@ import { Button } from '../components/Button.js';
 import { DeleteButton } from '../components/DeleteButton.js';
 import { DiscardDialog } from '../components/DiscardDialog.js';
 import { LanguageField } from '../components/LanguageField.js';
+import { MediaField } from '../components/media/MediaField.js';
 import { ErrorNotice } from '../components/Notice.js';
 import { Panel } from '../components/Panel.js';
 import { Screen } from '../components/Screen.js';
@@ -15,6 +16,7 @@ import { Unavailable } from '../components/Unavailable.js';
 import { sidesOf } from '../rules/sides.js';
 import { DISTRACTOR_FIELDS, loadItem, useItemForm } from '../state/itemForm.js';
 import { currentLibrary } from '../state/library.js';
+import { useMediaAttachment } from '../state/mediaAttachment.js';
 import { showToast } from '../state/toast.js';
 import { useDiscardGuard } from '../state/useDiscardGuard.js';
 import { useLoadedOnce } from '../state/useLoadedOnce.js';
@@ -76,9 +78,14 @@ function SideFields({ name, form, autoFocus }) {
 function ItemForm({ navigation, collectionId, item }) {
   const { t } = useTranslation();
   const { form, saving, save } = useItemForm(collectionId, item, {
-    onSaved: ({ addAnother }) => (addAnother ? showToast(t('item.saved')) : leave()),
+    onSaved: ({ addAnother }) => (addAnother ? startNext() : leave()),
   });
+  const attachment = useMediaAttachment(form);
   const guard = useDiscardGuard(form.isDirty);
+  function startNext() {
+    attachment.clear();
+    showToast(t('item.saved'));
+  }
   function leave() {
     guard.release();
     navigation.goBack();
@@ -88,11 +95,17 @@ function ItemForm({ navigation, collectionId, item }) {
     <View style={[layout.fill, layout.tightStack]}>
       <ErrorNotice error={saving.error} />
       <View style={layout.wrap}>
-        <Button label={t('common.save')} onPress={() => save()} style={layout.grow} />
+        <Button
+          label={t('common.save')}
+          disabled={attachment.busy}
+          onPress={() => save()}
+          style={layout.grow}
+        />
         {!item.id && (
           <Button
             kind="outline"
             label={t('item.saveAndAdd')}
+            disabled={attachment.busy}
             onPress={() => save({ addAnother: true })}
             style={layout.grow}
           />
@@ -104,6 +117,7 @@ function ItemForm({ navigation, collectionId, item }) {
     <Screen title={t(item.id ? 'item.editTitle' : 'item.newTitle')} footer={footer}>
       <SideFields name="prompt" form={form} autoFocus={!item.id} />
       <SideFields name="answer" form={form} />
+      <MediaField media={sidesOf(form.values).prompt.media} attachment={attachment} />
       <Panel title={t('item.distractors')}>
         <AppText variant="caption">{t('item.distractorsHint')}</AppText>
         {DISTRACTOR_FIELDS.map((name, index) => (

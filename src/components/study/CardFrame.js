@@ -8,6 +8,7 @@ import { layout } from '../../styles/layout.js';
 import { colors } from '../../styles/theme.js';
 import { AppText } from '../AppText.js';
 import { Icon } from '../Icon.js';
+import { MediaView } from '../media/MediaView.js';
 import { SpokenText } from './SpokenText.js';
 
 const SIZES_BY_LENGTH = [
@@ -19,8 +20,11 @@ const SIZES_BY_LENGTH = [
   [Infinity, 15],
 ];
 
-function textSize(text, { width, height }) {
-  const [, base] = SIZES_BY_LENGTH.find(([length]) => text.length <= length);
+const LARGEST_WITH_MEDIA = 26;
+
+function textSize({ text, media }, { width, height }) {
+  const [, alone] = SIZES_BY_LENGTH.find(([length]) => text.length <= length);
+  const base = media ? Math.min(alone, LARGEST_WITH_MEDIA) : alone;
   const fontSize = Math.round(Math.min(width, height) >= 600 ? base * 1.35 : base);
   return { fontSize, lineHeight: Math.round(fontSize * 1.3) };
 }
@@ -49,31 +53,34 @@ const Watermark = memo(function Watermark() {
 
 /**
  * The card of every mode: the white `prompt` face or the gold `answer` face. Text too long for it
- * scrolls. `concealed` hides the text, for By ear. Children stand below the text.
+ * scrolls. An image or video takes the room that the text leaves, and stays when `concealed` hides
+ * the text, for By ear. Children stand below the text.
  */
-export function CardFrame({ face = 'prompt', side, concealed = false, onPress, children }) {
+export function CardFrame({ face = 'prompt', side, concealed = false, ...props }) {
+  const { isInView, onPress, children } = props;
   const { t } = useTranslation();
   const shape = useWindowShape();
   return (
     <View style={[styles.card, styles[face]]}>
-      <Watermark />
+      {!side.media && <Watermark />}
       <ScrollView nestedScrollEnabled contentContainerStyle={layout.grow}>
         {/* A button beside the card does the same, so this stays plain text to screen readers. */}
         <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.content}>
+          {side.media && <MediaView media={side.media} isInView={isInView} style={styles.media} />}
           {concealed ? (
-            <>
-              <Icon name="ear-hearing" size={56} tone="ground" />
+            <View style={side.media ? layout.row : [layout.centre, layout.tightStack]}>
+              <Icon name="ear-hearing" size={side.media ? 24 : 56} tone="ground" />
               <AppText variant="strong" tone="ink">
                 {t('study.listen')}
               </AppText>
-            </>
+            </View>
           ) : (
             <SpokenText
               testID={face}
               side={side}
               speechKey={face}
               maxFontSizeMultiplier={side.text.length > 40 ? undefined : 1.4}
-              style={[styles.text, textSize(side.text, shape)]}
+              style={[styles.text, textSize(side, shape)]}
             />
           )}
           {children}

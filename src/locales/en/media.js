@@ -1,1 +1,36 @@
-export default {};
+export default {
+  media: {
+    title: 'Image or video',
+    hint: 'Optional, and shown with the prompt. An image up to 10 MB, or a video up to 60 seconds and 50 MB.',
+    choose: 'Choose image or video',
+    replace: 'Replace',
+    replaceLabel: 'Replace image or video',
+    takePhoto: 'Take photo',
+    recordVideo: 'Record video',
+    remove: 'Remove',
+    removeLabel: 'Remove image or video',
+    openSettings: 'Open Settings',
+    attached: { image: 'Image attached', video: 'Video attached' },
+    image: 'Image for this item',
+    play: 'Play video',
+    pause: 'Pause video',
+    absent: { image: 'Image not synced yet', video: 'Video not synced yet' },
+    broken: {
+      image: 'This device cannot show this image',
+      video: 'This device cannot play this video',
+    },
+    staysHere: 'This file is on this device only. {{reason}}',
+    someStayHere_one: 'One image or video is on this device only. {{reason}}',
+    someStayHere_other: '{{count, number}} images or videos are on this device only. {{reason}}',
+    refusedByServer: 'The server refused its size or format. Attach another file in its place.',
+  },
+  errors: {
+    mediaPermission: 'Allow photo access in Settings',
+    mediaFormat: 'Choose a JPEG, PNG, GIF or WebP image, or an MP4, MOV or WebM video.',
+    mediaUnreadable: 'That file is damaged, or this device cannot open it. Choose another.',
+    imageTooLarge: 'An image must be {{megabytes}} MB or less. Choose a smaller one.',
+    videoTooLarge: 'A video must be {{megabytes}} MB or less. Trim it, or choose another.',
+    videoTooLong: 'A video must be {{seconds}} seconds or less. Trim it, or choose another.',
+    mediaQuota: 'Your account’s storage is full. Remove some images or videos to make room.',
+  },
+};

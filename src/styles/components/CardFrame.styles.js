@@ -21,6 +21,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 12,
   },
+  media: { flexGrow: 1, alignSelf: 'stretch', minHeight: 72 },
   text: {
     maxWidth: '100%',
     fontFamily: fonts.heavy,
