@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { styles } from '../styles/components/Panel.styles.js';
+import { colors } from '../styles/theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
@@ -16,9 +17,9 @@ export function Panel({ title, style, children, ...props }) {
   );
 }
 
-export function Badge({ label, icon }) {
+export function Badge({ label, icon, tone = 'gold' }) {
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
       {icon && <Icon name={icon} size={14} tone="ink" />}
       <AppText variant="figure" tone="ink">
         {label}

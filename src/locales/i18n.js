@@ -2,11 +2,13 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import account from './en/account.js';
 import common from './en/common.js';
+import courses from './en/courses.js';
 import decks from './en/decks.js';
 import errors from './en/errors.js';
 import games from './en/games.js';
 import library from './en/library.js';
 import media from './en/media.js';
+import plans from './en/plans.js';
 import speech from './en/speech.js';
 import study from './en/study.js';
 
@@ -19,6 +21,18 @@ i18n.use(initReactI18next).init({
   // React escapes what it draws, and users' text must reach it unchanged.
   interpolation: { escapeValue: false },
 });
-for (const area of [common, errors, library, study, account, speech, decks, games, media]) {
+for (const area of [
+  common,
+  errors,
+  library,
+  study,
+  account,
+  plans,
+  courses,
+  speech,
+  decks,
+  games,
+  media,
+]) {
   i18n.addResourceBundle('en', 'translation', area, true);
 }

@@ -4,9 +4,12 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { Unavailable } from '../components/Unavailable.js';
 import { CollectionEditorScreen } from '../screens/CollectionEditorScreen.js';
 import { CollectionScreen } from '../screens/CollectionScreen.js';
+import { CourseScreen } from '../screens/CourseScreen.js';
 import { ItemEditorScreen } from '../screens/ItemEditorScreen.js';
 import { ListenScreen } from '../screens/ListenScreen.js';
+import { PaywallScreen } from '../screens/PaywallScreen.js';
 import { ResultsScreen } from '../screens/ResultsScreen.js';
+import { SignInScreen } from '../screens/SignInScreen.js';
 import { FaultScreen } from '../screens/StartUpScreen.js';
 import { StudyScreen } from '../screens/StudyScreen.js';
 import { WelcomeScreen } from '../screens/WelcomeScreen.js';
@@ -15,7 +18,7 @@ import { useReducedMotion } from '../state/useReducedMotion.js';
 import { guarded } from './guarded.js';
 import { Tabs } from './Tabs.js';
 
-const { Navigator, Screen } = createNativeStackNavigator();
+const { Navigator, Group, Screen } = createNativeStackNavigator();
 
 // The deck reader's libraries are large, and most visits never need them.
 const ImportScreen = lazy(async () => ({
@@ -31,6 +34,8 @@ const LIBRARY_SCREENS = {
   Listen: guarded(ListenScreen),
   Study: StudyScreen,
   Results: ResultsScreen,
+  Course: CourseScreen,
+  Paywall: PaywallScreen,
 };
 
 // A swipe in a session rates a card; it must not leave the session.
@@ -59,6 +64,10 @@ export function Stack() {
       ) : (
         <Screen name="Welcome" component={WelcomeScreen} />
       )}
+      <Group navigationKey={String(hasLibrary)}>
+        <Screen name="SignIn" component={SignInScreen} />
+        <Screen name="SignUp" component={SignInScreen} />
+      </Group>
     </Navigator>
   );
 }

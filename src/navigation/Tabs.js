@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon.js';
+import { CoursesScreen } from '../screens/CoursesScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
+import { LeaderboardsScreen } from '../screens/LeaderboardsScreen.js';
 import { ProfileScreen } from '../screens/ProfileScreen.js';
 import { useWindowShape } from '../state/useWindowShape.js';
 import { colors, fonts } from '../styles/theme.js';
@@ -12,6 +14,8 @@ const { Navigator, Screen } = createBottomTabNavigator();
 const BAR_HEIGHT = 62;
 const TABS = [
   { name: 'Home', icon: 'home', component: HomeScreen },
+  { name: 'Courses', icon: 'bookshelf', component: CoursesScreen },
+  { name: 'Leaderboards', icon: 'trophy', component: LeaderboardsScreen },
   { name: 'Profile', icon: 'account-circle', component: ProfileScreen },
 ];
 

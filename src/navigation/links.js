@@ -1,4 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
+import { currentLibrary } from '../state/library.js';
 
 const config = {
   initialRouteName: 'Tabs',
@@ -31,8 +32,17 @@ function withCollectionBelow(state) {
   return { ...state, routes, index: routes.length - 1 };
 }
 
+/** Until somebody is studying, every address but those of the two forms leads to Welcome. */
+function withWelcomeBelow(state) {
+  const forms = state?.routes.filter(({ name }) => name === 'SignIn' || name === 'SignUp') ?? [];
+  return { routes: [{ name: 'Welcome' }, ...forms], index: forms.length };
+}
+
 export const linking = {
   prefixes: ['flashcardstudy://'],
   config,
-  getStateFromPath: (path, options) => withCollectionBelow(getStateFromPath(path, options)),
+  getStateFromPath: (path, options) => {
+    const state = getStateFromPath(path, options);
+    return currentLibrary() ? withCollectionBelow(state) : withWelcomeBelow(state);
+  },
 };

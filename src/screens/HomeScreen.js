@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SignInBanner, SyncIndicator, SyncProgress } from '../components/account/SyncStatus.js';
 import { AppText } from '../components/AppText.js';
 import { Button } from '../components/Button.js';
 import { CollectionTile } from '../components/collection/CollectionTile.js';
@@ -39,7 +40,9 @@ export function HomeScreen({ navigation }) {
     </>
   );
   return (
-    <Screen tab title={t('common.appName')} footer={footer}>
+    <Screen tab title={t('common.appName')} footer={footer} actions={<SyncIndicator />}>
+      <SignInBanner />
+      <SyncProgress />
       <ErrorNotice error={error} onRetry={refetch} />
       {recent && (
         <View style={layout.tightStack}>

@@ -1,4 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { AccountActions, AccountPanel } from '../components/account/AccountPanel.js';
+import { PlanPanel } from '../components/plans/PlanPanel.js';
+import { ReferralPanel } from '../components/plans/ReferralPanel.js';
 import { Screen } from '../components/Screen.js';
 import { SpeechSettings } from '../components/speech/SpeechSettings.js';
 
@@ -6,7 +9,11 @@ export function ProfileScreen() {
   const { t } = useTranslation();
   return (
     <Screen tab title={t('tabs.Profile')}>
+      <AccountPanel />
+      <PlanPanel />
       <SpeechSettings />
+      <ReferralPanel />
+      <AccountActions />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../components/AppText.js';
 import { Button } from '../components/Button.js';
 import { Icon } from '../components/Icon.js';
+import { RankLine } from '../components/leaderboards/RankLine.js';
 import { Panel } from '../components/Panel.js';
 import { Screen } from '../components/Screen.js';
 import { SpeakButton } from '../components/SpeakButton.js';
@@ -122,6 +123,7 @@ export function ResultsScreen({ navigation, route }) {
       <AppText tone="muted" style={layout.centreText}>
         {t('results.moves', { up: report.movedUp, reset: report.reset })}
       </AppText>
+      {record.courseId && <RankLine record={record} />}
       {report.missed.length > 0 && <Missed missed={report.missed} />}
     </Screen>
   );

@@ -10,7 +10,10 @@ export const useSettings = create(
       sessionLength: SESSION_LENGTHS[0],
       /** By collection id: the `{ mode, reverse, byEar }` it was last studied with. */
       studyChoices: {},
+      board: { courseId: null, mode: 'flashcards' },
       speechRate: 1,
+      /** Kept aside while an account's rate is in use. */
+      guestSpeechRate: 1,
       voices: {},
       autoRead: 'off',
       readOptions: false,

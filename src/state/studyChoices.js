@@ -14,3 +14,10 @@ export function rememberStudyChoices(collectionId, changes) {
     studyChoices: { ...studyChoices, [collectionId]: { ...known, ...changes } },
   });
 }
+
+export function forgetStudyChoices(collectionIds) {
+  const kept = Object.entries(useSettings.getState().studyChoices).filter(
+    ([id]) => !collectionIds.includes(id),
+  );
+  useSettings.setState({ studyChoices: Object.fromEntries(kept) });
+}

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { i18n } from '../locales/i18n.js';
 import { announce } from '../platform/announce';
 import { feelAnswer, feelFlip } from '../platform/haptics.js';
+import { useSyncHold } from './connection.js';
 import { showResults } from './study.js';
 import { showError } from './toast.js';
 
@@ -29,6 +30,7 @@ function giveFeedback(state, before, { byEar }) {
 /** Ties a session to its screen: haptics, announcements, pausing in the background, and Results. */
 export function useRunningSession(session) {
   const navigation = useNavigation();
+  useSyncHold();
 
   useEffect(() => {
     session.setPaused(false);

@@ -4,7 +4,6 @@ import { useSpeech } from '../../state/speech.js';
 import { useKeys } from '../../state/useKeys.js';
 import { useWindowShape } from '../../state/useWindowShape.js';
 import { styles } from '../../styles/components/OptionList.styles.js';
-import { AppText } from '../AppText.js';
 import { Icon } from '../Icon.js';
 import { Touchable } from '../Touchable.js';
 import { SpokenText } from './SpokenText.js';

@@ -8,6 +8,7 @@ export default {
     dismiss: 'Dismiss',
     save: 'Save',
     tryAgain: 'Try again',
+    loading: 'Loading',
     optional: 'Optional',
     unavailable: 'Not available',
     number: '{{value, number}}',

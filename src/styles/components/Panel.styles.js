@@ -24,6 +24,5 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: 2,
     borderRadius: radius.round,
-    backgroundColor: colors.gold,
   },
 });

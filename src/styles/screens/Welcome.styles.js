@@ -12,8 +12,8 @@ export const styles = StyleSheet.create({
   },
   sideBySide: { flexDirection: 'row' },
   part: { width: '100%', maxWidth: 400, flexShrink: 1, gap: 12 },
-  cards: { width: 250, height: 190, alignSelf: 'center', marginBottom: space.sm },
-  card: { position: 'absolute', width: 200, height: 120 },
-  backCard: { left: 0, top: 6, transform: [{ rotate: '-9deg' }] },
+  cards: { width: 260, height: 210, alignSelf: 'center', marginBottom: space.sm },
+  card: { position: 'absolute', width: 190, height: 114 },
+  backCard: { left: 0, top: 0, transform: [{ rotate: '-9deg' }] },
   frontCard: { right: 0, bottom: 0, transform: [{ rotate: '4deg' }] },
 });

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { passwordForm } from '../../rules/account.js';
+import { currentApi } from '../../state/api.js';
+import { showToast } from '../../state/toast.js';
+import { useAction } from '../../state/useAction.js';
+import { useForm } from '../../state/useForm.js';
+import { ConfirmDialog } from '../Dialog.js';
+import { ErrorNotice } from '../Notice.js';
+import { PasswordField } from './PasswordField.js';
+
+export function PasswordDialog({ onClose }) {
+  const { t } = useTranslation();
+  const form = useForm(passwordForm, { currentPassword: '', newPassword: '' });
+  const change = useAction((passwords) => currentApi().changePassword(passwords), {
+    onDone() {
+      onClose();
+      showToast(t('account.passwordChanged'));
+    },
+  });
+  const submit = () => form.submit(change.run);
+  return (
+    <ConfirmDialog
+      kind="primary"
+      title={t('account.changePassword')}
+      message={t('account.changePasswordMessage')}
+      confirmLabel={t('common.save')}
+      busy={change.busy}
+      onConfirm={submit}
+      onCancel={onClose}
+    >
+      <PasswordField label={t('account.currentPassword')} {...form.field('currentPassword')} />
+      <PasswordField
+        isNew
+        label={t('account.newPassword')}
+        onSubmitEditing={submit}
+        {...form.field('newPassword')}
+      />
+      <ErrorNotice error={change.error} />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { REFERRAL_DAYS } from '../../rules/plans.js';
+import { useIsSignedIn, useUser } from '../../state/account.js';
+import { errorMessage } from '../../state/errorMessage.js';
+import { redeem } from '../../state/profile.js';
+import { showToast } from '../../state/toast.js';
+import { useAction } from '../../state/useAction.js';
+import { SignInDialog } from '../account/SignInButtons.js';
+import { AppText } from '../AppText.js';
+import { Button } from '../Button.js';
+import { Panel } from '../Panel.js';
+import { TextField } from '../TextField.js';
+
+export function ReferralPanel() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const isSignedIn = useIsSignedIn();
+  const [code, setCode] = useState('');
+  const [isAskingToSignIn, setAskingToSignIn] = useState(false);
+  const redemption = useAction(redeem, {
+    onDone() {
+      setCode('');
+      showToast(t('referral.redeemed', { days: REFERRAL_DAYS }));
+    },
+  });
+  const submit = () => (isSignedIn ? redemption.run(code) : setAskingToSignIn(true));
+
+  return (
+    <Panel title={t('referral.title')}>
+      <AppText>{t(user ? 'referral.own' : 'referral.offer', { days: REFERRAL_DAYS })}</AppText>
+      {user && (
+        <AppText testID="referral-code" variant="title" selectable>
+          {user.referralCode}
+        </AppText>
+      )}
+      <TextField
+        label={t('referral.field')}
+        value={code}
+        error={redemption.error && errorMessage(redemption.error)}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={40}
+        onChangeText={setCode}
+        onSubmitEditing={submit}
+        accessory={
+          <Button
+            kind="secondary"
+            label={t('referral.redeem')}
+            busy={redemption.busy}
+            onPress={submit}
+          />
+        }
+      />
+      {isAskingToSignIn && (
+        <SignInDialog
+          message={t('referral.needsAccount')}
+          onClose={() => setAskingToSignIn(false)}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { PasswordField } from '../components/account/PasswordField.js';
+import { AppText } from '../components/AppText.js';
+import { Button } from '../components/Button.js';
+import { ConfirmDialog } from '../components/Dialog.js';
+import { ErrorNotice } from '../components/Notice.js';
+import { Screen } from '../components/Screen.js';
+import { TextField } from '../components/TextField.js';
+import { signInForm, signUpForm } from '../rules/account.js';
+import { useUser } from '../state/account.js';
+import { useForm } from '../state/useForm.js';
+import { useSignIn } from '../state/useSignIn.js';
+import { layout } from '../styles/layout.js';
+
+/** Serves the routes SignIn and SignUp. */
+export function SignInScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const isNew = route.name === 'SignUp';
+  const email = useUser()?.email;
+  const form = useForm(isNew ? signUpForm : signInForm, {
+    displayName: '',
+    email: isNew ? '' : (email ?? ''),
+    password: '',
+  });
+  const { submission, isAsking, answer } = useSignIn({ isNew });
+  const submit = () => form.submit(submission.run);
+  const title = t(isNew ? 'account.signUp' : 'account.signIn');
+
+  return (
+    <Screen title={title}>
+      {isNew && (
+        <TextField
+          label={t('account.displayName')}
+          hint={t('account.displayNameHint')}
+          autoCorrect={false}
+          autoComplete="nickname"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.focus('email')}
+          {...form.field('displayName')}
+        />
+      )}
+      <TextField
+        label={t('account.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.focus('password')}
+        {...form.field('email')}
+      />
+      <PasswordField
+        isNew={isNew}
+        label={t('account.password')}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+        {...form.field('password')}
+      />
+      <ErrorNotice error={submission.error} />
+      <Button label={title} busy={submission.busy} onPress={submit} />
+      <Button
+        kind="quiet"
+        label={t(isNew ? 'account.haveOne' : 'account.createOne')}
+        onPress={() => navigation.replace(isNew ? 'SignIn' : 'SignUp')}
+      />
+      {!isNew && (
+        <AppText variant="caption" style={layout.centreText}>
+          {t('account.forgotten')}
+        </AppText>
+      )}
+      {isAsking && (
+        <ConfirmDialog
+          kind="primary"
+          title={t('account.adoptTitle')}
+          message={t('account.adoptMessage')}
+          confirmLabel={t('account.adopt')}
+          cancelLabel={t('account.leaveWithGuest')}
+          busy={answer.busy}
+          onConfirm={() => answer.run(true)}
+          onCancel={() => answer.run(false)}
+        >
+          <ErrorNotice error={answer.error} />
+        </ConfirmDialog>
+      )}
+    </Screen>
+  );
+}

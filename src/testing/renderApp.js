@@ -1,0 +1,46 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '../../App.js';
+import { createFakeBackend } from '../api/testing/fakeBackend.js';
+import { NOBODY, useAccount } from '../state/account.js';
+import { disconnect } from '../state/connection.js';
+import { useLibraryStore } from '../state/library.js';
+import { queryClient } from '../state/queries.js';
+import { useSettings } from '../state/settings.js';
+import { startUp } from '../state/startUp.js';
+import { dismissToast } from '../state/toast.js';
+import { phoneBackend } from './phoneBackend.js';
+
+const PATIENCE = { timeout: 15_000 };
+
+afterEach(async () => {
+  await act(async () => {
+    dismissToast();
+    await disconnect();
+  });
+  screen.unmount();
+  queryClient.clear();
+});
+
+/** A fresh install of the whole app, at Welcome. Gives the fake server. */
+export async function renderApp() {
+  phoneBackend.current = createFakeBackend();
+  useAccount.setState(NOBODY);
+  useSettings.setState(useSettings.getInitialState());
+  useLibraryStore.setState({ database: null, library: null });
+  await startUp();
+  render(<App />);
+  await screen.findByText('Continue as guest', {}, PATIENCE);
+  return phoneBackend.current;
+}
+
+export const see = (text) => screen.findByText(text, {}, PATIENCE);
+
+/** Waits for an enabled control with this accessible name, and presses it. */
+export async function press(name, role = 'button') {
+  const control = await waitFor(() => screen.getByRole(role, { name, disabled: false }), PATIENCE);
+  await act(async () => fireEvent.press(control));
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
+}
