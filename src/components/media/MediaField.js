@@ -22,6 +22,18 @@ export function MediaField({ media, attachment: { attach, clear, busy, error } }
       ) : (
         <AppText variant="caption">{t('media.hint')}</AppText>
       )}
+      {/* Above the buttons, since what is below them may be off the screen. */}
+      {error && (
+        <Notice kind="error" message={errorMessage(error)}>
+          {error.code === 'mediaPermission' && (
+            <Button
+              kind="outline"
+              label={t('media.openSettings')}
+              onPress={() => Linking.openSettings()}
+            />
+          )}
+        </Notice>
+      )}
       <View style={layout.wrap}>
         <Button
           {...action}
@@ -59,17 +71,6 @@ export function MediaField({ media, attachment: { attach, clear, busy, error } }
             onPress={() => attach('video')}
           />
         </View>
-      )}
-      {error && (
-        <Notice kind="error" message={errorMessage(error)}>
-          {error.code === 'mediaPermission' && (
-            <Button
-              kind="outline"
-              label={t('media.openSettings')}
-              onPress={() => Linking.openSettings()}
-            />
-          )}
-        </Notice>
       )}
       {media && <MediaNotice id={media.id} />}
     </Panel>

@@ -1,7 +1,7 @@
 export default {
   media: {
     title: 'Image or video',
-    hint: 'Optional, and shown with the prompt. An image up to 10 MB, or a video up to 60 seconds and 50 MB.',
+    hint: 'Optional. Shown with the prompt: an image up to 10 MB, or a video up to a minute and 50 MB.',
     choose: 'Choose image or video',
     replace: 'Replace',
     replaceLabel: 'Replace image or video',
