@@ -7,7 +7,7 @@ import { layout } from '../styles/layout.js';
 import { styles } from '../styles/modes/Millionaire.styles.js';
 
 const LOWEST_RUNG = 22;
-const TONES = { won: 'right', current: 'ink', lost: 'wrong', ahead: 'muted' };
+const TONES = { won: 'right', current: 'ink', lost: 'wrong', ahead: 'text' };
 
 function standingOf(rung, { answers, phase }) {
   if (rung <= answers.length) return answers[rung - 1].correct ? 'won' : 'lost';

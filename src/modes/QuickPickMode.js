@@ -14,11 +14,13 @@ import { useScreenAwake } from '../platform/keepAwake.js';
 import { countdown, FULL_TIME } from '../rules/arcade/countdown.js';
 import { useKeys } from '../state/useKeys.js';
 import { useRound } from '../state/useRound.js';
+import { useWindowShape } from '../state/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/modes/QuickPick.styles.js';
 import { MissNote } from './MissNote.js';
 
 const HURRY_SECONDS = 2;
+const ROOMY_HEIGHT = 720;
 
 function Clock({ round }) {
   const { t } = useTranslation();
@@ -45,11 +47,12 @@ function Clock({ round }) {
 function Claim({ option }) {
   const { t } = useTranslation();
   const { length } = option.text;
+  const isRoomy = useWindowShape().height >= ROOMY_HEIGHT;
   return (
     <ScrollView
       nestedScrollEnabled
       style={styles.claim}
-      contentContainerStyle={styles.claimContent}
+      contentContainerStyle={[styles.claimContent, isRoomy && styles.roomy]}
     >
       <AppText variant="figure" tone="ink" style={layout.centreText}>
         {t('games.quickPick.ask')}

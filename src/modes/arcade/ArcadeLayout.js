@@ -18,6 +18,7 @@ const CARD_HEIGHTS = [
   [40, 116],
   [Infinity, 164],
 ];
+const LONGEST_BRIEF_OPTION = 120;
 const MEDIA_HEIGHT = 110;
 const SMALLEST_FIELD_SHARE = 0.28;
 
@@ -32,6 +33,7 @@ function Field({ state, arcade, Scene, style, children }) {
   return (
     <View style={[styles.field, style]}>
       <View
+        testID="field"
         aria-hidden
         style={styles.cover}
         onLayout={(event) => setSize(event.nativeEvent.layout)}
@@ -50,7 +52,10 @@ function Field({ state, arcade, Scene, style, children }) {
       {arcade.isRunning && children}
       {arcade.miss && (
         <View style={[styles.cover, styles.overlay]}>
-          <MissNote state={state} style={styles.miss} />
+          <MissNote
+            state={state}
+            style={[styles.miss, state.mode === 'flappy' && styles.clearOfWall]}
+          />
         </View>
       )}
       {arcade.isHeld && (
@@ -70,17 +75,25 @@ function Field({ state, arcade, Scene, style, children }) {
 export function ArcadeLayout({ session, state, narrator, arcade, Scene, onPick, children }) {
   const { width, height } = useWindowShape();
   const isBeside = width > height;
-  const { prompt } = state.question;
+  const { prompt, options } = state.question;
+  const isBrief = options.every(({ text }) => text.length <= LONGEST_BRIEF_OPTION);
   return (
-    <View style={[styles.page, isBeside ? styles.beside : styles.above]}>
+    <View
+      style={[
+        styles.page,
+        isBeside ? styles.beside : styles.above,
+        isBeside && isBrief && styles.low,
+      ]}
+    >
       <View style={[layout.tightStack, isBeside ? layout.fill : layout.shrink]}>
         <ScrollView
           key={state.turn}
           alwaysBounceVertical={false}
           persistentScrollbar
+          tabIndex={0}
           contentContainerStyle={[layout.grow, layout.tightStack]}
         >
-          <View style={[layout.grow, { height: cardHeightFor(prompt) }]}>
+          <View style={[layout.grow, { minHeight: cardHeightFor(prompt) }]}>
             <CardFrame side={prompt} />
           </View>
           <AnswerKey state={state} onPick={onPick} />

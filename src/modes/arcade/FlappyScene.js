@@ -52,7 +52,7 @@ const Wall = memo(function Wall({ gaps, outcome, height, scale }) {
 export function FlappyScene({ round: store, outcome, width, height }) {
   const round = useStore(store);
   const { gaps, y, fallSpeed, approach, passage, wait, timeToRead } = round;
-  const scale = Math.min(1.4, height / 300);
+  const scale = Math.min(1.3, height / 310);
   const birdX = BIRD_X * width;
   const far = width - (WALL_WIDTH + 12) * scale;
   const near = birdX + BIRD_RADIUS * scale;

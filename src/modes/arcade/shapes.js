@@ -15,12 +15,7 @@ export const targetColor = (verdict, outcome) =>
 /** Puts shapes, drawn around the origin, at a place on the field. */
 export function Placed({ x, y, scale = 1, turn = 0, ...props }) {
   const [cos, sin] = [scale * Math.cos(turn), scale * Math.sin(turn)];
-  return (
-    <G
-      transform={`matrix(${[cos, sin, -sin, cos, x, y].map((n) => n.toFixed(3)).join(' ')})`}
-      {...props}
-    />
-  );
+  return <G transform={[cos, sin, -sin, cos, x, y]} {...props} />;
 }
 
 export const Stars = memo(function Stars({ width, height }) {

@@ -1,10 +1,10 @@
 import { readingTime } from './readingTime.js';
 import { clamp, TICK, toward } from './round.js';
 
-const CEILING = 0.03;
-const FLOOR = 0.96;
-const WALL_TOP = 0.04;
-const WALL_BOTTOM = 0.94;
+const CEILING = 0.045;
+const FLOOR = 0.955;
+const WALL_TOP = 0.05;
+const WALL_BOTTOM = 0.95;
 const BAR = 0.04;
 const BAR_JITTER = 0.02;
 const GRAVITY = 1;

@@ -2,9 +2,9 @@ import { readingTime } from './readingTime.js';
 import { clamp, TICK, toward } from './round.js';
 
 export const SHIP_Y = 0.9;
-const TOP_Y = 0.1;
-const LANDING_Y = 0.7;
-const STAGGER = 0.08;
+const TOP_Y = 0.12;
+const LANDING_Y = 0.69;
+const STAGGER = 0.06;
 const SWAY = 0.015;
 const SHIP_SPEED = 2;
 const SHOT_SPEED = 2.2;

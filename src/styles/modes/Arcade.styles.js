@@ -5,6 +5,7 @@ export const styles = StyleSheet.create({
   page: { flex: 1, width: '100%', paddingHorizontal: space.md, paddingBottom: space.sm },
   above: { gap: space.sm, maxWidth: size.column, alignSelf: 'center' },
   beside: { flexDirection: 'row', gap: space.md },
+  low: { maxHeight: 600, marginVertical: 'auto' },
   field: {
     flexGrow: 1,
     borderRadius: radius.panel,
@@ -18,10 +19,11 @@ export const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.sm },
   scrim: { backgroundColor: colors.scrim },
   miss: { maxWidth: '100%' },
+  clearOfWall: { alignSelf: 'flex-end' },
   lanes: { flexDirection: 'row' },
   lane: { flex: 1 },
   sky: { alignItems: 'center', justifyContent: 'center', touchAction: 'none' },
-  ready: { maxWidth: '44%', textAlign: 'center' },
+  ready: { maxWidth: '36%', textAlign: 'center' },
   lives: { flexDirection: 'row' },
   key: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   entry: {

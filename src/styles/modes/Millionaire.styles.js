@@ -1,13 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { colors, size, space } from '../theme.js';
+import { colors, space } from '../theme.js';
 
 export const styles = StyleSheet.create({
   ladder: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: 2,
-    width: '100%',
-    maxWidth: size.page,
     paddingHorizontal: space.md,
     paddingBottom: space.sm,
   },
@@ -20,8 +18,8 @@ export const styles = StyleSheet.create({
     borderTopRightRadius: 6,
     borderTopWidth: 2,
   },
-  smallNumber: { fontSize: 12 },
-  ahead: { backgroundColor: colors.panelDeep, borderColor: colors.track },
+  smallNumber: { fontSize: 11 },
+  ahead: { backgroundColor: colors.track, borderColor: colors.fieldBorder },
   current: { backgroundColor: colors.gold, borderColor: colors.gold },
   won: { backgroundColor: colors.rightGround, borderColor: colors.right },
   lost: { backgroundColor: colors.wrongGround, borderColor: colors.wrong },

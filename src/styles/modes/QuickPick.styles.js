@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
     ...shadow,
   },
   claimContent: { paddingHorizontal: space.md, paddingVertical: 12 },
+  roomy: { minHeight: 132, justifyContent: 'center' },
   judging: { minHeight: JUDGING_HEIGHT, gap: space.sm },
   miss: { minHeight: JUDGING_HEIGHT, maxHeight: 1.6 * JUDGING_HEIGHT },
   seconds: { minWidth: 20, textAlign: 'center' },
