@@ -38,7 +38,10 @@ export function createMediaUpkeep({ library, store, api, syncStore, delays = DEL
     isWoken = false;
     if (marks.used === before.used && !mayHaveUnused) return;
     mayHaveUnused = false;
-    await media.removeUnused();
+    await media.removeUnused().catch((error) => {
+      mayHaveUnused = true;
+      throw error;
+    });
   });
 
   function checkSoon() {

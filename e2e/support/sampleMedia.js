@@ -1,0 +1,63 @@
+// Real files, drawn and recorded by the browser, in the form that a file chooser takes.
+
+const asFile = (name, mimeType, base64) => ({
+  name,
+  mimeType,
+  buffer: Buffer.from(base64, 'base64'),
+});
+
+function draw({ width, height }) {
+  const canvas = new OffscreenCanvas(width, height);
+  const pen = canvas.getContext('2d');
+  pen.fillStyle = 'skyblue';
+  pen.fillRect(0, 0, width, height);
+  pen.fillStyle = 'seagreen';
+  pen.fillRect(0, height * 0.7, width, height);
+  pen.fillStyle = 'orange';
+  pen.arc(width / 2, height * 0.4, Math.min(width, height) / 5, 0, 2 * Math.PI);
+  pen.fill();
+  return canvas.convertToBlob().then(async (blob) => (await blob.bytes()).toBase64());
+}
+
+export const drawImage = async (page, size = { width: 640, height: 480 }) =>
+  asFile('sun.png', 'image/png', await page.evaluate(draw, size));
+
+async function record() {
+  const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 180 });
+  const pen = canvas.getContext('2d');
+  const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
+  const parts = [];
+  recorder.ondataavailable = ({ data }) => data.size > 0 && parts.push(data);
+  recorder.start(100);
+  for (let frame = 0; parts.length < 6; frame += 1) {
+    pen.fillStyle = 'teal';
+    pen.fillRect(0, 0, 320, 180);
+    pen.fillStyle = 'gold';
+    pen.fillRect(20 + ((frame * 8) % 240), 70, 40, 40);
+    await new Promise((resolve) => setTimeout(resolve, 40));
+  }
+  await new Promise((resolve) => {
+    recorder.onstop = resolve;
+    recorder.stop();
+  });
+  return (await new Blob(parts).bytes()).toBase64();
+}
+
+/** About a second of WebM that, like any browser recording, states no length. */
+export const recordVideo = async (page) =>
+  asFile('box.webm', 'video/webm', await page.evaluate(record));
+
+/** The same frames at 200 times the length, by raising WebM's unit of time from 1 ms. */
+export function slowedDown({ buffer, ...video }) {
+  const unit = Buffer.from('2ad7b1830f4240', 'hex');
+  const longer = Buffer.from('2ad7b1840bebc200', 'hex');
+  const at = buffer.indexOf(unit);
+  const changed = Buffer.concat([
+    buffer.subarray(0, at),
+    longer,
+    buffer.subarray(at + unit.length),
+  ]);
+  // The byte before is the size of the element that holds the unit.
+  changed[at - 1] += 1;
+  return { ...video, buffer: changed };
+}
