@@ -3,7 +3,8 @@ import * as speech from 'expo-speech';
 export const speechEngine = {
   speech,
   os: 'web',
-  isPresent: Boolean(window.speechSynthesis),
+  // Reading the property would start the engine, and its word that it has no voices would be missed.
+  isPresent: 'speechSynthesis' in window,
   isOnline: () => navigator.onLine,
   isAllowedToPlay: () => navigator.userActivation?.hasBeenActive ?? true,
   deviceTag: () => navigator.language,

@@ -92,7 +92,7 @@ export function VoiceDialog({ tag, onClose }) {
         keyboardShouldPersistTaps="handled"
         initialNumToRender={10}
         windowSize={5}
-        ListHeaderComponent={query ? null : automatic}
+        ListHeaderComponent={query || voices.length === 0 ? null : automatic}
         ListEmptyComponent={<AppText tone="muted">{emptyMessage()}</AppText>}
         renderItem={({ item }) => (
           <VoiceRow

@@ -1,0 +1,120 @@
+import '../../locales/i18n.js';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as speech from 'expo-speech';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createStore } from 'zustand/vanilla';
+import { begin } from '../../session/moves.js';
+import { queryClient } from '../../state/queries.js';
+import { useSettings } from '../../state/settings.js';
+import { speaker, useNarrator } from '../../state/speech.js';
+import { SpeakButton } from '../SpeakButton.js';
+import { SpeechNotice } from './SpeechNotice.js';
+import { SpeechSettings } from './SpeechSettings.js';
+
+jest.mock('expo-speech', () => ({
+  speak: jest.fn(),
+  stop: jest.fn(async () => {}),
+  getAvailableVoicesAsync: async () => [
+    { identifier: 'emma', name: 'Emma', language: 'en-US' },
+    { identifier: 'alice', name: 'Alice', language: 'it-IT' },
+  ],
+}));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+
+const { Navigator, Screen } = createNativeStackNavigator();
+const CIAO = { text: 'ciao', lang: 'it-IT' };
+const METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+const inApp = (content) => (
+  <SafeAreaProvider initialMetrics={METRICS}>
+    <QueryClientProvider client={queryClient}>
+      <SpeechNotice />
+      <NavigationContainer>
+        <Navigator>
+          <Screen name="Only">{() => content}</Screen>
+        </Navigator>
+      </NavigationContainer>
+    </QueryClientProvider>
+  </SafeAreaProvider>
+);
+
+// Nothing is awaited after this, so on a slow machine the speaker's watchdog cannot cut in.
+async function show(content) {
+  render(inApp(content));
+  await waitFor(() => expect(speaker.store.getState().voiceStatus).toBe('ready'), {
+    timeout: 20_000,
+  });
+  await act(async () => {});
+}
+
+const tell = (source, event, value) =>
+  act(() =>
+    source.addEventListener.mock.calls
+      .filter(([name]) => name === event)
+      .forEach(([, listener]) => listener(value)),
+  );
+const tapSpeak = () => fireEvent.press(screen.getByLabelText('Speak'));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  useSettings.setState(useSettings.getInitialState());
+});
+
+test('asks for Italian as this platform needs, and stops in the background', async () => {
+  await show(<SpeakButton speechKey="word" side={CIAO} label="Speak" />);
+  tapSpeak();
+  const particular =
+    Platform.OS === 'android'
+      ? { language: 'it' }
+      : { language: 'it-IT', useApplicationAudioSession: false };
+  expect(speech.speak).toHaveBeenCalledWith(
+    'ciao',
+    expect.objectContaining({ voice: 'alice', rate: 1, ...particular }),
+  );
+  tell(AppState, 'change', 'background');
+  expect(speech.stop).toHaveBeenCalledTimes(1);
+  tell(AppState, 'change', 'active');
+});
+
+test('says where this platform installs a missing voice', async () => {
+  await show(<SpeakButton speechKey="word" side={{ text: '猫', lang: 'ja' }} label="Speak" />);
+  tapSpeak();
+  const place = Platform.OS === 'android' ? 'Install voice data' : 'Spoken Content';
+  expect(screen.getByText(new RegExp(`no Japanese voice.*${place}`))).toBeTruthy();
+  fireEvent.press(screen.getByLabelText('Dismiss'));
+  expect(screen.queryByText(/no Japanese voice/)).toBeNull();
+});
+
+test('auto-read keeps quiet while a screen reader is on', async () => {
+  const store = createStore(() => begin('flashcards', [{ prompt: CIAO, answer: CIAO }]));
+  const session = { store, request: {}, holdNextUntil() {} };
+  const Narrated = () => useNarrator(session) && null;
+  const showAgain = () => act(() => store.setState(({ turn }) => ({ turn: turn + 1 })));
+  await show(<Narrated />);
+  useSettings.setState({ autoRead: 'prompt' });
+  tell(AccessibilityInfo, 'screenReaderChanged', true);
+  showAgain();
+  expect(speech.speak).not.toHaveBeenCalled();
+  tell(AccessibilityInfo, 'screenReaderChanged', false);
+  showAgain();
+  expect(speech.speak).toHaveBeenCalledTimes(1);
+});
+
+test('the slider stores a tidy rate and reads a sample at it', async () => {
+  await show(<SpeechSettings />);
+  const slider = screen.getByLabelText('Speech rate');
+  fireEvent(slider, 'valueChange', 1.2000000476837158);
+  fireEvent(slider, 'slidingComplete');
+  expect(useSettings.getState().speechRate).toBe(1.2);
+  expect(speech.speak.mock.lastCall[1]).toMatchObject({ voice: 'emma', rate: 1.2 });
+});
