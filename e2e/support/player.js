@@ -37,5 +37,5 @@ export const placeOf = (page, testId, index = 0) =>
 
 export async function isBelowGap(page, gap) {
   const [bird, target] = await Promise.all([placeOf(page, 'bird'), placeOf(page, 'target', gap)]);
-  return bird.y > target.y + 8;
+  return bird.y > target.y;
 }

@@ -1,11 +1,12 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../components/AppText.js';
 import { flap, flappy } from '../rules/arcade/flappy.js';
 import { useArcade } from '../state/useArcade.js';
 import { useKeys } from '../state/useKeys.js';
+import { layout } from '../styles/layout.js';
 import { styles } from '../styles/modes/Arcade.styles.js';
 import { ArcadeLayout } from './arcade/ArcadeLayout.js';
 import { FlappyScene } from './arcade/FlappyScene.js';
@@ -16,26 +17,27 @@ function Sky({ round, onFlap }) {
   const isHovering = useStore(round, ({ wait }) => wait > 0);
   const hasFlapped = useRef(false);
   return (
-    <Pressable
-      role="button"
-      aria-label={t('games.flappy.flap')}
-      delayPressIn={0}
-      onPressIn={() => {
-        hasFlapped.current = true;
-        onFlap();
-      }}
-      onPress={() => {
-        if (!hasFlapped.current) onFlap();
-        hasFlapped.current = false;
-      }}
-      style={[styles.cover, styles.sky]}
-    >
+    <View style={[styles.cover, layout.centre]}>
       {isHovering && (
         <AppText variant="strong" maxFontSizeMultiplier={1.3} style={styles.ready}>
           {t('games.flappy.ready')}
         </AppText>
       )}
-    </Pressable>
+      <Pressable
+        role="button"
+        aria-label={t('games.flappy.flap')}
+        delayPressIn={0}
+        onPressIn={() => {
+          hasFlapped.current = true;
+          onFlap();
+        }}
+        onPress={() => {
+          if (!hasFlapped.current) onFlap();
+          hasFlapped.current = false;
+        }}
+        style={[styles.cover, styles.sky]}
+      />
+    </View>
   );
 }
 

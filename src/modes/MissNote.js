@@ -12,6 +12,7 @@ export function MissNote({ state: { mode, outcome }, style }) {
   return (
     <ScrollView
       nestedScrollEnabled
+      tabIndex={0}
       style={[styles.note, style]}
       contentContainerStyle={styles.content}
     >

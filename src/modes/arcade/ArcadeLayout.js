@@ -19,12 +19,12 @@ const CARD_HEIGHTS = [
   [Infinity, 164],
 ];
 const LONGEST_BRIEF_OPTION = 120;
-const MEDIA_HEIGHT = 110;
+const MEDIA_SHARE = 0.12;
 const SMALLEST_FIELD_SHARE = 0.28;
 
-function cardHeightFor({ text, media }) {
+function cardHeightFor({ text, media }, screenHeight) {
   const [, height] = CARD_HEIGHTS.find(([length]) => text.length <= length);
-  return height + (media ? MEDIA_HEIGHT : 0);
+  return height + (media ? MEDIA_SHARE * screenHeight : 0);
 }
 
 function Field({ state, arcade, Scene, style, children }) {
@@ -93,7 +93,7 @@ export function ArcadeLayout({ session, state, narrator, arcade, Scene, onPick, 
           tabIndex={0}
           contentContainerStyle={[layout.grow, layout.tightStack]}
         >
-          <View style={[layout.grow, { minHeight: cardHeightFor(prompt) }]}>
+          <View style={[layout.grow, { minHeight: cardHeightFor(prompt, height) }]}>
             <CardFrame side={prompt} />
           </View>
           <AnswerKey state={state} onPick={onPick} />

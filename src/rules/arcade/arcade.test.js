@@ -177,4 +177,5 @@ it('allows more reading time for dense scripts and for media', () => {
   const timeFor = (prompt) => readingTime({ prompt, options: [] });
   assert.equal(timeFor({ text: '図書館' }), timeFor(side(9)));
   assertNear(timeFor({ ...side(10), media: { type: 'image' } }), 5);
+  assertNear(timeFor({ ...side(10), media: { type: 'video' } }), 65);
 });

@@ -22,7 +22,7 @@ export const styles = StyleSheet.create({
   clearOfWall: { alignSelf: 'flex-end' },
   lanes: { flexDirection: 'row' },
   lane: { flex: 1 },
-  sky: { alignItems: 'center', justifyContent: 'center', touchAction: 'none' },
+  sky: { touchAction: 'none' },
   ready: { maxWidth: '36%', textAlign: 'center' },
   lives: { flexDirection: 'row' },
   key: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
