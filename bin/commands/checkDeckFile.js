@@ -5,7 +5,7 @@ import { Refusal } from '../../src/rules/Refusal.js';
 
 const SHOWN_LINES = 5;
 
-const CAUSES = {
+export const CAUSES = {
   deckTooLarge: ({ megabytes }) => `the file is larger than ${megabytes} MB. Split it up.`,
   deckTooLong: ({ limit }) => `it has more rows than the ${limit} items that a collection holds.`,
   deckNotText: () =>
@@ -28,7 +28,7 @@ const FIELDS = {
   answerSayAs: 'The answer\'s "Say it as"',
 };
 
-const FAULTS = {
+export const FAULTS = {
   required: () => 'is missing',
   tooLong: ({ limit }) => `is longer than ${limit} characters`,
   unstorable: () => 'has a NUL or a broken character; check the encoding',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Refusal } from '../Refusal.js';
 import { comparisonKey } from '../text.js';
 import { itemContent, validate } from '../validation.js';
