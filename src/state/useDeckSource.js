@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { catchLongPaste } from '../platform/longPaste';
 import { pickFile } from '../platform/pickFile';
 import { decodeDeck, requireImportSize } from '../rules/deck/decodeDeck.js';
@@ -33,7 +33,11 @@ export function useDeckSource(onReplace) {
     onReplace();
   });
 
-  const pasteArea = useCallback((view) => catchLongPaste(view, isLong, setLongText), []);
+  const [pasteArea, setPasteArea] = useState(null);
+  useEffect(
+    () => (pasteArea ? catchLongPaste(pasteArea, isLong, setLongText) : undefined),
+    [pasteArea],
+  );
 
   return {
     text: decoded?.text ?? longText ?? typed,
@@ -44,7 +48,7 @@ export function useDeckSource(onReplace) {
     isLongPaste: file === null && longText !== null,
     hasText: typed.trim() !== '' || longText !== null,
     picker,
-    pasteArea,
+    pasteAreaRef: setPasteArea,
     type: (text) => (isLong(text) ? setLongText(text) : setTyped(text)),
     setEncoding: (encoding) => setFile({ ...file, encoding }),
     detach() {

@@ -62,7 +62,7 @@ export function DeckSource({ source }) {
       {source.isAttached ? (
         <Attachment source={source} />
       ) : (
-        <View ref={source.pasteArea}>
+        <View ref={source.pasteAreaRef}>
           <TextField
             multiline
             label={t('decks.source.paste')}
