@@ -92,8 +92,12 @@ export const newAccount = () => ({
 });
 
 /** From a screen with a "Sign up" button. */
-export async function signUp(page, account = newAccount()) {
+export async function signUp(page, account) {
   await press(page, 'Sign up');
+  return completeSignUp(page, account);
+}
+
+export async function completeSignUp(page, account = newAccount()) {
   await field(page, 'Display name').fill(account.displayName);
   await submitCredentials(page, account, 'Sign up');
   return account;
@@ -116,4 +120,12 @@ export async function subscribe(page, plan) {
   await press(page, 'See plans');
   await modeButton(page, `Buy ${plan}`).click();
   await openTab(page, 'Home');
+}
+
+/** From any tab to the course's collection. */
+export async function addCourse(page, title) {
+  await openTab(page, 'Courses');
+  await modeButton(page, title).click();
+  await press(page, 'Add to my library');
+  await masteryBar(page).waitFor();
 }

@@ -1,6 +1,4 @@
-// The app must disconnect before it is unmounted, so the clean-up is called last, below.
-import '@testing-library/react-native/dont-cleanup-after-each';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 import { useAccount } from '../state/account.js';
@@ -12,11 +10,6 @@ import { press, renderApp, see } from '../testing/renderApp.js';
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
-}));
-jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [], stop: async () => {} }));
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove() {} }),
 }));
 
 const ANSWERS = { gatto: 'cat', cane: 'dog', volpe: 'fox', gufo: 'owl' };
@@ -36,8 +29,6 @@ beforeEach(() => {
   });
   jest.spyOn(globalThis, 'cancelAnimationFrame').mockImplementation((id) => frames.delete(id));
 });
-
-afterEach(cleanup);
 
 function pass(seconds) {
   for (let ms = 0; ms < seconds * 1000; ms += FRAME_MS) {

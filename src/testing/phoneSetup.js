@@ -21,7 +21,15 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
-jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+}));
+jest.mock('expo-speech', () => ({
+  getAvailableVoicesAsync: async () => [],
+  speak: jest.fn(),
+  stop: async () => {},
+}));
 jest.mock('expo-video', () => require('../platform/testing/expoVideo.js'));
 jest.mock('../api/createApi.js', () => ({
   createApi: (settings) => require('./phoneBackend.js').phoneBackend.current.createApi(settings),

@@ -17,7 +17,6 @@ afterEach(async () => {
     dismissToast();
     await disconnect();
   });
-  screen.unmount();
   queryClient.clear();
 });
 

@@ -14,10 +14,6 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove() {} }),
-}));
 // A voice that never finishes.
 jest.mock('expo-speech', () => ({
   getAvailableVoicesAsync: async () => [{ identifier: 'alice', name: 'Alice', language: 'it-IT' }],

@@ -23,10 +23,6 @@ jest.mock('expo-speech', () => ({
     { identifier: 'alice', name: 'Alice', language: 'it-IT' },
   ],
 }));
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove() {} }),
-}));
 
 const { Navigator, Screen } = createNativeStackNavigator();
 const CIAO = { text: 'ciao', lang: 'it-IT' };

@@ -1,0 +1,166 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { describeApp } from './support/app.js';
+import { queryDevice } from './support/deviceDatabase.js';
+import {
+  addItem,
+  button,
+  createCollection,
+  enterAsGuest,
+  eventually,
+  field,
+  mastery,
+  modeButton,
+  numberedPairs,
+  openTab,
+  pasteItems,
+  press,
+  rateCard,
+  see,
+  signIn,
+  signUp,
+  startWith,
+} from './support/learner.js';
+
+const syncStates = async (page) =>
+  (await queryDevice(page, 'SELECT sync_state FROM items')).map((row) => row.sync_state);
+const allSynced = (page, count) => eventually(() => syncStates(page), Array(count).fill('synced'));
+
+async function signOut(page) {
+  await openTab(page, 'Profile');
+  await press(page, 'Sign out');
+}
+
+describeApp('Accounts and sync', (app) => {
+  test('Acceptance check 9: two items made offline sync on reconnect, to a second browser', async (t) => {
+    const phone = await app.visit(t);
+    const account = await signUp(phone);
+    await createCollection(phone);
+    await phone.context().setOffline(true);
+    await addItem(phone, 'uno', 'one');
+    await addItem(phone, 'due', 'two');
+    assert.deepEqual(await syncStates(phone), ['pending', 'pending']);
+    await phone.context().setOffline(false);
+    await allSynced(phone, 2);
+
+    const tablet = await app.visit(t);
+    await signIn(tablet, account);
+    await modeButton(tablet, 'Italian, 2 items').click();
+    await modeButton(tablet, 'Flashcards').click();
+    await rateCard(tablet);
+    await press(tablet, 'Leave session');
+    await eventually(
+      () => queryDevice(tablet, 'SELECT sync_state FROM progress'),
+      [{ sync_state: 'synced' }],
+    );
+    await phone.reload();
+    await eventually(() => mastery(phone), 10);
+  });
+
+  test('on a shared tablet the guest’s collections move only when asked, and owners stay apart', async (t) => {
+    const page = await app.visit(t);
+    await startWith(page, numberedPairs(2));
+    await press(page, 'Back');
+    await openTab(page, 'Profile');
+    await signUp(page);
+    await press(page, 'Leave them');
+    await openTab(page, 'Home');
+    await see(page, 'No collections yet');
+    await signOut(page);
+
+    await signUp(page);
+    await press(page, 'Bring them along');
+    await modeButton(page, 'Italian, 2 items').waitFor();
+    await allSynced(page, 2);
+    await signOut(page);
+    await enterAsGuest(page);
+    await see(page, 'No collections yet');
+  });
+
+  test('signing out keeps unsynced work, and the next sign-in sends it', async (t) => {
+    const page = await app.visit(t);
+    const account = await signUp(page);
+    await createCollection(page);
+    await page.context().setOffline(true);
+    await addItem(page, 'uno', 'one');
+    await press(page, 'Back');
+    await signOut(page);
+    await signIn(page, account);
+    await see(page, 'The server cannot be reached');
+    await page.context().setOffline(false);
+    await press(page, 'Sign in');
+    await allSynced(page, 1);
+  });
+
+  test('a changed password signs another device out; it studies on, and syncs after signing in', async (t) => {
+    const [phone, tablet] = [await app.visit(t), await app.visit(t)];
+    const account = await signUp(phone);
+    await createCollection(phone);
+    await signIn(tablet, { ...account, email: ` ${account.email.toUpperCase()}` });
+    await openTab(tablet, 'Profile');
+    await press(tablet, 'Change password');
+    await field(tablet, 'Current password').fill('not the password');
+    await field(tablet, 'New password').fill('a new password');
+    await press(tablet, 'Save');
+    await see(tablet, 'That is not your current password');
+    await field(tablet, 'Current password').fill(account.password);
+    await press(tablet, 'Save');
+    await see(tablet, 'Password changed');
+
+    await addItem(phone, 'uno', 'one');
+    await press(phone, 'Back');
+    await see(phone, 'Sign in to sync');
+    await phone.reload();
+    await modeButton(phone, 'Italian, 1 item').waitFor();
+    await signIn(phone, { ...account, password: 'a new password' });
+    await allSynced(phone, 1);
+  });
+
+  test('the display name and the speech rate follow the account', async (t) => {
+    const phone = await app.visit(t);
+    const account = await signUp(phone);
+    await openTab(phone, 'Profile');
+    await field(phone, 'Display name').fill('Al');
+    await press(phone, 'Save');
+    await see(phone, 'Use at least 3 characters');
+    await field(phone, 'Display name').fill('Allegra');
+    await press(phone, 'Save');
+    await see(phone, 'Name saved');
+    const rate = (page) => page.getByRole('slider').first().inputValue();
+    const usual = await rate(phone);
+    const sent = phone.waitForResponse((reply) => reply.request().postData()?.includes('ttsRate'));
+    await phone.getByRole('slider').first().press('ArrowRight');
+    await sent;
+
+    const tablet = await app.visit(t);
+    await signIn(tablet, account);
+    await openTab(tablet, 'Profile');
+    assert.equal(await field(tablet, 'Display name').inputValue(), 'Allegra');
+    assert.equal(await rate(tablet), await rate(phone));
+    assert.notEqual(await rate(tablet), usual);
+  });
+
+  test('deleting an account needs a connection, and then leaves nothing', async (t) => {
+    const page = await app.visit(t);
+    const account = await signUp(page);
+    await createCollection(page);
+    await pasteItems(page, numberedPairs(2));
+    await press(page, 'Back');
+    await openTab(page, 'Profile');
+    await press(page, 'Delete account');
+    await page.context().setOffline(true);
+    await press(page, 'Delete');
+    await see(page, 'The server cannot be reached');
+    assert.equal((await syncStates(page)).length, 2);
+    await page.context().setOffline(false);
+    await press(page, 'Delete');
+    await button(page, 'Continue as guest').waitFor();
+    assert.deepEqual(
+      await queryDevice(page, 'SELECT id FROM items UNION SELECT id FROM collections'),
+      [],
+    );
+    assert.doesNotMatch(await page.evaluate(() => JSON.stringify(localStorage)), /example\.com/);
+    await signIn(page, account);
+    await see(page, 'do not match an account');
+  });
+});

@@ -1,0 +1,174 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { FORCED_OUTCOME_KEY } from '../src/billing/localBilling.js';
+import { DAY } from '../src/rules/time.js';
+import { describeApp } from './support/app.js';
+import { queryDevice } from './support/deviceDatabase.js';
+import {
+  addCourse,
+  button,
+  completeSignUp,
+  createCollection,
+  enterAsGuest,
+  field,
+  masteryBar,
+  modeButton,
+  numberedPairs,
+  openTab,
+  pasteItems,
+  press,
+  rateCard,
+  see,
+  signIn,
+  signUp,
+  startWith,
+  subscribe,
+} from './support/learner.js';
+
+const paywall = (page) => modeButton(page, 'Buy Premium').waitFor();
+const highlighted = (page) =>
+  page
+    .getByTestId(/^tier-/)
+    .filter({ hasText: 'Unlocks this' })
+    .getAttribute('data-testid');
+
+async function createCollections(page, titles) {
+  for (const title of titles) {
+    await createCollection(page, title);
+    await press(page, 'Back');
+  }
+}
+
+async function redeem(page, code) {
+  await field(page, 'Redeem referral code').fill(code);
+  await press(page, 'Redeem');
+}
+
+describeApp('Plans and referral', (app) => {
+  test('Acceptance check 2: a fourth collection opens the Paywall, by any way in', async (t) => {
+    const page = await app.visit(t);
+    await enterAsGuest(page);
+    await createCollections(page, ['One', 'Two', 'Three']);
+    for (const name of ['Create collection', 'Import']) {
+      await press(page, name);
+      await paywall(page);
+      await press(page, 'Back');
+    }
+    for (const address of ['/collection-editor', '/import']) {
+      await page.goto(address);
+      await paywall(page);
+    }
+    assert.equal((await queryDevice(page, 'SELECT id FROM collections')).length, 3);
+  });
+
+  test('Acceptance check 7: a locked mode opens the Paywall, and starts after the purchase', async (t) => {
+    const page = await app.visit(t);
+    await signUp(page);
+    await createCollection(page);
+    await pasteItems(page, numberedPairs(4));
+    await modeButton(page, 'Invaders').click();
+    assert.equal(await highlighted(page), 'tier-study');
+    await see(page, '7-day free trial');
+    for (const [outcome, message] of [
+      ['cancelled', 'was cancelled'],
+      ['pending', 'waiting for approval'],
+      ['failed', 'did not go through'],
+    ]) {
+      await page.evaluate((entry) => localStorage.setItem(...entry), [FORCED_OUTCOME_KEY, outcome]);
+      await modeButton(page, 'Buy Study').click();
+      await see(page, message);
+    }
+    await modeButton(page, 'Buy Study').click();
+    await page.getByRole('heading', { name: 'Invaders, 1 of 4' }).waitFor();
+    await page.waitForURL(/study\/invaders/);
+    await page.goBack();
+    await masteryBar(page).waitFor();
+  });
+
+  test('a guest who follows a link to a locked mode signs up, buys, and carries on', async (t) => {
+    const page = await app.visit(t);
+    await startWith(page, numberedPairs(4));
+    await page.goto(`${page.url()}/study/millionaire`);
+    await modeButton(page, 'Buy Study').click();
+    await signUp(page);
+    await press(page, 'Bring them along');
+    await modeButton(page, 'Buy Study').click();
+    await button(page, '50/50').waitFor();
+  });
+
+  test('Acceptance check 8: a premium course shows a Study user the Paywall with Premium highlighted', async (t) => {
+    const page = await app.visit(t);
+    const account = await signUp(page);
+    await subscribe(page, 'Study');
+    await openTab(page, 'Courses');
+    await modeButton(page, 'World capitals').click();
+    assert.equal(await highlighted(page), 'tier-premium');
+    assert.equal(await page.getByText('7-day free trial').filter({ visible: true }).count(), 0);
+    await modeButton(page, 'Buy Premium').click();
+    await press(page, 'Add to my library');
+    await masteryBar(page).waitFor();
+
+    const tablet = await app.visit(t);
+    await signIn(tablet, account);
+    await modeButton(tablet, 'World capitals, Course · 85 items').waitFor();
+    await openTab(tablet, 'Profile');
+    await see(tablet, 'Premium plan');
+  });
+
+  test('after a lapse, extra collections keep Flashcards and export, and a premium course locks', async (t) => {
+    const page = await app.visit(t);
+    await signUp(page);
+    await subscribe(page, 'Premium');
+    await addCourse(page, 'World capitals');
+    const course = page.url();
+    await press(page, 'Back');
+    await openTab(page, 'Home');
+    await createCollections(page, ['One', 'Two', 'Three']);
+    await createCollection(page, 'Four');
+    await pasteItems(page, numberedPairs(4));
+
+    await page.clock.setFixedTime(Date.now() + 7 * DAY + 1000);
+    for (const locked of [modeButton(page, 'Multiple Choice'), button(page, 'Add item')]) {
+      await locked.click();
+      await paywall(page);
+      await press(page, 'Back');
+    }
+    const download = page.waitForEvent('download');
+    await press(page, 'Export');
+    assert.equal((await download).suggestedFilename(), 'Four.csv');
+    await modeButton(page, 'Flashcards').click();
+    await rateCard(page);
+
+    await page.goto(course);
+    await see(page, 'This course needs the Premium plan');
+    await modeButton(page, 'Flashcards').click();
+    assert.equal(await highlighted(page), 'tier-premium');
+  });
+
+  test('Acceptance check 10: a code is redeemed once, and own and invalid codes say so', async (t) => {
+    const friend = await app.visit(t);
+    await signUp(friend);
+    await openTab(friend, 'Profile');
+    const code = await friend.getByTestId('referral-code').textContent();
+    await redeem(friend, code);
+    await see(friend, 'You cannot redeem your own code');
+    await redeem(friend, 'NOSUCH00');
+    await see(friend, 'That is not a valid code');
+
+    const page = await app.visit(t);
+    await enterAsGuest(page);
+    await openTab(page, 'Profile');
+    await redeem(page, ` ${code.toLowerCase()} `);
+    await press(page.getByRole('dialog'), 'Sign up');
+    await completeSignUp(page);
+    await press(page, 'Redeem');
+    await see(page, 'Study plan');
+    const term = () => page.getByText(/^From a referral code, until/).textContent();
+    const granted = await term();
+    await see(page, 'free trial is still unused');
+
+    await redeem(page, code);
+    await see(page, 'Code already redeemed');
+    assert.equal(await term(), granted);
+  });
+});

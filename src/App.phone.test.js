@@ -1,0 +1,112 @@
+import { act, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { addNetworkStateListener } from 'expo-network';
+import * as SecureStore from 'expo-secure-store';
+import { currentLibrary, useLibraryStore } from './state/library.js';
+import { addCollection, numberedItems } from './storage/testing/testLibrary.js';
+import { press, renderApp, see, type } from './testing/renderApp.js';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
+
+const query = (text) => useLibraryStore.getState().database.read((sql) => sql.all(text));
+
+async function openCollectionOf(count) {
+  await renderApp();
+  await press('Continue as guest');
+  await see('My collections');
+  await act(() => addCollection(currentLibrary(), numberedItems(count)));
+  await press(/^Italian, /);
+}
+
+test('a guest makes a collection, studies it in both modes, and mastery grows', async () => {
+  await renderApp();
+  await press('Continue as guest');
+  await see('No collections yet – create one or browse courses');
+  await press('Create collection');
+  await type('Title', 'Numbers');
+  await press('Save');
+  await press('Add item');
+  const answers = { uno: 'one', due: 'two', tre: 'three', quattro: 'four' };
+  for (const [prompt, answer] of Object.entries(answers)) {
+    await type('Prompt', prompt);
+    await type('Answer', answer);
+    await press(prompt === 'quattro' ? 'Save' : 'Save and add another');
+  }
+
+  await press(/^Flashcards/);
+  for (const rating of ['Knew it', 'Knew it', 'Knew it', "Didn't"]) {
+    await press('Flip');
+    await press(rating);
+  }
+  await see('0% → 15%');
+  expect(Haptics.selectionAsync).toHaveBeenCalledTimes(4);
+  expect(Haptics.notificationAsync).toHaveBeenLastCalledWith('warning');
+  await press('Back');
+
+  await press(/^Multiple Choice/);
+  for (const number of [1, 2, 3, 4]) {
+    await see(`${number} / 4`);
+    const prompt = Object.keys(answers).find((text) => screen.queryByText(text));
+    await press(answers[prompt]);
+  }
+  await see('15% → 35%');
+  expect(await query('SELECT box FROM progress ORDER BY box')).toEqual(
+    [1, 2, 2, 2].map((box) => ({ box })),
+  );
+});
+
+test('an answer that cannot be saved is shown, and saved on a second try', async () => {
+  await openCollectionOf(4);
+  await press(/^Flashcards/);
+  const { database } = useLibraryStore.getState();
+  await database.read((sql) =>
+    sql.exec(`CREATE TRIGGER full BEFORE INSERT ON progress
+      BEGIN SELECT raise(ABORT, 'database or disk is full'); END`),
+  );
+  await press('Flip');
+  await press('Knew it');
+  await see(/out of storage space/);
+  await database.read((sql) => sql.exec('DROP TRIGGER full'));
+  await press('Try again');
+  expect(await query('SELECT box FROM progress')).toEqual([{ box: 1 }]);
+  expect(screen.queryByText(/out of storage space/)).toBeNull();
+});
+
+test('a screen that fails to draw offers a way back, and the library is whole', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await openCollectionOf(1);
+  const library = currentLibrary();
+  jest.spyOn(library.sessions, 'get').mockResolvedValue({ report: null });
+  await press(/^Flashcards/);
+  await press('Flip');
+  await press('Knew it');
+  await see('This screen ran into a problem');
+  await press('Go back');
+  expect(await screen.findByRole('progressbar', { name: 'Mastery' })).toHaveAccessibilityValue({
+    now: 20,
+  });
+  logged.mockRestore();
+});
+
+test('the token is kept in secure storage, and work done offline is sent on reconnect', async () => {
+  const backend = await renderApp();
+  await press('Sign up');
+  await type('Display name', 'Learner');
+  await type('Email', 'learner@example.com');
+  await type('Password', 'correct horse');
+  await press('Sign up');
+  await see('My collections');
+  expect(await SecureStore.getItemAsync('token')).toEqual(expect.any(String));
+
+  backend.setOffline(true);
+  await act(() => addCollection(currentLibrary(), numberedItems(2)));
+  await screen.findByRole('button', { name: /^Offline/ }, { timeout: 15_000 });
+  backend.setOffline(false);
+  const listeners = addNetworkStateListener.mock.calls.flat();
+  await act(() => Promise.all(listeners.map((listener) => listener({ isConnected: true }))));
+  expect(await query('SELECT DISTINCT sync_state FROM items')).toEqual([{ sync_state: 'synced' }]);
+});
