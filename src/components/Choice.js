@@ -49,7 +49,11 @@ function Caption({ label, hint }) {
   return (
     <View style={layout.fill}>
       <AppText>{label}</AppText>
-      {hint ? <AppText variant="caption">{hint}</AppText> : null}
+      {hint ? (
+        <AppText variant="caption" style={layout.startText}>
+          {hint}
+        </AppText>
+      ) : null}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View } from 'react-native';
 import { AppText } from '../components/AppText.js';
@@ -20,12 +20,13 @@ import { usePlan } from '../state/plan.js';
 import { useWindowShape } from '../state/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Collection.styles.js';
+import { space } from '../styles/theme.js';
 
-function Overview({ collection, isLocked }) {
+function Overview({ collection, isLocked, onLayout }) {
   const { t } = useTranslation();
   const { description, source, figures } = collection;
   return (
-    <View style={layout.stack}>
+    <View style={layout.stack} onLayout={onLayout}>
       {description !== '' && <AppText tone="muted">{description}</AppText>}
       {isLocked && <Notice message={t('collection.premiumLocked')} />}
       {!isLocked && figures.itemCount === 0 && <Notice message={t(`collection.empty.${source}`)} />}
@@ -43,6 +44,8 @@ export function CollectionScreen({ route }) {
   const { isWide } = useWindowShape();
   const plan = usePlan();
   const open = useGuardedNavigate();
+  const listRef = useRef(null);
+  const overviewHeight = useRef(0);
   const editItem = useCallback(
     (itemId) => open('ItemEditor', { collectionId, itemId }),
     [open, collectionId],
@@ -55,7 +58,15 @@ export function CollectionScreen({ route }) {
   const isLocked = Boolean(missingTier(plan, { action: 'read', collection }));
   const items = isLocked ? [] : list.items;
   const { itemCount } = collection.figures;
-  const overview = <Overview collection={collection} isLocked={isLocked} />;
+  const overview = (
+    <Overview
+      collection={collection}
+      isLocked={isLocked}
+      onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}
+    />
+  );
+  const showItems = () =>
+    listRef.current.scrollToOffset({ offset: overviewHeight.current + space.md });
   const addButtons = isOwn && (
     <View style={[layout.wrap, layout.grow, layout.shrink]}>
       <Button
@@ -103,13 +114,22 @@ export function CollectionScreen({ route }) {
       title={collection.title}
       footer={!isWide && addButtons}
       actions={
-        isOwn && (
-          <IconButton
-            icon="pencil"
-            label={t('collection.edit')}
-            onPress={() => open('CollectionEditor', { collectionId })}
-          />
-        )
+        <>
+          {!isWide && itemCount > 0 && (
+            <IconButton
+              icon="format-list-numbered"
+              label={t('collection.showItems')}
+              onPress={showItems}
+            />
+          )}
+          {isOwn && (
+            <IconButton
+              icon="pencil"
+              label={t('collection.edit')}
+              onPress={() => open('CollectionEditor', { collectionId })}
+            />
+          )}
+        </>
       }
     >
       <View style={styles.columns}>
@@ -119,6 +139,7 @@ export function CollectionScreen({ route }) {
           </ScrollView>
         )}
         <FlatList
+          ref={listRef}
           style={layout.fill}
           contentContainerStyle={styles.pane}
           data={items}

@@ -5,6 +5,7 @@ import { offerPlan, requireCollection, requirePlan, usePlanAction } from './acce
 import { currentLibrary } from './library.js';
 import { rememberStudyChoices } from './studyChoices.js';
 import { toStudyParams, toStudyRequest } from './studyRequest.js';
+import { dismissGoodNews } from './toast.js';
 
 /** Every session starts here, so every one passes the plan's rule. */
 async function openSession(request) {
@@ -23,6 +24,7 @@ let lastFinished = null;
 
 function showSession(open, session) {
   handedOver = session;
+  dismissGoodNews();
   open('Study', toStudyParams(session.request));
 }
 

@@ -13,6 +13,10 @@ export function dismissToast() {
   useToast.setState({ toast: null });
 }
 
+export function dismissGoodNews() {
+  if (useToast.getState().toast?.kind === 'success') dismissToast();
+}
+
 export function showToast(message) {
   clearTimeout(timer);
   useToast.setState({ toast: { kind: 'success', message } });

@@ -11,5 +11,6 @@ export const layout = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   spread: { justifyContent: 'space-between' },
   centre: { alignItems: 'center', justifyContent: 'center' },
+  startText: { textAlign: 'left' },
   centreText: { textAlign: 'center' },
 });

@@ -16,7 +16,7 @@ const MEDIA_ICONS = { image: 'image-outline', video: 'video-outline' };
 export const ItemRow = memo(function ItemRow({ item, number, onEdit }) {
   const { t } = useTranslation();
   const { prompt, answer } = item;
-  const text = { numberOfLines: onEdit ? 2 : undefined, dir: 'auto', style: styles.text };
+  const text = { numberOfLines: onEdit ? 2 : undefined, dir: 'auto', style: layout.startText };
   const content = (
     <View style={styles.content}>
       <AppText variant="figure" style={styles.number}>

@@ -35,7 +35,7 @@ export function SessionBar({ state: { mode, answers, phase, length, score } }) {
       <View accessible role="img" aria-label={t('study.score', { score })} style={styles.score}>
         <Icon name="star" tone="gold" size={20} />
         <AppText testID="score" variant="strong" tone="title">
-          {score}
+          {t('common.number', { value: score })}
         </AppText>
       </View>
     </View>

@@ -48,6 +48,7 @@ export default {
     byEar: 'By ear',
     addItem: 'Add item',
     import: 'Import',
+    showItems: 'Go to the list',
     search: 'Search items',
     noMatch: 'No item matches that.',
     editItem: 'Edit {{prompt}}: {{answer}}',

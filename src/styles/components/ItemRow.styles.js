@@ -17,5 +17,4 @@ export const styles = StyleSheet.create({
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   number: { minWidth: 20 },
-  text: { textAlign: 'left' },
 });

@@ -29,6 +29,12 @@ export const styles = StyleSheet.create({
   spoken: { borderColor: colors.gold, backgroundColor: colors.panelDeep },
   right: { borderColor: colors.right, backgroundColor: colors.rightGround },
   wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },
-  gap: { minHeight: 56 },
+  gap: {
+    minHeight: 56,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+    borderRadius: radius.control,
+  },
   verdict: { minHeight: 52, justifyContent: 'center' },
 });

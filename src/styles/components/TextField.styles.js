@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   input: { minHeight: size.control, backgroundColor: colors.field },
   multiline: { maxHeight: 200 },
   multilineContent: { paddingTop: 13, paddingBottom: 13 },
-  searchContent: { paddingLeft: 44 },
+  searchContent: { marginLeft: 28 },
   searchIcon: {
     position: 'absolute',
     left: 12,
