@@ -83,7 +83,7 @@ export function DeckSettings({ deck, source, settings, onChange }) {
           />
         ))}
       </View>
-      <View>
+      <View style={layout.tightStack}>
         {SWITCHES.map((name) => (
           <SwitchRow
             key={name}

@@ -1,0 +1,82 @@
+import { waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { pickFile } from '../platform/pickFile';
+import { press, renderApp, see } from '../testing/renderApp.js';
+
+// The files live in expo-file-system's own in-memory stand-in.
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+// A phone has no Buffer. Seeing one, the decoder would trust Expo's TextDecoder, which is UTF-8 only.
+beforeAll(() => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  require('@exodus/bytes/encoding-browser.js');
+  globalThis.Buffer = nodeBuffer;
+});
+
+function cachedFile(name, content) {
+  const file = new File(Paths.cache, name);
+  file.create();
+  file.write(content);
+  return file;
+}
+
+function willPick(name, content) {
+  const copy = cachedFile('picked', content);
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ name, uri: copy.uri }] });
+  return copy;
+}
+
+async function sharedFile(mimeType) {
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenLastCalledWith(
+      expect.any(String),
+      expect.objectContaining({ mimeType }),
+    ),
+  );
+  return new File(shareAsync.mock.lastCall[0]);
+}
+
+test('a picked file becomes a collection, which is shared as CSV and as a PDF', async () => {
+  await renderApp();
+  await press('Continue as guest');
+  await press('Import');
+  const copy = willPick('Places.csv', Uint8Array.from(Buffer.from('citt\xE0,city', 'latin1')));
+  await press('Choose file');
+  await press('Read as Windows-1252 (Western)');
+  await press('Add items');
+  await see('Added 1 item');
+  expect(copy.exists).toBe(false);
+
+  await press('Export');
+  const csv = await sharedFile('text/csv');
+  expect(csv.name).toBe('Places.csv');
+  expect(await csv.text()).toContain('città,city,,,,en,en,,');
+
+  printToFileAsync.mockResolvedValue({ uri: cachedFile('printed.pdf', '%PDF-').uri });
+  await press('Print');
+  await press('A4', 'radio');
+  await press('Share PDF');
+  const pdf = await sharedFile('application/pdf');
+  expect([pdf.name, await pdf.text(), csv.exists]).toEqual(['Places.pdf', '%PDF-', false]);
+  expect(printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ width: 595, height: 842, html: expect.stringContaining('città') }),
+  );
+});
+
+test('backing out picks nothing, and a refused copy is removed', async () => {
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  expect(await pickFile(jest.fn())).toBeNull();
+
+  const copy = willPick('large.csv', 'abc');
+  const refuse = (size) => {
+    throw new Error(`${size} bytes`);
+  };
+  await expect(pickFile(refuse)).rejects.toThrow('3 bytes');
+  expect(copy.exists).toBe(false);
+});
