@@ -86,20 +86,22 @@ export function PickerField({ label, value, onPress, style }) {
   return (
     <View style={[styles.field, style]}>
       <FieldLabel>{label}</FieldLabel>
-      <Touchable
-        aria-label={label}
-        aria-describedby={valueId}
-        accessibilityHint={value}
-        onPress={onPress}
-        style={styles.picker}
-      >
-        <View style={layout.row}>
-          <AppText id={valueId} style={layout.fill}>
-            {value}
-          </AppText>
-          <Icon name="chevron-down" tone="muted" />
-        </View>
-      </Touchable>
+      {/* The button lies over the value, so that its name stays the label that users see and say. */}
+      <View style={styles.picker}>
+        <AppText id={valueId} aria-hidden style={layout.fill}>
+          {value}
+        </AppText>
+        <Icon name="chevron-down" tone="muted" />
+        <Touchable
+          aria-label={label}
+          aria-describedby={valueId}
+          accessibilityHint={value}
+          onPress={onPress}
+          style={styles.pickerButton}
+        >
+          <View />
+        </Touchable>
+      </View>
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import { TouchableRipple } from 'react-native-paper';
 import { spaceKeyProps } from '../platform/keyboard';
+import { styles } from '../styles/components/Button.styles.js';
 import { colors } from '../styles/theme.js';
 
 /** Anything that can be pressed. Takes exactly one child. */
-export function Touchable({ role = 'button', disabled = false, onPress, ...props }) {
+export function Touchable({ role = 'button', disabled = false, onPress, style, ...props }) {
   return (
     <TouchableRipple
       borderless
@@ -12,6 +13,7 @@ export function Touchable({ role = 'button', disabled = false, onPress, ...props
       rippleColor={colors.pressed}
       onPress={() => onPress()}
       {...(role !== 'button' && !disabled && spaceKeyProps(onPress))}
+      style={[styles.touchable, style]}
       {...props}
     />
   );

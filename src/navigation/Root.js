@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SpeechNotice } from '../components/speech/SpeechNotice.js';
 import { Toast } from '../components/Toast.js';
 import { StartUpScreen } from '../screens/StartUpScreen.js';
+import { speaker } from '../state/speech.js';
 import { useStartUp } from '../state/startUp.js';
 import { navigationColors } from '../styles/theme.js';
 import { linking } from './links.js';
@@ -27,7 +28,12 @@ export function Root() {
       <SpeechNotice />
       {/* Measured apart, so that screens under a notice do not clear the notch a second time. */}
       <SafeAreaProvider>
-        <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+          theme={theme}
+          linking={linking}
+          documentTitle={{ enabled: false }}
+          onStateChange={speaker.dismissNotice}
+        >
           <Stack />
         </NavigationContainer>
       </SafeAreaProvider>

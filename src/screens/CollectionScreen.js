@@ -22,7 +22,7 @@ import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Collection.styles.js';
 import { space } from '../styles/theme.js';
 
-function Overview({ collection, isLocked, onLayout }) {
+function Overview({ collection, isLocked, hasMastery, onLayout }) {
   const { t } = useTranslation();
   const { description, source, figures } = collection;
   return (
@@ -30,7 +30,7 @@ function Overview({ collection, isLocked, onLayout }) {
       {description !== '' && <AppText tone="muted">{description}</AppText>}
       {isLocked && <Notice message={t('collection.premiumLocked')} />}
       {!isLocked && figures.itemCount === 0 && <Notice message={t(`collection.empty.${source}`)} />}
-      <MasteryPanel figures={figures} />
+      {hasMastery && <MasteryPanel figures={figures} />}
       <ModePicker collection={collection} modes={MODE_VIEWS} />
     </View>
   );
@@ -62,6 +62,7 @@ export function CollectionScreen({ route }) {
     <Overview
       collection={collection}
       isLocked={isLocked}
+      hasMastery={!isWide}
       onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}
     />
   );
@@ -86,6 +87,7 @@ export function CollectionScreen({ route }) {
   );
   const listHeader = (
     <View style={styles.listHeader}>
+      {isWide && <MasteryPanel figures={collection.figures} />}
       {isWide ? addButtons : overview}
       <View style={layout.tightStack}>
         <AppText variant="heading" level={2}>

@@ -12,6 +12,7 @@ import { Unavailable } from '../components/Unavailable.js';
 import { Refusal } from '../rules/Refusal.js';
 import { useLibraryQuery } from '../state/queries.js';
 import { undoFor, useStartStudy } from '../state/study.js';
+import { useWindowShape } from '../state/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Results.styles.js';
 
@@ -75,6 +76,7 @@ export function ResultsScreen({ navigation, route }) {
   );
   const playAgain = useStartStudy({ replace: true });
   const hasSettled = useHasSettled();
+  const { isShort } = useWindowShape();
   if (!record) return <Unavailable error={record === null ? new Refusal('resultsGone') : error} />;
 
   const { mode, score, correct, total, report } = record;
@@ -98,7 +100,7 @@ export function ResultsScreen({ navigation, route }) {
       footer={footer}
       actions={undo && <Button kind="quiet" icon="undo" label={t('study.undo')} onPress={undo} />}
     >
-      <Panel style={styles.summary}>
+      <Panel style={[styles.summary, isShort && styles.shortSummary]}>
         <Icon name={correct === total ? 'trophy' : 'star-circle'} size={48} tone="gold" />
         <AppText variant="heading" style={layout.centreText}>
           {t(`results.praise.${praiseFor(record)}`)}

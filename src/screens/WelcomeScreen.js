@@ -4,7 +4,6 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText.js';
 import { Button } from '../components/Button.js';
 import { ErrorNotice } from '../components/Notice.js';
-import { CardFrame } from '../components/study/CardFrame.js';
 import { continueAsGuest } from '../state/owner.js';
 import { useAction } from '../state/useAction.js';
 import { useScreenTitle } from '../state/useScreenTitle.js';
@@ -23,10 +22,14 @@ export function WelcomeScreen({ navigation }) {
         <View style={styles.part}>
           <View aria-hidden style={styles.cards}>
             <View style={[styles.card, styles.backCard]}>
-              <CardFrame side={{ text: t('welcome.samplePrompt'), lang: 'it' }} />
+              <AppText allowFontScaling={false} variant="display" tone="ink">
+                {t('welcome.samplePrompt')}
+              </AppText>
             </View>
             <View style={[styles.card, styles.frontCard]}>
-              <CardFrame face="answer" side={{ text: t('welcome.sampleAnswer'), lang: 'en' }} />
+              <AppText allowFontScaling={false} variant="display" tone="ink">
+                {t('welcome.sampleAnswer')}
+              </AppText>
             </View>
           </View>
           <AppText ref={heading} level={1} variant="title" style={layout.centreText}>

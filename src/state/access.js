@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { MODES } from '../rules/modes.js';
 import { missingTier } from '../rules/plans.js';
 import { Refusal } from '../rules/Refusal.js';
 import { currentLibrary } from './library.js';
 import { currentPlan } from './plan.js';
-import { showError } from './toast.js';
+import { dismissGoodNews, showError } from './toast.js';
 import { useAction } from './useAction.js';
 
 /** Refuses with `needsPlan` unless the plan allows a request of rules/plans.js. */
 export function requirePlan(request) {
   const tier = missingTier(currentPlan(), request);
-  if (tier) throw new Refusal('needsPlan', { tier, action: request.action });
+  if (!tier) return;
+  const isPaidMode = request.mode && !MODES[request.mode].free;
+  throw new Refusal('needsPlan', { tier, reason: isPaidMode ? 'mode' : request.action });
 }
 
 export async function requireCollection(library, collectionId) {
@@ -50,7 +53,7 @@ export function takeAfterPurchase() {
 export function offerPlan(open, error, carryOn) {
   if (error.code !== 'needsPlan') return false;
   afterPurchase = carryOn;
-  open('Paywall', { tier: error.details.tier, reason: error.details.action });
+  open('Paywall', error.details);
   return true;
 }
 
@@ -70,6 +73,9 @@ export function usePlanAction(action, { onDone } = {}) {
 /** `navigate`, for the screens that a plan can lock. */
 export function useGuardedNavigate() {
   const navigation = useNavigation();
-  const onDone = (_, screen, params) => navigation.navigate(screen, params);
+  const onDone = (_, screen, params) => {
+    dismissGoodNews();
+    navigation.navigate(screen, params);
+  };
   return usePlanAction(requireAccess, { onDone }).run;
 }

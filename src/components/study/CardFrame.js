@@ -11,13 +11,16 @@ import { Icon } from '../Icon.js';
 import { MediaView } from '../media/MediaView.js';
 import { SpokenText } from './SpokenText.js';
 
+const USUAL_PHONE_WIDTH = 390;
+const LARGEST_SCALE = 1.35;
+const SMALLEST_SIZE = 15;
 const SIZES_BY_LENGTH = [
   [6, 52],
   [14, 38],
   [40, 28],
   [90, 22],
   [170, 18],
-  [Infinity, 15],
+  [Infinity, SMALLEST_SIZE],
 ];
 
 const LARGEST_WITH_MEDIA = 26;
@@ -25,7 +28,9 @@ const LARGEST_WITH_MEDIA = 26;
 function textSize({ text, media }, { width, height }) {
   const [, alone] = SIZES_BY_LENGTH.find(([length]) => text.length <= length);
   const base = media ? Math.min(alone, LARGEST_WITH_MEDIA) : alone;
-  const fontSize = Math.round(Math.min(width, height) >= 600 ? base * 1.35 : base);
+  // In step with the screen, so that a word which fits one phone's card fits them all.
+  const scale = Math.min(Math.min(width, height) / USUAL_PHONE_WIDTH, LARGEST_SCALE);
+  const fontSize = Math.max(SMALLEST_SIZE, Math.round(base * scale));
   return { fontSize, lineHeight: Math.round(fontSize * 1.3) };
 }
 

@@ -16,8 +16,8 @@ export default {
       none: 'More ways to play, and room for everything you want to learn.',
       create: 'The Free plan has room for {{limit}} collections of your own.',
       edit: 'On the Free plan, only your {{limit}} oldest collections can be changed.',
-      study:
-        'The Free plan has Flashcards everywhere, and Multiple Choice in courses and your {{limit}} oldest collections.',
+      study: 'On the Free plan, collections past your {{limit}} oldest have Flashcards only.',
+      mode: 'Quick Pick, Millionaire, Invaders and Flappy come with the Study plan.',
       premium: 'This course is part of Premium.',
     },
     features: {

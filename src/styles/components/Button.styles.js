@@ -1,7 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, radius, size, space } from '../theme.js';
 
 export const styles = StyleSheet.create({
+  // Paper fades backgrounds on the web, which would make right and wrong show late.
+  touchable: Platform.select({ web: { transition: 'none' }, default: {} }),
   button: {
     minHeight: size.control,
     minWidth: size.target,

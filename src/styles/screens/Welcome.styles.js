@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../theme.js';
+import { colors, radius, shadow, space } from '../theme.js';
 
 export const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
@@ -13,7 +13,25 @@ export const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   part: { width: '100%', maxWidth: 400, flexShrink: 1, gap: 12 },
   cards: { width: 260, height: 210, alignSelf: 'center', marginBottom: space.sm },
-  card: { position: 'absolute', width: 190, height: 114 },
-  backCard: { left: 0, top: 0, transform: [{ rotate: '-9deg' }] },
-  frontCard: { right: 0, bottom: 0, transform: [{ rotate: '4deg' }] },
+  card: {
+    position: 'absolute',
+    width: 190,
+    height: 114,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    ...shadow,
+  },
+  backCard: {
+    left: 0,
+    top: 0,
+    backgroundColor: colors.cardFront,
+    transform: [{ rotate: '-9deg' }],
+  },
+  frontCard: {
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.cardBack,
+    transform: [{ rotate: '4deg' }],
+  },
 });
