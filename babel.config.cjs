@@ -1,8 +1,8 @@
-module.exports = (api) => {
-  const isProduction = api.env('production');
-  return {
-    presets: ['babel-preset-expo'],
-    // Paper's plugin bundles only the components in use.
-    plugins: isProduction ? ['react-native-paper/babel'] : [],
-  };
+const PLUGINS = {
+  // Bundles only the components in use.
+  production: ['react-native-paper/babel'],
+  // Jest cannot run `import()`.
+  test: ['@babel/plugin-transform-dynamic-import'],
 };
+
+module.exports = (api) => ({ presets: ['babel-preset-expo'], plugins: PLUGINS[api.env()] ?? [] });

@@ -14,3 +14,8 @@ export function run(program, args, { env, shell = false } = {}) {
 }
 
 export const runNode = (args, options) => run(process.execPath, args, options);
+
+export const runExpo = (args, env) =>
+  runNode(['node_modules/expo/bin/cli', ...args], {
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });

@@ -12,6 +12,8 @@ import { colors, fonts } from '../styles/theme.js';
 const { Navigator, Screen } = createBottomTabNavigator();
 
 const BAR_HEIGHT = 62;
+// The negative margin and width take back the padding that the bar gives each tab.
+const LABEL = { fontFamily: fonts.heavy, lineHeight: 16, marginHorizontal: -5, maxWidth: 120 };
 const TABS = [
   { name: 'Home', icon: 'home', component: HomeScreen },
   { name: 'Courses', icon: 'bookshelf', component: CoursesScreen },
@@ -25,6 +27,8 @@ export function Tabs() {
   const { width, height, isWide } = useWindowShape();
   // On its side a screen has width to spare and no height.
   const isRail = isWide && width > height;
+  // The longest name has to fit a quarter of the narrowest phone.
+  const fontSize = width < 380 ? 11 : 12;
   return (
     <Navigator
       screenOptions={{
@@ -35,7 +39,7 @@ export function Tabs() {
         tabBarHideOnKeyboard: !isRail,
         tabBarActiveTintColor: colors.gold,
         tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: { fontFamily: fonts.heavy, fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: { ...LABEL, fontSize },
         tabBarStyle: isRail ? undefined : { height: BAR_HEIGHT + insets.bottom },
       }}
     >
