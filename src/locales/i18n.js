@@ -21,6 +21,11 @@ i18n.use(initReactI18next).init({
   // React escapes what it draws, and users' text must reach it unchanged.
   interpolation: { escapeValue: false },
 });
+
+// i18next's own number format keeps a new formatter for every value it is shown.
+const numberFormat = new Intl.NumberFormat(i18n.language);
+i18n.services.formatter.add('number', (value) => numberFormat.format(value));
+
 for (const area of [
   common,
   errors,

@@ -103,7 +103,9 @@ export function CollectionScreen({ route }) {
         )}
         <ErrorNotice error={list.error} />
         {list.search !== '' && items?.length === 0 && (
-          <AppText tone="muted">{t('collection.noMatch')}</AppText>
+          <AppText role="status" tone="muted">
+            {t('collection.noMatch')}
+          </AppText>
         )}
       </View>
     </View>

@@ -36,7 +36,11 @@ function Entry({ entry: { rank, displayName, score, isOwn } }) {
 
 function Board({ board }) {
   const { t } = useTranslation();
-  const { data: waiting } = useLibraryQuery(['toSubmit'], (library) => library.sessions.toSubmit());
+  const { data: waiting } = useLibraryQuery(
+    ['toSubmit'],
+    (library) => library.sessions.toSubmit(),
+    { follows: 'sessions' },
+  );
   const { data, error, refetch } = useLeaderboard(board, { version: waiting?.length });
   if (error) return <ErrorNotice error={error} onRetry={refetch} />;
   if (!data) return <Loading />;

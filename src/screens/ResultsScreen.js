@@ -71,8 +71,10 @@ function Missed({ missed }) {
 export function ResultsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { recordId } = route.params;
-  const { data: record, error } = useLibraryQuery(['session', recordId], (library) =>
-    library.sessions.get(recordId),
+  const { data: record, error } = useLibraryQuery(
+    ['session', recordId],
+    (library) => library.sessions.get(recordId),
+    { follows: 'sessions' },
   );
   const playAgain = useStartStudy({ replace: true });
   const hasSettled = useHasSettled();

@@ -13,13 +13,13 @@ import { styles } from '../styles/components/StudyLayout.styles.js';
 
 function RunningSession({ session }) {
   const state = useStore(session.store);
-  useRunningSession(session);
+  const { leave } = useRunningSession(session);
   const narrator = useNarrator(session);
   const { View: ModeView } = MODE_VIEWS[state.mode];
   return (
     <SafeAreaView role="main" style={styles.screen}>
       <View style={styles.page}>
-        <SessionBar state={state} />
+        <SessionBar state={state} onLeave={leave} />
         {state.saveError && (
           <View style={styles.alert}>
             <ErrorNotice error={state.saveError} onRetry={session.save} />

@@ -7,10 +7,10 @@ import { useLibraryQuery } from './queries.js';
 const FIRST_ROWS = 30;
 
 // Items fall due as time passes, with no write to tell of it.
-const AGEING = { refetchInterval: MINUTE };
+const FIGURES = { follows: 'progress', refetchInterval: MINUTE };
 
 export const useCollections = () =>
-  useLibraryQuery(['collections'], (library) => library.collections.list(), AGEING);
+  useLibraryQuery(['collections'], (library) => library.collections.list(), FIGURES);
 
 /** The collection with its `figures`; null when it does not exist. */
 export const useCollection = (id) =>
@@ -20,7 +20,7 @@ export const useCollection = (id) =>
       const collection = id ? await library.collections.get(id) : null;
       return collection && { ...collection, figures: await library.collections.figures(id) };
     },
-    AGEING,
+    FIGURES,
   );
 
 /** Whether the choice modes can start. Until that is known, the count of items decides. */
@@ -35,7 +35,7 @@ export function useItemList(collectionId) {
   const { data: items, error } = useLibraryQuery(
     ['items', collectionId, search, limit],
     (library) => library.items.list(collectionId, { search, limit }),
-    { placeholderData: keepPreviousData },
+    { follows: 'progress', placeholderData: keepPreviousData },
   );
   return {
     items,

@@ -11,31 +11,49 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Reads from the current library, and again whenever it changes. */
-export function useLibraryQuery(key, read, options) {
+/**
+ * Reads from the current library, and again whenever it changes. Answers and finished sessions are
+ * frequent, so they refresh only the queries whose `follows` is `progress` or `sessions`.
+ */
+export function useLibraryQuery(key, read, { follows, ...options } = {}) {
   const library = useLibrary();
   return useQuery({
     queryKey: ['library', library?.ownerId, ...key],
     queryFn: () => read(library),
     enabled: library !== null,
+    meta: { follows },
     ...options,
   });
 }
 
-let running = null;
-let isOutdated = false;
+// The screens under a session wait this long after an answer, so that the session's own work is first.
+const AFTER_ANSWER_MS = 50;
+const EVERYTHING = 'everything';
 
-/** Resolves once every open screen shows the library as it is now. Bursts of changes coalesce. */
-export function refreshLibraryQueries() {
-  isOutdated = true;
-  running ??= (async () => {
-    while (isOutdated) {
-      isOutdated = false;
-      await queryClient.invalidateQueries({ queryKey: ['library'] });
-    }
-    running = null;
-  })();
-  return running;
+const outdated = new Set();
+let running = null;
+
+async function refreshOutdated() {
+  if (outdated.has('progress')) await new Promise((resume) => setTimeout(resume, AFTER_ANSWER_MS));
+  while (outdated.size > 0) {
+    const topics = new Set(outdated);
+    outdated.clear();
+    const filter = {
+      queryKey: ['library'],
+      predicate: ({ meta }) => topics.has(EVERYTHING) || topics.has(meta.follows),
+    };
+    // A first read that is still under way may have begun before the change.
+    await queryClient.cancelQueries(filter);
+    await queryClient.invalidateQueries(filter);
+  }
+  running = null;
 }
 
+/** Hears of each change to the library. Bursts of changes coalesce. */
+export function refreshLibraryQueries({ topic = EVERYTHING }) {
+  outdated.add(topic);
+  running ??= refreshOutdated();
+}
+
+/** Resolves once every open screen shows the library as it is now. */
 export const libraryQueriesSettled = () => running ?? Promise.resolve();

@@ -7,6 +7,7 @@ import { feelAnswer, feelFlip } from '../platform/haptics.js';
 import { useSyncHold } from './connection.js';
 import { showResults } from './study.js';
 import { showError } from './toast.js';
+import { useAction } from './useAction.js';
 
 function announcementOf({ kind, correct, question }) {
   if (kind === 'rated') return i18n.t(correct ? 'study.heard.knewIt' : 'study.heard.didNot');
@@ -51,4 +52,8 @@ export function useRunningSession(session) {
       });
     };
   }, [navigation, session]);
+
+  // Waits for the last answer, so that the screen below never shows the figures from before it.
+  const onDone = () => navigation.isFocused() && navigation.goBack();
+  return { leave: useAction(session.save, { onDone }).run };
 }

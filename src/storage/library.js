@@ -25,7 +25,7 @@ export async function openLibrary(database, ownerId, { now, newId }) {
     editedState: ownerId === GUEST ? 'local' : 'pending',
     read: database.read,
 
-    /** One transaction. Listeners hear of it once it is committed. */
+    /** One transaction. Listeners get `change` once it is committed; a `topic` narrows what changed. */
     async write(work, change = { origin: 'local' }) {
       const result = await database.write(work);
       listeners.forEach((listener) => listener(change));

@@ -1,6 +1,9 @@
 import { NEVER_SEEN, progressAfterAnswer } from '../rules/leitner.js';
 
-export function progressRepository({ ownerId, clock, editedState, read, write }) {
+export function progressRepository(scope) {
+  const { ownerId, clock, editedState, read } = scope;
+  const write = (work) => scope.write(work, { origin: 'local', topic: 'progress' });
+
   async function find(sql, itemId) {
     const row = await sql.first(
       `SELECT box, correct_count AS correctCount, wrong_count AS wrongCount,

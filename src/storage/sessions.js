@@ -14,7 +14,10 @@ const toSession = (row) =>
   };
 
 /** Finished sessions. `report` holds what Results shows beyond the score. */
-export function sessionRepository({ ownerId, clock, newId, editedState, read, write }) {
+export function sessionRepository(scope) {
+  const { ownerId, clock, newId, editedState, read } = scope;
+  const write = (work, origin = 'local') => scope.write(work, { origin, topic: 'sessions' });
+
   return {
     get: (id) =>
       read(async (sql) => toSession(await sql.first(`${SELECT} AND id = ?`, [ownerId, id]))),
@@ -60,7 +63,7 @@ export function sessionRepository({ ownerId, clock, newId, editedState, read, wr
             ownerId,
             id,
           ]),
-        { origin: 'sync' },
+        'sync',
       ),
   };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useScreenTitle } from '../../state/useScreenTitle.js';
@@ -9,15 +8,14 @@ import { IconButton } from '../Button.js';
 import { Icon } from '../Icon.js';
 import { MeterBar } from '../MeterBar.js';
 
-export function SessionBar({ state: { mode, answers, phase, length, score } }) {
+export function SessionBar({ state: { mode, answers, phase, length, score }, onLeave }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const modeName = t(`modes.${mode}.name`);
   const heading = useScreenTitle(modeName);
   const number = answers.length + (phase === 'asking' ? 1 : 0);
   return (
     <View style={styles.bar}>
-      <IconButton icon="close" label={t('study.leave')} onPress={navigation.goBack} />
+      <IconButton icon="close" label={t('study.leave')} onPress={onLeave} />
       <AppText
         ref={heading}
         level={1}
