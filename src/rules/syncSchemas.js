@@ -55,8 +55,12 @@ const ROWS = {
     content: collectionContent,
     emptied: { title: '', description: '' },
   },
-  items: { frame: itemFrame, content: itemContent, emptied: EMPTY_ITEM_CONTENT },
-  progress: { frame: progressRow },
+  items: {
+    frame: z.compile(itemFrame),
+    content: z.compile(itemContent),
+    emptied: EMPTY_ITEM_CONTENT,
+  },
+  progress: { frame: z.compile(progressRow) },
 };
 
 /** A packed row as a clean object, or null if it breaks a rule. A deleted row loses its content. */

@@ -43,11 +43,13 @@ const COLUMNS = Object.entries({
 });
 const NAMES = COLUMNS.map(([name]) => name);
 
+// Unless it is materialized, json_each writes a row's text out again for every column.
 const UPSERT = `
+  WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each($rows))
   INSERT INTO items (owner_id, sync_state, box, due_at, ${NAMES.join(', ')})
   SELECT $owner, $state, coalesce(progress.box, 0), progress.due_at,
     ${NAMES.map((_, index) => `value ->> ${index}`).join(', ')}
-  FROM json_each($rows) LEFT JOIN progress ON owner_id = $owner AND item_id = value ->> 0
+  FROM incoming LEFT JOIN progress ON owner_id = $owner AND item_id = value ->> 0
   WHERE true
   ON CONFLICT DO UPDATE SET sync_state = $state,
     ${NAMES.slice(1).map((name) => `${name} = excluded.${name}`)}

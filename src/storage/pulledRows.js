@@ -80,17 +80,18 @@ export async function applyDeletions(sql, scope, reply, recoveredTitle) {
 
 const saveProgress = (sql, ownerId, rows) =>
   sql.run(
-    `INSERT INTO progress (owner_id, sync_state, item_id, collection_id, updated_at,
+    `WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+    INSERT INTO progress (owner_id, sync_state, item_id, collection_id, updated_at,
       box, correct_count, wrong_count, last_seen_at, due_at)
     SELECT ?, 'synced', value ->> 'id', value ->> 'collectionId', value ->> 'updatedAt',
       value ->> 'box', value ->> 'correctCount', value ->> 'wrongCount',
       value ->> 'lastSeenAt', value ->> 'dueAt'
-    FROM json_each(?) WHERE true
+    FROM incoming WHERE true
     ON CONFLICT DO UPDATE SET updated_at = excluded.updated_at, box = excluded.box,
       correct_count = excluded.correct_count, wrong_count = excluded.wrong_count,
       last_seen_at = excluded.last_seen_at, due_at = excluded.due_at
     WHERE sync_state = 'synced'`,
-    [ownerId, JSON.stringify(rows)],
+    [JSON.stringify(rows), ownerId],
   );
 
 /** Saves the reply's rows, except over pending ones and into collections deleted on this device. */

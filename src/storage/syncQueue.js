@@ -1,6 +1,5 @@
 import { LIMITS } from '../rules/limits.js';
 import { COURSE_PREFIX, STAMP_TOLERANCE, SYNC_FIELDS, SYNC_KINDS } from '../rules/syncRows.js';
-import { ID_COLUMNS } from './syncTables.js';
 
 // The queue is the rows whose sync_state is 'pending'. One that the server refused is 'local'.
 
@@ -9,6 +8,8 @@ const REFUSED = "owner_id = $owner AND refusal IS NOT NULL AND sync_state = 'loc
 const MOST_REFUSALS_LISTED = 100;
 // A UTF-16 unit takes three bytes of UTF-8 at most, and the rest of a request under a kilobyte.
 const PAGE_CHARACTERS = Math.floor((LIMITS.requestBytes - 1024) / 3);
+
+const ID_COLUMNS = { collections: 'id', items: 'id', progress: 'item_id' };
 
 const EXPRESSIONS = {
   collections: { premium: "json(iif(premium, 'true', 'false'))" },
@@ -31,20 +32,25 @@ function selectPending(kind) {
     (field) => EXPRESSIONS[kind][field] ?? field.replace(/[A-Z]/g, '_$&').toLowerCase(),
   );
   return `SELECT json_group_array(json_array(${values})) AS json
-    FROM (SELECT * FROM ${kind} WHERE ${PENDING} ${READY[kind] ?? ''} LIMIT $limit)`;
+    FROM (SELECT * FROM ${kind} WHERE ${PENDING} ${READY[kind] ?? ''} LIMIT $limit OFFSET $skip)`;
 }
 
-/** The next rows to push, by kind and packed for the wire: as many as one request may carry. */
-export async function readPendingPage(sql, ownerId, rowLimit = LIMITS.syncPageRows) {
+/**
+ * The next rows to push, by kind and packed for the wire: as many as one request may carry. `after`
+ * is a page to step over, which has been sent and not yet settled.
+ */
+export async function readPendingPage(sql, ownerId, options = {}) {
+  const { after = {}, rowLimit = LIMITS.syncPageRows } = options;
   const page = {};
   let room = rowLimit;
   let characters = 0;
   for (const kind of SYNC_KINDS) {
     if (room === 0) break;
-    const { json } = await sql.first(selectPending(kind), { $owner: ownerId, $limit: room });
+    const values = { $owner: ownerId, $limit: room, $skip: after[kind]?.length ?? 0 };
+    const { json } = await sql.first(selectPending(kind), values);
     characters += json.length;
     if (characters > PAGE_CHARACTERS && rowLimit > 1) {
-      return readPendingPage(sql, ownerId, Math.floor(rowLimit / 2));
+      return readPendingPage(sql, ownerId, { after, rowLimit: Math.floor(rowLimit / 2) });
     }
     const rows = JSON.parse(json);
     if (rows.length > 0) page[kind] = rows;
@@ -80,8 +86,8 @@ function dequeue(sql, ownerId, kind, rows, refusal) {
   const stamps = rows.map(([id, updatedAt]) => `${JSON.stringify(id)}:${updatedAt}`);
   return sql.run(
     `UPDATE ${kind} SET sync_state = iif($refusal IS NULL, 'synced', 'local'), refusal = $refusal
-    WHERE (owner_id, ${ID_COLUMNS[kind]}, updated_at) IN
-      (SELECT $owner, key, value FROM json_each($stamps))`,
+    WHERE rowid IN (SELECT sent.rowid FROM json_each($stamps) CROSS JOIN ${kind} sent
+      ON owner_id = $owner AND sent.${ID_COLUMNS[kind]} = key AND updated_at = value)`,
     { $owner: ownerId, $refusal: refusal, $stamps: `{${stamps}}` },
   );
 }

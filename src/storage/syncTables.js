@@ -1,6 +1,3 @@
-/** Each kind of synced row has a table of its own name. These are the columns with their ids. */
-export const ID_COLUMNS = { collections: 'id', items: 'id', progress: 'item_id' };
-
 /** Drops what goes with a deleted collection: all but the sessions that await a leaderboard. */
 export async function emptyCollection(sql, ownerId, id) {
   for (const table of ['items', 'progress']) {

@@ -11,12 +11,12 @@ import { courseCollectionId, STAMP_TOLERANCE } from '../rules/syncRows.js';
 import { DAY, MINUTE } from '../rules/time.js';
 import { addCollection, numberedItems, testItem } from '../storage/testing/testLibrary.js';
 import { addCourse } from './courses.js';
-import { exchange, readRequest } from './exchange.js';
+import { syncLibrary } from './syncLibrary.js';
 import { backUpRows } from './testing/backUpRows.js';
 import { syncInTurn, testDevice } from './testing/testDevice.js';
 
 // Tiny pages put page boundaries between any two rows of a short history.
-LIMITS.syncPageRows = 4;
+LIMITS.syncPageRows = 2;
 
 const SEARCH = {
   numRuns: Number(process.env.SYNC_RUNS ?? 30),
@@ -91,11 +91,13 @@ const EDITS = {
   },
 };
 
-async function exchangeOver(device, network) {
+/** A sync whose first or second request goes through `mishap`, and which then stops or goes on. */
+async function syncWith({ device, pick }, mishap) {
   const usual = device.network;
-  device.network = network;
+  let before = Number(pick % 3 === 2);
+  device.network = (body, send) => (before-- === 0 ? mishap(send) : send());
   try {
-    await exchange(device.context, await readRequest(device.library));
+    await syncLibrary({ ...device.context, mayContinue: () => before >= 0 || pick % 2 === 1 });
   } catch (error) {
     if (error.code !== 'offline') throw error;
   }
@@ -107,15 +109,10 @@ const lose = () => Promise.reject(new Refusal('offline'));
 const EVENTS = {
   ...EDITS,
   sync: ({ device }) => device.sync(),
-  onePage: ({ device }) => exchangeOver(device, device.network),
-  loseRequest: ({ device }) => exchangeOver(device, lose),
-  loseReply: ({ device }) => exchangeOver(device, (body, send) => send().then(lose)),
-  editDuringPush: (turn) =>
-    exchangeOver(turn.device, async (body, send) => {
-      const reply = await send();
-      await EDITS[turn.edit](turn);
-      return reply;
-    }),
+  partSync: (turn) => syncWith(turn, (send) => send()),
+  loseRequest: (turn) => syncWith(turn, lose),
+  loseReply: (turn) => syncWith(turn, (send) => send().then(lose)),
+  editDuringPush: (turn) => syncWith(turn, (send) => send().finally(() => EDITS[turn.edit](turn))),
   replay: onOne(
     (device) => device.requests,
     ({ client }, body) => client.sync(body),
@@ -126,7 +123,7 @@ const EVENTS = {
   restore: ({ world }) => world.restore(),
 };
 
-const COMMON = ['sync', 'sync', 'onePage', 'editItem', 'answer', 'answer', 'addCourse'];
+const COMMON = ['sync', 'sync', 'partSync', 'editItem', 'answer', 'answer', 'addCourse'];
 const step = fc.record({
   event: fc.constantFrom(...Object.keys(EVENTS), ...COMMON),
   edit: fc.constantFrom(...Object.keys(EDITS)),

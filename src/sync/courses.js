@@ -6,7 +6,7 @@ import {
   saveCourseDetails,
   saveCourseVersion,
 } from '../storage/courseRows.js';
-import { FROM_SYNC } from './exchange.js';
+import { FROM_SYNC } from './exchanges.js';
 
 const WITHHELD = ['premiumRequired', 'notFound'];
 

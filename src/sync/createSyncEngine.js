@@ -4,7 +4,7 @@ import { MINUTE } from '../rules/time.js';
 import { GUEST } from '../storage/library.js';
 import { countPending, countRefused, listRefused, requeueRefused } from '../storage/syncQueue.js';
 import { fetchMissingCourses, refreshCourses } from './courses.js';
-import { FROM_SYNC } from './exchange.js';
+import { FROM_SYNC } from './exchanges.js';
 import { submitSessions, syncLibrary } from './syncLibrary.js';
 
 const DELAYS = { afterChange: 1000, firstRetry: 2000, longestRetry: 5 * MINUTE };

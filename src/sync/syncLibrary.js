@@ -1,7 +1,7 @@
 import { LIMITS } from '../rules/limits.js';
 import { countRows } from '../rules/syncRows.js';
 import { countPending } from '../storage/syncQueue.js';
-import { exchange, readRequest } from './exchange.js';
+import { exchanges } from './exchanges.js';
 
 const SESSION_REFUSALS = [
   'invalid',
@@ -12,27 +12,18 @@ const SESSION_REFUSALS = [
   'premiumRequired',
 ];
 
-/**
- * Exchanges pages until both sides have everything, or `mayContinue()` is false. When that takes
- * several pages, `onProgress` hears the share done, from 0 to 1.
- */
+/** Syncs the rows. When there is over a page of them, `onProgress` hears the share done, 0 to 1. */
 export async function syncLibrary(context) {
-  const { library, mayContinue = () => true, onProgress } = context;
-  const { scope, ownerId } = library;
+  const { scope, ownerId } = context.library;
   let done = 0;
   let toPush = 0;
-  let request = await readRequest(library);
-  while (mayContinue()) {
-    const reply = await exchange(context, request);
+  for await (const { request, reply } of exchanges(context)) {
     const pushed = countRows(request);
-    done += pushed + Math.max(0, reply.cursor - request.cursor - pushed);
-    request = await readRequest(library);
-    if (reply.cursor === reply.latest && countRows(request) === 0) return;
-
+    done += Math.max(pushed, reply.cursor - request.cursor);
     toPush -= pushed;
     if (toPush <= 0) toPush = await scope.read((sql) => countPending(sql, ownerId));
     const total = done + toPush + reply.latest - reply.cursor;
-    if (total > LIMITS.syncPageRows) onProgress?.(done / total);
+    if (total > LIMITS.syncPageRows) context.onProgress?.(done / total);
   }
 }
 

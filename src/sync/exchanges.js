@@ -1,0 +1,95 @@
+import { LIMITS } from '../rules/limits.js';
+import { countRows } from '../rules/syncRows.js';
+import { applyDeletions, applyRows } from '../storage/pulledRows.js';
+import {
+  readPendingPage,
+  readPosition,
+  requeueSynced,
+  savePosition,
+  settlePage,
+} from '../storage/syncQueue.js';
+
+export const FROM_SYNC = { origin: 'sync' };
+
+const readRequest = ({ scope: { ownerId, read } }) =>
+  read(async (sql) => ({
+    ...(await readPosition(sql, ownerId)),
+    ...(await readPendingPage(sql, ownerId)),
+  }));
+
+/** The rows that follow a page which is still on its way. */
+const readAhead = ({ scope: { ownerId, read } }, request) =>
+  countRows(request) < LIMITS.syncPageRows
+    ? {}
+    : read((sql) => readPendingPage(sql, ownerId, { after: request }));
+
+function send({ library: { clock }, api, signal }, request) {
+  const sentAt = clock.device();
+  const flight = api
+    .sync(request, { signal })
+    .then((reply) => ({ request, reply, sentAt, receivedAt: clock.device() }));
+  // It may fail before it is awaited, while the reply before it is being saved.
+  flight.catch(() => {});
+  return flight;
+}
+
+/** Saves a reply's rows and cursor in one transaction, unless it brought nothing new. */
+async function save({ library, recoveredTitle }, { request, reply, sentAt, receivedAt }) {
+  const { scope, ownerId, clock } = library;
+  const { epoch, cursor, now } = reply;
+  // The server read its clock during the request. Moving the offset only as far as that proves it
+  // wrong keeps a slow reply from spoiling a good estimate.
+  const clockOffset = Math.max(now - receivedAt, Math.min(clock.offset, now - sentAt));
+  const moved = epoch !== request.epoch || cursor !== request.cursor;
+  if (!moved && clockOffset === clock.offset && countRows(request) === 0) return;
+
+  clock.offset = clockOffset;
+  await scope.write(async (sql) => {
+    if (reply.restart) {
+      await requeueSynced(sql, ownerId);
+    } else {
+      await applyDeletions(sql, scope, reply, recoveredTitle);
+      await settlePage(sql, ownerId, request, reply);
+      await applyRows(sql, ownerId, reply);
+    }
+    await savePosition(sql, ownerId, { epoch, cursor, clockOffset });
+  }, FROM_SYNC);
+}
+
+const leavesWork = (reply, page) => reply.cursor < reply.latest || countRows(page) > 0;
+
+const mayChangeQueue = (reply) => reply.restart || reply.refused || reply.collections;
+
+const letRequestLeave = () => new Promise((resolve) => setTimeout(resolve));
+
+/**
+ * Exchanges pages until both sides have everything or `mayContinue()` is false, and yields each
+ * saved `{ request, reply }` that leaves more to do. Only one request is ever on its way, but where
+ * it is safe the next leaves before the last reply is saved, so that neither end stands idle.
+ */
+export async function* exchanges(context) {
+  const { library, signal, mayContinue = () => true } = context;
+  let request = await readRequest(library);
+  let flight = null;
+  while (flight || mayContinue()) {
+    flight ??= send(context, request);
+    const ahead = await readAhead(library, request);
+    const answer = await flight;
+    const { reply } = answer;
+
+    flight = null;
+    if (leavesWork(reply, ahead) && !mayChangeQueue(reply) && mayContinue()) {
+      request = { epoch: reply.epoch, cursor: reply.cursor, ...ahead };
+      flight = send(context, request);
+      await letRequestLeave();
+    }
+    if (signal?.aborted) return;
+    await save(context, answer);
+
+    if (!flight) {
+      request = await readRequest(library);
+      if (!leavesWork(reply, request)) return;
+    }
+    yield answer;
+  }
+}
