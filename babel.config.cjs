@@ -1,6 +1,8 @@
 const PLUGINS = {
   // Bundles only the components in use.
-  production: ['react-native-paper/babel'],
+  production: [
+    ['react-native-paper/babel', { mappings: require.resolve('./scripts/lib/paperMappings.cjs') }],
+  ],
   // Jest cannot run `import()`.
   test: ['@babel/plugin-transform-dynamic-import'],
 };

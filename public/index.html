@@ -7,6 +7,7 @@
     <meta name="description" content="Short flashcard sessions that bring back what you miss." />
     <title>Flashcard Study</title>
     <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,

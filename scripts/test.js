@@ -13,6 +13,6 @@ await Promise.all([
   runNode(['node_modules/prettier/bin/prettier.cjs', '--check', '.']),
 ]);
 await ensureBuilt();
-await runNode([...NODE_TEST, ...nodeTestsIn('src', 'server', 'bin', 'courses')]);
+await runNode([...NODE_TEST, ...nodeTestsIn('src', 'server', 'bin', 'courses', 'scripts')]);
 await runNode(['node_modules/jest/bin/jest.js', '--maxWorkers=2']);
 await runNode([...NODE_TEST, ...nodeTestsIn('e2e')]);

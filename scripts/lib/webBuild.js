@@ -5,7 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { appSourceFiles, filesIn } from './files.js';
-import { ROOT, runNode } from './run.js';
+import { ROOT, runExpo } from './run.js';
 
 export const WEB_ROOT = path.resolve(ROOT, process.env.FLASHCARD_WEB_ROOT ?? 'dist');
 
@@ -13,6 +13,9 @@ const STAMP = path.join(WEB_ROOT, '.built-from');
 const CONFIGURATION = ['App.js', 'index.js', 'app.json', 'package-lock.json']
   .concat('metro.config.cjs', 'babel.config.cjs')
   .map((name) => path.join(ROOT, name));
+
+// The highest quality, 11, takes over twice as long to save 2%.
+const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 } };
 
 function sourceHash() {
   const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_API_URL ?? '');
@@ -23,7 +26,7 @@ function sourceHash() {
 
 async function precompress(file) {
   const bytes = await readFile(file);
-  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes));
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, BROTLI));
   await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
 }
 
@@ -33,16 +36,20 @@ export async function buildWeb() {
   // Imported late, because `npm start` loads this file before the packages are installed.
   const { writeIconSubset } = await import('./iconSubset.js');
   await writeIconSubset(iconFolder);
-  await runNode(['node_modules/expo/bin/cli', 'export', '-p', 'web', '--output-dir', WEB_ROOT], {
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', FLASHCARD_ICON_SUBSET: iconFolder },
-  });
+  // The worker's library is slow to load, and does so while Expo works.
+  const [, { writeServiceWorker }] = await Promise.all([
+    runExpo(['export', '-p', 'web', '--output-dir', WEB_ROOT], {
+      FLASHCARD_ICON_SUBSET: iconFolder,
+    }),
+    import('./serviceWorker.js'),
+  ]);
   const compressible = filesIn(WEB_ROOT).filter((file) => /\.(js|wasm|ttf|html)$/.test(file));
-  await Promise.all(compressible.map(precompress));
+  await Promise.all([...compressible.map(precompress), writeServiceWorker(WEB_ROOT)]);
   await writeFile(STAMP, hash);
 }
 
 export async function ensureBuilt() {
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sourceHash()) return;
-  console.log('Building the web app.');
+  console.error('Building the web app.');
   await buildWeb();
 }

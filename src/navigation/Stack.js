@@ -38,8 +38,8 @@ const LIBRARY_SCREENS = {
   Paywall: PaywallScreen,
 };
 
-// A swipe in a session rates a card; it must not leave the session.
-const OPTIONS = { Study: { gestureEnabled: false } };
+// A swipe rates a card or moves a slider; it must not leave the screen.
+const OPTIONS = { Study: { gestureEnabled: false }, Listen: { fullScreenGestureEnabled: false } };
 
 function screenLayout({ navigation, children }) {
   const renderFault = ({ resetErrorBoundary }) => (

@@ -24,9 +24,7 @@ const TABS = [
 export function Tabs() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { width, height, isWide } = useWindowShape();
-  // On its side a screen has width to spare and no height.
-  const isRail = isWide && width > height;
+  const { width, isRail } = useWindowShape();
   // The longest name has to fit a quarter of the narrowest phone.
   const fontSize = width < 380 ? 11 : 12;
   return (
@@ -36,6 +34,8 @@ export function Tabs() {
         tabBarPosition: isRail ? 'left' : 'bottom',
         tabBarVariant: isRail ? 'material' : 'uikit',
         tabBarLabelPosition: 'below-icon',
+        // A quarter of a phone has no room for larger names, and each tab has its icon.
+        tabBarAllowFontScaling: false,
         tabBarHideOnKeyboard: !isRail,
         tabBarActiveTintColor: colors.gold,
         tabBarInactiveTintColor: colors.muted,

@@ -19,6 +19,21 @@ function claimForThisTab(onWaiting) {
   });
 }
 
+/**
+ * Finalizing a failed statement fails too, and expo-sqlite reports that in place of the cause.
+ * Writes are committed by a statement of their own, so finalizing has nothing else to report.
+ */
+function keepFirstErrors(connection) {
+  const prepare = connection.prepareAsync.bind(connection);
+  connection.prepareAsync = async (text) => {
+    const statement = await prepare(text);
+    const finalize = statement.finalizeAsync.bind(statement);
+    statement.finalizeAsync = () => finalize().catch(() => {});
+    return statement;
+  };
+  return connection;
+}
+
 export async function connect({ onWaiting }) {
   if (!window.isSecureContext) throw new Refusal('insecureAddress');
   await claimForThisTab(onWaiting);
@@ -27,7 +42,7 @@ export async function connect({ onWaiting }) {
     sessionStorage.removeItem(RETRIED);
     // The browser may say no; the library works either way.
     navigator.storage.persist?.().catch(() => {});
-    return connection;
+    return keepFirstErrors(connection);
   } catch (error) {
     // A closed tab's worker can outlive its lock by a moment, and only a new page can try again.
     if (sessionStorage.getItem(RETRIED)) throw error;

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { loadFonts } from '../platform/fonts.js';
+import { adoptUpdate, keepOfflineCopy } from '../platform/offlineCopy';
 import { connect } from '../platform/sqlite';
 import { tokenStore } from '../platform/tokenStore';
 import { openDatabase } from '../storage/database.js';
@@ -15,15 +16,19 @@ export const useStartUp = create(() => ({ status: 'starting', error: null }));
 
 export async function startUp() {
   const onWaiting = () => useStartUp.setState({ status: 'otherTab' });
+  // The system's font stands in for one that fails to load.
+  const fonts = loadFonts().catch(() => {});
   try {
+    const connection = await connect({ onWaiting });
+    // Read only now, because until this moment another tab may have been changing them.
     const [database, token] = await Promise.all([
-      connect({ onWaiting }).then((connection) => openDatabase(connection)),
+      openDatabase(connection),
       tokenStore.read(),
       useCourseCache.persist.rehydrate(),
       useSettings.persist.rehydrate(),
       useAccount.persist.rehydrate(),
-      // The system's font stands in for one that fails to load.
-      loadFonts().catch(() => {}),
+      adoptUpdate(),
+      fonts,
     ]);
     useLibraryStore.setState({ database });
     await resumeOwner(token);
@@ -32,4 +37,5 @@ export async function startUp() {
   } catch (error) {
     useStartUp.setState({ status: 'failed', error });
   }
+  keepOfflineCopy();
 }
