@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
 import { describeApp, SCREENS } from './support/app.js';
-import { modeButton, numberedPairs, press, startWith } from './support/learner.js';
+import {
+  enterAsGuest,
+  modeButton,
+  numberedPairs,
+  openTab,
+  press,
+  startWith,
+} from './support/learner.js';
 import { tour } from './support/tour.js';
 
 async function axeFindings(page) {
@@ -22,7 +29,8 @@ function layoutFindings() {
   const findings = [];
   const controls = 'button, a, input, textarea, [role=switch], [role=radio], [role=slider]';
   for (const control of [...root.querySelectorAll(controls)].filter(isShown)) {
-    const { width, height } = control.getBoundingClientRect();
+    const { width, height, right } = control.getBoundingClientRect();
+    if (right > window.innerWidth + 1) findings.push(`off the screen: ${describe(control)}`);
     if (Math.min(width, height) < 43.5) findings.push(`small: ${describe(control)}`);
   }
   for (const text of [...root.querySelectorAll('[dir=auto]')].filter(isShown)) {
@@ -54,6 +62,19 @@ describeApp('Usable by everyone', (app) => {
       }
     });
     assert.deepEqual(findings, []);
+  });
+
+  test('the Tab key reaches nothing on a tab that is not in view', async (t) => {
+    const page = await app.visit(t);
+    await enterAsGuest(page);
+    await openTab(page, 'Leaderboards');
+    for (let presses = 0; presses < 12; presses += 1) {
+      await page.keyboard.press('Tab');
+      assert.notEqual(
+        await page.evaluate(() => document.activeElement.ariaLabel),
+        'Create collection',
+      );
+    }
   });
 
   test('a screen reader gets the side in view and never the other', async (t) => {

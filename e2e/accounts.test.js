@@ -163,4 +163,50 @@ describeApp('Accounts and sync', (app) => {
     await signIn(page, account);
     await see(page, 'do not match an account');
   });
+
+  test('a token is never used for another account’s library, which can then be removed', async (t) => {
+    const page = await app.visit(t);
+    await signUp(page);
+    await createCollection(page, 'Diary');
+    const firstAccount = await page.evaluate(() => localStorage.getItem('account'));
+    await press(page, 'Back');
+    await signOut(page);
+    await signUp(page);
+    await see(page, 'No collections yet');
+    // As if the second account's token had been stored and its name had not.
+    await page.evaluate((value) => localStorage.setItem('account', value), firstAccount);
+    await page.reload();
+    await see(page, 'Sign in to sync');
+
+    await openTab(page, 'Profile');
+    await press(page, 'Remove from this device');
+    await press(page, 'Remove');
+    await button(page, 'Continue as guest').waitFor();
+    assert.deepEqual(await queryDevice(page, 'SELECT id FROM collections'), []);
+  });
+
+  test('a tab that was waiting does not undo a sign-out', async (t) => {
+    const first = await app.visit(t);
+    await signUp(first);
+    await see(first, 'No collections yet');
+    const second = await first.context().newPage();
+    await second.goto('/');
+    await see(second, 'open in another tab');
+    await signOut(first);
+    await button(first, 'Continue as guest').waitFor();
+    await first.close();
+    await button(second, 'Continue as guest').waitFor();
+  });
+
+  test('going back at the question still signs in, and leaves the guest’s screens behind', async (t) => {
+    const page = await app.visit(t);
+    await startWith(page, numberedPairs(4));
+    await modeButton(page, 'Invaders').click();
+    await modeButton(page, 'Buy Study').click();
+    await signUp(page);
+    await button(page, 'Leave them').waitFor();
+    await page.goBack();
+    await see(page, 'No collections yet');
+    await button(page, 'Up to date').waitFor();
+  });
 });

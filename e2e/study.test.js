@@ -167,4 +167,50 @@ describeApp('Studying', (app) => {
       }
     }
   });
+
+  test('the second half of a double tap never lands on the screen that the first opened', async (t) => {
+    const page = await app.visit(t, { viewport: SCREENS.narrow, hasTouch: true });
+    await startWith(page, numberedPairs(4));
+    await modeButton(page, 'Multiple Choice').click();
+    const option = await page.getByTestId('option').nth(1).boundingBox();
+    const spot = [option.x + 20, option.y + option.height / 2];
+    await press(page, 'Leave session');
+    await modeButton(page, 'Multiple Choice').evaluate((node, y) => {
+      const { top, height } = node.getBoundingClientRect();
+      let list = node;
+      while (list.scrollHeight <= list.clientHeight + 100) list = list.parentElement;
+      list.scrollTop += top + height / 2 - y;
+    }, spot[1]);
+
+    // With the clock stopped, the two taps are as close on a slow machine as on a quick one.
+    await page.clock.setFixedTime(Date.now());
+    await page.touchscreen.tap(...spot);
+    await page.getByTestId('prompt').waitFor();
+    await page.touchscreen.tap(...spot);
+    assert.equal(await page.getByRole('button', { name: /the right answer/ }).count(), 0);
+    await page.clock.setFixedTime(Date.now() + 1000);
+    await page.touchscreen.tap(...spot);
+    await page.getByRole('button', { name: /the right answer/ }).waitFor();
+  });
+
+  test('with long options on a small phone, Continue is in view and each question starts at its prompt', async (t) => {
+    const page = await app.visit(t, { viewport: SCREENS.narrow });
+    const pairs = numberedPairs(4).map(([prompt, answer]) => [
+      prompt,
+      `${answer} `.repeat(20).trim(),
+    ]);
+    await startWith(page, pairs);
+    await page.getByRole('switch', { name: 'Due' }).click();
+    await page.setViewportSize(SCREENS.landscape);
+    await page.getByRole('switch', { name: 'Due', checked: true }).click();
+    await page.setViewportSize(SCREENS.narrow);
+    await modeButton(page, 'Multiple Choice').click();
+    await chooseOption(page, pairs, { rightly: false });
+    const { y, height } = await button(page, 'Continue').boundingBox();
+    assert.ok(y + height <= SCREENS.narrow.height);
+    await page.getByTestId('option').last().scrollIntoViewIfNeeded();
+    await page.waitForTimeout(200);
+    await press(page, 'Continue');
+    await eventually(async () => (await page.getByTestId('prompt').boundingBox()).y > 50, true);
+  });
 });

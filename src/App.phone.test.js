@@ -1,7 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
+import { BackHandler, Platform } from 'react-native';
+import { useAccount } from './state/account.js';
 import { currentLibrary, useLibraryStore } from './state/library.js';
 import { addCollection, numberedItems } from './storage/testing/testLibrary.js';
 import { press, renderApp, see, type } from './testing/renderApp.js';
@@ -80,7 +83,12 @@ test('a screen that fails to draw offers a way back, and the library is whole', 
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   await openCollectionOf(1);
   const library = currentLibrary();
-  jest.spyOn(library.sessions, 'get').mockResolvedValue({ report: null });
+  jest.spyOn(library.sessions, 'get').mockResolvedValue({
+    report: { missed: [] },
+    get score() {
+      return Symbol('undrawable');
+    },
+  });
   await press(/^Flashcards/);
   await press('Flip');
   await press('Knew it');
@@ -100,7 +108,9 @@ test('the token is kept in secure storage, and work done offline is sent on reco
   await type('Password', 'correct horse');
   await press('Sign up');
   await see('My collections');
-  expect(await SecureStore.getItemAsync('token')).toEqual(expect.any(String));
+  const { token } = useAccount.getState();
+  expect(await SecureStore.getItemAsync('token')).toContain(token);
+  expect(await AsyncStorage.getItem('account')).not.toContain(token);
 
   backend.setOffline(true);
   await act(() => addCollection(currentLibrary(), numberedItems(2)));
@@ -109,4 +119,20 @@ test('the token is kept in secure storage, and work done offline is sent on reco
   const listeners = addNetworkStateListener.mock.calls.flat();
   await act(() => Promise.all(listeners.map((listener) => listener({ isConnected: true }))));
   expect(await query('SELECT DISTINCT sync_state FROM items')).toEqual([{ sync_state: 'synced' }]);
+});
+
+test('Back asks before leaving a session that has answers, where the phone has such a button', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await openCollectionOf(4);
+  const othersBefore = listen.mock.calls.length;
+  await press(/^Flashcards/);
+  await press('Flip');
+  await press('Knew it');
+  const handlers = listen.mock.calls.slice(othersBefore).map(([, handler]) => handler);
+  expect(handlers).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  for (const handler of handlers) {
+    act(() => expect(handler()).toBe(true));
+    await press('Keep studying');
+  }
+  await see('2 / 4');
 });

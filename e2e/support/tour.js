@@ -34,7 +34,7 @@ export async function tour(page, visit, pairs = numberedPairs(4)) {
   await signUp(page);
   await openTab(page, 'Home');
 
-  await createCollection(page, 'Italian');
+  await createCollection(page, 'Italian_vocabulary_for_beginners_week_12');
   await press(page, 'Edit collection');
   await stop('collection-editor', 'Visibility');
   await press(page, 'Delete collection');
@@ -76,7 +76,7 @@ export async function tour(page, visit, pairs = numberedPairs(4)) {
   await press(page, 'Back');
 
   await subscribe(page, 'Study');
-  await modeButton(page, 'Italian, ').click();
+  await modeButton(page, 'Italian_').click();
   for (const mode of ['Quick Pick', 'Millionaire', 'Invaders', 'Flappy']) {
     await modeButton(page, mode).click();
     await stop(mode.toLowerCase().replace(' ', '-'), page.getByTestId('prompt'));

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { planAt, PRODUCT_TIERS, PURCHASE_DAYS, TRIAL_DAYS } from '../../src/rules/plans.js';
-import { DAY } from '../../src/rules/time.js';
+import { planAt, PRODUCT_TIERS, purchaseExpiry } from '../../src/rules/plans.js';
 import { withUser } from '../accounts/withUser.js';
 
 export const planStatus = z.object({
@@ -44,7 +43,6 @@ export async function readPlanStatus(db, userId, now) {
 export function recordPurchase(db, userId, { id, productId, purchasedAt = Infinity }, now) {
   return withUser(db, userId, async (trx) => {
     const { trialUsed } = await readPlanStatus(trx, userId, now);
-    const days = trialUsed ? PURCHASE_DAYS : TRIAL_DAYS;
     await trx
       .insertInto('entitlements')
       .values({
@@ -54,7 +52,7 @@ export function recordPurchase(db, userId, { id, productId, purchasedAt = Infini
         tier: PRODUCT_TIERS[productId],
         source: 'store',
         isTrial: Number(!trialUsed),
-        expiresAt: Math.min(purchasedAt, now) + days * DAY,
+        expiresAt: purchaseExpiry(Math.min(purchasedAt, now), !trialUsed),
       })
       .onConflict((conflict) => conflict.doNothing())
       .execute();

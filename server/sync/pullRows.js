@@ -26,5 +26,15 @@ export async function pullRows(store, { after, upTo }) {
     const parents = await store.find('collections', [...parentIds]);
     records.collections.push(...parents.filter(({ seq }) => seq > cursor));
   }
+
+  // An item's box comes with it, or an answer given in the middle of a long sync would start from 0.
+  if (records.items.length > 0 && cursor < upTo) {
+    const boxes = await store.find(
+      'progress',
+      records.items.map(({ id }) => id),
+    );
+    records.progress.push(...boxes.filter(({ seq }) => seq > cursor));
+  }
+
   return { records, cursor };
 }

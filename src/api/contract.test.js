@@ -86,14 +86,14 @@ for (const [kind, start] of Object.entries(BACKENDS)) {
     });
 
     test('signs out one device, and reports which token was refused', async (t) => {
-      const { guest, join, refused } = await setUp(t);
+      const { guest, device, join, refused } = await setUp(t);
       const { api, token, email } = await join('Ada');
       const other = await guest.signIn({ email, password });
       assert.equal(await api.signOut(), undefined);
       await refuses(api.getAccount(), 'unauthorized');
       await refuses(guest.getAccount(), 'unauthorized');
       assert.deepEqual(refused, [token]);
-      assert.equal((await api.getAccount({ token: other.token })).email, email);
+      assert.equal((await device(other.token).getAccount()).email, email);
     });
 
     test('changes the password, signing out only the other devices', async (t) => {

@@ -5,7 +5,7 @@ const coursePath = (id) => `/courses/${encodeURIComponent(id)}`;
 /**
  * The server's calls. A failure rejects with a Refusal that has the server's code, or `offline`.
  * `onUnauthorized` gets the token that was refused, which by then may no longer be the current one.
- * The last argument of each call may hold a `signal`, and a `token` to use in place of `getToken`.
+ * The last argument of each call may hold a `signal`.
  */
 export function createApi(settings) {
   const send = createTransport(settings);

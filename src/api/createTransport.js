@@ -5,14 +5,15 @@ import { Refusal } from '../rules/Refusal.js';
 const TIMEOUT_MS = 20_000;
 const COMPRESS_FROM_LENGTH = 1024;
 
-// Neither axios nor the platforms compress a request, and a page of items shrinks several times over.
-function encode(body) {
+// A page of items shrinks several times over. React Native gzips a text body that has this header,
+// and mishandles one that is gzipped already: Android drops the header, and iOS gzips it again.
+function encode(body, platformCompresses) {
   if (body === undefined) return { headers: {} };
   const json = JSON.stringify(body);
   const headers = { 'Content-Type': 'application/json' };
   if (json.length < COMPRESS_FROM_LENGTH) return { data: json, headers };
-  const { buffer } = gzipSync(strToU8(json), { level: 1 });
-  return { data: buffer, headers: { ...headers, 'Content-Encoding': 'gzip' } };
+  const data = platformCompresses ? json : gzipSync(strToU8(json), { level: 1 }).buffer;
+  return { data, headers: { ...headers, 'Content-Encoding': 'gzip' } };
 }
 
 const isObject = (data) => typeof data === 'object' && data !== null;
@@ -25,12 +26,19 @@ function toRefusal({ response }) {
 }
 
 /** Gives `send(request, options)`, which resolves to the reply's JSON or rejects with a Refusal. */
-export function createTransport({ baseUrl, getToken, onUnauthorized, timeoutMs = TIMEOUT_MS }) {
+export function createTransport(settings) {
+  const {
+    baseUrl,
+    getToken,
+    onUnauthorized,
+    platformCompresses,
+    timeoutMs = TIMEOUT_MS,
+  } = settings;
   const http = create({ baseURL: `${baseUrl.replace(/\/+$/, '')}/api`, transformRequest: [] });
 
   return async function send({ method, path, body, anonymous, slow }, options = {}) {
-    const token = anonymous ? null : (options.token ?? (await getToken?.()));
-    const { data, headers } = encode(body);
+    const token = anonymous ? null : await getToken?.();
+    const { data, headers } = encode(body, platformCompresses);
     if (token) headers.Authorization = `Bearer ${token}`;
     const timeout = slow ? 3 * timeoutMs : timeoutMs;
 

@@ -50,3 +50,13 @@ test('a large request travels compressed, with the token', async (t) => {
   assert.deepEqual([url, headers.authorization, body], ['/api/sync', 'Bearer secret', sent]);
   assert.ok(size < 500, `${size} bytes`);
 });
+
+test('where the platform gzips a request, it is handed plain text under that header', async (t) => {
+  async function echo(request, response) {
+    const text = String(await buffer(request));
+    response.end(JSON.stringify({ text, encoding: request.headers['content-encoding'] }));
+  }
+  const api = await apiBehind(t, echo, { platformCompresses: true });
+  const sent = { text: 'perché '.repeat(2000) };
+  assert.deepEqual(await api.sync(sent), { text: JSON.stringify(sent), encoding: 'gzip' });
+});

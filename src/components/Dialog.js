@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { useKeyboardShown } from '../state/useKeyboardShown.js';
+import { useWindowShape } from '../state/useWindowShape.js';
 import { styles } from '../styles/components/Dialog.styles.js';
 import { layout } from '../styles/layout.js';
 import { AppText } from './AppText.js';
 import { Button, IconButton } from './Button.js';
+import { FormScroll } from './FormScroll.js';
 
 /**
  * Shown for as long as it is mounted. React Native's Modal traps the focus and turns Escape and
@@ -12,6 +15,8 @@ import { Button, IconButton } from './Button.js';
  */
 export function Dialog({ title, onClose, actions, tall = false, children }) {
   const { t } = useTranslation();
+  const { isShort } = useWindowShape();
+  const givesWay = useKeyboardShown() && isShort && layout.hidden;
   return (
     <Modal
       transparent
@@ -21,50 +26,56 @@ export function Dialog({ title, onClose, actions, tall = false, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={actions ? undefined : onClose}
-        />
-        <SafeAreaView style={styles.stage}>
-          <View style={[styles.dialog, tall && styles.tall]}>
-            <View style={layout.row}>
-              <AppText variant="heading" level={2} style={layout.fill}>
-                {title}
-              </AppText>
-              {!actions && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+      <SafeAreaProvider>
+        <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={actions ? undefined : onClose}
+          />
+          <SafeAreaView style={styles.stage}>
+            <View style={[styles.dialog, tall && styles.tall]}>
+              <View style={[layout.row, givesWay]}>
+                <AppText variant="heading" level={2} style={layout.fill}>
+                  {title}
+                </AppText>
+                {!actions && (
+                  <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+                )}
+              </View>
+              {tall ? (
+                children
+              ) : (
+                <FormScroll style={styles.body} contentContainerStyle={layout.stack}>
+                  {children}
+                </FormScroll>
+              )}
+              {actions && <View style={[styles.actions, givesWay]}>{actions}</View>}
             </View>
-            {tall ? (
-              children
-            ) : (
-              <ScrollView
-                style={styles.body}
-                contentContainerStyle={layout.stack}
-                keyboardShouldPersistTaps="handled"
-              >
-                {children}
-              </ScrollView>
-            )}
-            {actions && <View style={styles.actions}>{actions}</View>}
-          </View>
-        </SafeAreaView>
-      </KeyboardAvoidingView>
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+      </SafeAreaProvider>
     </Modal>
   );
 }
 
+/** While `busy` it cannot be left, since the action would happen all the same. */
 export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, children, ...props }) {
-  const { kind = 'danger', busy, onConfirm, onCancel } = props;
+  const { kind = 'danger', busy, onConfirm, onCancel, onClose = onCancel } = props;
   const { t } = useTranslation();
   const actions = (
     <>
-      <Button kind="outline" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+      <Button
+        kind="outline"
+        label={cancelLabel ?? t('common.cancel')}
+        disabled={busy}
+        onPress={onCancel}
+      />
       <Button kind={kind} label={confirmLabel} busy={busy} onPress={onConfirm} />
     </>
   );
   return (
-    <Dialog title={title} onClose={onCancel} actions={actions}>
+    <Dialog title={title} onClose={() => busy || onClose()} actions={actions}>
       {message && <AppText>{message}</AppText>}
       {children}
     </Dialog>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { hasKeyboard } from '../platform/keyboard';
 import { describeLanguage, searchLanguages } from '../rules/languages.js';
 import { speaker, useSpeech } from '../state/speech.js';
 import { layout } from '../styles/layout.js';
@@ -30,6 +31,7 @@ export function LanguageDialog({ title, value, onChoose, onClose }) {
     <Dialog tall title={title} onClose={onClose}>
       <SearchField
         label={t('languages.search')}
+        autoFocus={hasKeyboard()}
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={() => query && languages.length > 0 && onChoose(languages[0].tag)}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { errorMessage } from '../state/errorMessage.js';
+import { useErrorAnnouncement } from '../state/useErrorAnnouncement.js';
 import { styles } from '../styles/components/Notice.styles.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
@@ -14,6 +15,7 @@ const LOOKS = {
 
 /** A message in the flow of a screen. Children are its buttons. */
 export function Notice({ kind = 'info', message, style, children }) {
+  useErrorAnnouncement(kind === 'error' && message);
   return (
     <View
       role={kind === 'error' ? 'alert' : 'status'}

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardShown } from '../state/useKeyboardShown.js';
 import { useScreenTitle } from '../state/useScreenTitle.js';
+import { useWindowShape } from '../state/useWindowShape.js';
 import { styles } from '../styles/components/Screen.styles.js';
 import { layout } from '../styles/layout.js';
 import { headerGradient } from '../styles/theme.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './Button.js';
+import { FormScroll } from './FormScroll.js';
 
 /**
  * A screen's frame: header, body and footer, clear of the notch, the home bar and the keyboard.
@@ -21,12 +24,25 @@ export function Screen({ title, actions, footer, children, ...options }) {
   const insets = useSafeAreaInsets();
   const titleRef = useScreenTitle(title);
   const column = [styles.column, wide && styles.wide];
-  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
-  const bottom = { paddingBottom: tab ? 0 : insets.bottom };
+  const { y: distanceFromTop } = useSafeAreaFrame();
+  const { isShort, isRail } = useWindowShape();
+  const isTyping = useKeyboardShown();
+  const sides = { paddingLeft: tab && isRail ? 0 : insets.left, paddingRight: insets.right };
+  const bottom = { paddingBottom: isTyping || (tab && !isRail) ? 0 : insets.bottom };
+  // On its side a phone has room for a field and the keyboard, and no more.
+  const isCramped = isShort && isTyping;
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
-      <LinearGradient colors={headerGradient} style={[sides, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      keyboardVerticalOffset={distanceFromTop}
+      style={styles.screen}
+    >
+      <LinearGradient
+        colors={headerGradient}
+        style={[sides, { paddingTop: insets.top }, isCramped && layout.hidden]}
+      >
         <View style={[column, styles.header]}>
           {back && (
             <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
@@ -46,17 +62,15 @@ export function Screen({ title, actions, footer, children, ...options }) {
       </LinearGradient>
       <View style={[layout.fill, sides, !footer && bottom]}>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content]}
-          >
+          <FormScroll contentContainerStyle={[column, styles.content]}>
             {children}
-          </ScrollView>
+            {isCramped && footer && <View style={layout.wrap}>{footer}</View>}
+          </FormScroll>
         ) : (
           <View style={[layout.fill, column]}>{children}</View>
         )}
       </View>
-      {footer && (
+      {footer && !isCramped && (
         <View style={[styles.footerBand, sides, bottom]}>
           <View style={[column, styles.footer]}>{footer}</View>
         </View>

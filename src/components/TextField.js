@@ -1,6 +1,7 @@
 import { useId } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { useErrorAnnouncement } from '../state/useErrorAnnouncement.js';
 import { styles } from '../styles/components/TextField.styles.js';
 import { layout } from '../styles/layout.js';
 import { AppText } from './AppText.js';
@@ -25,6 +26,7 @@ export function TextField({
   ...props
 }) {
   const noteId = useId();
+  useErrorAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[styles.field, style]}>
       <FieldLabel>{label}</FieldLabel>
@@ -36,9 +38,12 @@ export function TextField({
             multiline={multiline}
             error={Boolean(error)}
             aria-label={label}
+            accessibilityHint={error ?? hint}
+            // A field that grows lets iOS scroll the form to its caret.
+            scrollEnabled={!multiline}
             aria-invalid={Boolean(error)}
             aria-describedby={error || hint ? noteId : undefined}
-            style={[styles.input, multiline && styles.multiline, inputStyle]}
+            style={[styles.input, inputStyle]}
             contentStyle={multiline && styles.multilineContent}
             {...props}
           />

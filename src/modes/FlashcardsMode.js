@@ -65,6 +65,7 @@ export function FlashcardsMode({ session, state, narrator }) {
         <Button
           kind="outline"
           icon="undo"
+          once
           label={t('study.undo')}
           disabled={answers.length === 0}
           onPress={session.undo}
@@ -89,5 +90,5 @@ export function FlashcardsMode({ session, state, narrator }) {
     </View>
   );
   const details = <CardDetails state={state} narrator={narrator} />;
-  return <StudyLayout card={card} details={details} controls={controls} />;
+  return <StudyLayout card={card} details={details} controls={controls} turn={turn} />;
 }

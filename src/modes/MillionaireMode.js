@@ -51,14 +51,17 @@ export function MillionaireMode({ session, state, narrator }) {
           <>
             {!isShort && lifelines}
             <OptionList state={state} onChoose={session.choose} />
-            <Verdict
-              outcome={state.outcome}
-              onContinue={session.next}
-              keyHint={!isShort && t('games.millionaire.keys')}
-            >
-              {isShort && lifelines}
-            </Verdict>
           </>
+        }
+        turn={state.turn}
+        foot={
+          <Verdict
+            outcome={state.outcome}
+            onContinue={session.next}
+            keyHint={!isShort && t('games.millionaire.keys')}
+          >
+            {isShort && lifelines}
+          </Verdict>
         }
       />
     </>

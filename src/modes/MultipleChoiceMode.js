@@ -21,15 +21,14 @@ export function MultipleChoiceMode({ session, state, narrator }) {
         />
       }
       details={<CardDetails state={state} narrator={narrator} />}
-      controls={
-        <>
-          <OptionList state={state} onChoose={session.choose} />
-          <Verdict
-            outcome={state.outcome}
-            onContinue={session.next}
-            keyHint={t('study.choiceKeys')}
-          />
-        </>
+      turn={state.turn}
+      controls={<OptionList state={state} onChoose={session.choose} />}
+      foot={
+        <Verdict
+          outcome={state.outcome}
+          onContinue={session.next}
+          keyHint={t('study.choiceKeys')}
+        />
       }
     />
   );

@@ -105,9 +105,10 @@ export function QuickPickMode({ session, state, narrator }) {
     <StudyLayout
       card={<CardFrame key={turn} side={question.prompt} />}
       details={<Claim key={turn} option={question.options[0]} />}
-      controls={
+      turn={turn}
+      controls={<CardDetails state={state} narrator={narrator} />}
+      foot={
         <>
-          <CardDetails state={state} narrator={narrator} />
           {outcome && !outcome.correct ? <MissNote state={state} style={styles.miss} /> : judging}
           <Verdict
             outcome={outcome}

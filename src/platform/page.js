@@ -5,3 +5,5 @@ export const setPageTitle = () => {};
 export const focusHeading = () => {};
 
 export const askBeforeClosing = () => () => {};
+
+export const recoverFocus = () => {};

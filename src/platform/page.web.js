@@ -17,3 +17,9 @@ export function askBeforeClosing() {
   window.addEventListener('beforeunload', ask);
   return () => window.removeEventListener('beforeunload', ask);
 }
+
+/** Takes the focus to `heading` if the control that had it was just disabled or removed. */
+export function recoverFocus(heading) {
+  const focused = document.activeElement;
+  if (focused === document.body || focused?.disabled) focusHeading(heading);
+}

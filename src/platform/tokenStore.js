@@ -2,9 +2,10 @@ import * as SecureStore from 'expo-secure-store';
 
 const KEY = 'token';
 
+/** Holds `{ userId, token }` as one value, so that a token is never used for another's library. */
 export const tokenStore = {
   // A token that can no longer be decrypted, as after a restore to another phone, is no token.
-  read: () => SecureStore.getItemAsync(KEY).catch(() => null),
-  write: (token) => SecureStore.setItemAsync(KEY, token),
+  read: () => SecureStore.getItemAsync(KEY).then(JSON.parse, () => null),
+  write: (grant) => SecureStore.setItemAsync(KEY, JSON.stringify(grant)),
   clear: () => SecureStore.deleteItemAsync(KEY),
 };

@@ -2,7 +2,7 @@ const KEY = 'token';
 
 // Browsers have no keychain. The server's content policy keeps other scripts off this page.
 export const tokenStore = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
+  read: async () => JSON.parse(localStorage.getItem(KEY)),
+  write: async (grant) => localStorage.setItem(KEY, JSON.stringify(grant)),
   clear: async () => localStorage.removeItem(KEY),
 };

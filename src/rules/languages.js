@@ -2,11 +2,11 @@ import { searchKey } from './text.js';
 
 // Tag, English name, native name, the word said for a gap, and other names that people use.
 const TABLE = [
-  ['en', 'English', 'English', 'blank'],
-  ['it', 'Italian', 'Italiano', 'spazio'],
-  ['es', 'Spanish', 'Español', 'espacio', 'Castellano'],
-  ['fr', 'French', 'Français', 'blanc'],
-  ['de', 'German', 'Deutsch', 'Lücke'],
+  ['en', 'English', 'English', 'blank', 'Inglese', 'Inglés', 'Anglais', 'Englisch'],
+  ['it', 'Italian', 'Italiano', 'spazio', 'Italien', 'Italienisch'],
+  ['es', 'Spanish', 'Español', 'espacio', 'Castellano', 'Spagnolo', 'Espagnol', 'Spanisch'],
+  ['fr', 'French', 'Français', 'blanc', 'Francese', 'Francés', 'Französisch'],
+  ['de', 'German', 'Deutsch', 'Lücke', 'Tedesco', 'Alemán', 'Allemand'],
   ['af', 'Afrikaans', 'Afrikaans', 'spasie'],
   ['ar', 'Arabic', 'العربية', 'فراغ'],
   ['bn', 'Bengali', 'বাংলা', 'শূন্যস্থান', 'Bangla'],

@@ -3,7 +3,7 @@ import { sidesOf } from './sides.js';
 import { comparisonKey } from './text.js';
 
 export const OPTION_COUNT = 4;
-export const WRONG_OPTION_COUNT = OPTION_COUNT - 1;
+const WRONG_OPTION_COUNT = OPTION_COUNT - 1;
 
 const baseLanguage = (tag) => tag.split('-')[0];
 const asOption = ({ text, lang, sayAs = '' }) => ({ text, lang, sayAs });

@@ -1,13 +1,17 @@
 import { MODES, needsOptions } from './modes.js';
+import { DAY } from './time.js';
 
 const PLANS = ['free', 'study', 'premium'];
 
 export const FREE_COLLECTIONS = 3;
 export const TRIAL_DAYS = 7;
-export const PURCHASE_DAYS = 30;
+const PURCHASE_DAYS = 30;
 export const REFERRAL_DAYS = 14;
 
 export const PRODUCT_TIERS = { 'study.monthly': 'study', 'premium.monthly': 'premium' };
+
+export const purchaseExpiry = (purchasedAt, isTrial) =>
+  purchasedAt + (isTrial ? TRIAL_DAYS : PURCHASE_DAYS) * DAY;
 
 export const planCovers = (plan, tier) => PLANS.indexOf(plan) >= PLANS.indexOf(tier);
 

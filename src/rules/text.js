@@ -1,4 +1,5 @@
 const LATIN_AND_GREEK_ACCENTS = /[\u0300-\u036f]/g;
+const CURLY_APOSTROPHES = /[‘’ʼ]/g;
 const SIMPLE = /^[\x21-\x7e]+(?: [\x21-\x7e]+)*$/;
 
 /**
@@ -11,9 +12,9 @@ export function comparisonKey(text) {
   return lower.replace(/ß/g, 'ss').replace(/ς/g, 'σ').replace(/\s+/g, ' ').trim().normalize('NFC');
 }
 
-/** Looser than comparisonKey, so that "citta" finds "città". */
+/** Looser than comparisonKey, so that "citta" finds "città" and "l'acqua" finds "l’acqua". */
 export function searchKey(text) {
-  const key = comparisonKey(text);
+  const key = comparisonKey(text).replace(CURLY_APOSTROPHES, "'");
   if (SIMPLE.test(key)) return key;
   return key.normalize('NFD').replace(LATIN_AND_GREEK_ACCENTS, '').normalize('NFC');
 }

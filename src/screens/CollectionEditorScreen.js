@@ -14,6 +14,7 @@ import { currentLibrary } from '../state/library.js';
 import { useDiscardGuard } from '../state/useDiscardGuard.js';
 import { useForm } from '../state/useForm.js';
 import { useLoadedOnce } from '../state/useLoadedOnce.js';
+import { styles } from '../styles/components/TextField.styles.js';
 import { layout } from '../styles/layout.js';
 
 const BLANK = { title: '', description: '' };
@@ -24,7 +25,7 @@ function CollectionForm({ navigation, collection: { id, title, description } }) 
   const guard = useDiscardGuard(form.isDirty);
   const saving = usePlanAction(
     async (content) => {
-      if (id) return currentLibrary().collections.update(id, content);
+      if (id) return currentLibrary().collections.update(id, form.changesIn(content));
       await requireAccess('CollectionEditor');
       return currentLibrary().collections.create(content);
     },
@@ -55,7 +56,7 @@ function CollectionForm({ navigation, collection: { id, title, description } }) 
         label={t('collection.description')}
         hint={t('common.optional')}
         multiline
-        rows={3}
+        inputStyle={styles.paragraph}
         {...form.field('description')}
       />
       <View style={layout.tightStack}>

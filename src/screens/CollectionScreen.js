@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View } from 'react-native';
 import { AppText } from '../components/AppText.js';
@@ -22,7 +22,7 @@ import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Collection.styles.js';
 import { space } from '../styles/theme.js';
 
-function Overview({ collection, isLocked, hasMastery, onLayout }) {
+function Overview({ collection, isLocked, hasMastery, onLayout, ...due }) {
   const { t } = useTranslation();
   const { description, source, figures } = collection;
   return (
@@ -31,7 +31,7 @@ function Overview({ collection, isLocked, hasMastery, onLayout }) {
       {isLocked && <Notice message={t('collection.premiumLocked')} />}
       {!isLocked && figures.itemCount === 0 && <Notice message={t(`collection.empty.${source}`)} />}
       {hasMastery && <MasteryPanel figures={figures} />}
-      <ModePicker collection={collection} modes={MODE_VIEWS} />
+      <ModePicker collection={collection} modes={MODE_VIEWS} {...due} />
     </View>
   );
 }
@@ -41,9 +41,11 @@ export function CollectionScreen({ route }) {
   const { collectionId } = route.params;
   const { data: collection, error, refetch } = useCollection(collectionId);
   const list = useItemList(collectionId);
-  const { isWide } = useWindowShape();
+  const { isWide, height } = useWindowShape();
   const plan = usePlan();
   const open = useGuardedNavigate();
+  // Kept here, because turning the screen moves the picker to another column.
+  const [dueOnly, setDueOnly] = useState(false);
   const listRef = useRef(null);
   const overviewHeight = useRef(0);
   const editItem = useCallback(
@@ -63,6 +65,8 @@ export function CollectionScreen({ route }) {
       collection={collection}
       isLocked={isLocked}
       hasMastery={!isWide}
+      dueOnly={dueOnly}
+      onDueOnly={setDueOnly}
       onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}
     />
   );
@@ -99,6 +103,7 @@ export function CollectionScreen({ route }) {
             label={t('collection.search')}
             value={list.search}
             onChangeText={list.setSearch}
+            onFocus={isWide ? undefined : showItems}
           />
         )}
         <ErrorNotice error={list.error} />
@@ -150,8 +155,11 @@ export function CollectionScreen({ route }) {
           keyboardShouldPersistTaps="handled"
           initialNumToRender={8}
           windowSize={5}
+          removeClippedSubviews={false}
           onEndReached={list.showMore}
           ListHeaderComponent={listHeader}
+          // Room below a few matches, so that the search field stays where it is.
+          ListFooterComponent={list.search ? <View style={{ height: height / 2 }} /> : null}
           renderItem={({ item, index }) => (
             <ItemRow item={item} number={index + 1} onEdit={isOwn ? editItem : undefined} />
           )}

@@ -7,7 +7,6 @@ import { DeleteButton } from '../components/DeleteButton.js';
 import { DiscardDialog } from '../components/DiscardDialog.js';
 import { LanguageField } from '../components/LanguageField.js';
 import { MediaField } from '../components/media/MediaField.js';
-import { ErrorNotice } from '../components/Notice.js';
 import { Panel } from '../components/Panel.js';
 import { Screen } from '../components/Screen.js';
 import { SpeakButton } from '../components/SpeakButton.js';
@@ -77,7 +76,7 @@ function SideFields({ name, form, autoFocus }) {
 
 function ItemForm({ navigation, collectionId, item }) {
   const { t } = useTranslation();
-  const { form, saving, save } = useItemForm(collectionId, item, {
+  const { form, save } = useItemForm(collectionId, item, {
     onSaved: ({ addAnother }) => (addAnother ? startNext() : leave()),
   });
   const attachment = useMediaAttachment(form);
@@ -92,26 +91,24 @@ function ItemForm({ navigation, collectionId, item }) {
   }
 
   const footer = (
-    <View style={[layout.fill, layout.tightStack]}>
-      <ErrorNotice error={saving.error} />
-      <View style={layout.wrap}>
+    <>
+      <Button
+        label={t('common.save')}
+        disabled={attachment.busy}
+        onPress={() => save()}
+        style={layout.grow}
+      />
+      {!item.id && (
         <Button
-          label={t('common.save')}
+          kind="outline"
+          once
+          label={t('item.saveAndAdd')}
           disabled={attachment.busy}
-          onPress={() => save()}
+          onPress={() => save({ addAnother: true })}
           style={layout.grow}
         />
-        {!item.id && (
-          <Button
-            kind="outline"
-            label={t('item.saveAndAdd')}
-            disabled={attachment.busy}
-            onPress={() => save({ addAnother: true })}
-            style={layout.grow}
-          />
-        )}
-      </View>
-    </View>
+      )}
+    </>
   );
   return (
     <Screen title={t(item.id ? 'item.editTitle' : 'item.newTitle')} footer={footer}>

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText.js';
@@ -10,23 +9,10 @@ import { Screen } from '../components/Screen.js';
 import { SpeakButton } from '../components/SpeakButton.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { Refusal } from '../rules/Refusal.js';
-import { useLibraryQuery } from '../state/queries.js';
-import { undoFor, useStartStudy } from '../state/study.js';
+import { undoFor, useResults, useStartStudy } from '../state/study.js';
 import { useWindowShape } from '../state/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Results.styles.js';
-
-// The buttons appear under the thumb that gave the last answer, and must not take its second tap.
-const DOUBLE_TAP_MS = 400;
-
-function useHasSettled() {
-  const [hasSettled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return hasSettled;
-}
 
 function praiseFor({ correct, total }) {
   if (correct === total) return 'perfect';
@@ -71,27 +57,26 @@ function Missed({ missed }) {
 export function ResultsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { recordId } = route.params;
-  const { data: record, error } = useLibraryQuery(
-    ['session', recordId],
-    (library) => library.sessions.get(recordId),
-    { follows: 'sessions' },
-  );
+  const { data: record, error } = useResults(recordId);
   const playAgain = useStartStudy({ replace: true });
-  const hasSettled = useHasSettled();
   const { isShort } = useWindowShape();
   if (!record) return <Unavailable error={record === null ? new Refusal('resultsGone') : error} />;
 
   const { mode, score, correct, total, report } = record;
   const undo = undoFor(navigation, record);
-  const button = { disabled: !hasSettled, style: layout.grow };
   const footer = (
     <>
-      <Button kind="outline" label={t('common.back')} onPress={navigation.goBack} {...button} />
+      <Button
+        kind="outline"
+        label={t('common.back')}
+        onPress={navigation.goBack}
+        style={layout.grow}
+      />
       <Button
         icon="replay"
         label={t('results.playAgain')}
         onPress={() => playAgain(report.request)}
-        {...button}
+        style={layout.grow}
       />
     </>
   );
@@ -128,7 +113,7 @@ export function ResultsScreen({ navigation, route }) {
         {t('results.moves', { up: report.movedUp, reset: report.reset })}
       </AppText>
       {record.courseId && <RankLine record={record} />}
-      {report.missed.length > 0 && <Missed missed={report.missed} />}
+      {record.missed.length > 0 && <Missed missed={record.missed} />}
     </Screen>
   );
 }

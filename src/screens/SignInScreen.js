@@ -22,7 +22,7 @@ export function SignInScreen({ navigation, route }) {
     email: isNew ? '' : (email ?? ''),
     password: '',
   });
-  const { submission, isAsking, answer } = useSignIn({ isNew });
+  const { submission, question, answer } = useSignIn({ isNew });
   const submit = () => form.submit(submission.run);
   const title = t(isNew ? 'account.signUp' : 'account.signIn');
 
@@ -68,16 +68,18 @@ export function SignInScreen({ navigation, route }) {
           {t('account.forgotten')}
         </AppText>
       )}
-      {isAsking && (
+      {question && (
         <ConfirmDialog
           kind="primary"
-          title={t('account.adoptTitle')}
-          message={t('account.adoptMessage')}
+          title={t(`account.${question}.title`)}
+          message={t(`account.${question}.message`)}
           confirmLabel={t('account.adopt')}
-          cancelLabel={t('account.leaveWithGuest')}
+          cancelLabel={t('account.leave')}
           busy={answer.busy}
           onConfirm={() => answer.run(true)}
           onCancel={() => answer.run(false)}
+          // Back or Escape is no answer, and the question would not come again.
+          onClose={() => {}}
         >
           <ErrorNotice error={answer.error} />
         </ConfirmDialog>

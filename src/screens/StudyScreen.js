@@ -1,19 +1,24 @@
 import { Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { ConfirmDialog } from '../components/Dialog.js';
 import { ErrorNotice } from '../components/Notice.js';
 import { SessionBar } from '../components/study/SessionBar.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { MODE_VIEWS } from '../modes/registry.js';
 import { useNarrator } from '../state/speech.js';
 import { useRouteSession } from '../state/study.js';
+import { useLeaveQuestion } from '../state/useLeaveQuestion.js';
 import { useRunningSession } from '../state/useRunningSession.js';
 import { styles } from '../styles/components/StudyLayout.styles.js';
 
 function RunningSession({ session }) {
   const state = useStore(session.store);
   const { leave } = useRunningSession(session);
+  const question = useLeaveQuestion(session);
+  const { t } = useTranslation();
   const narrator = useNarrator(session);
   const { View: ModeView } = MODE_VIEWS[state.mode];
   return (
@@ -29,6 +34,16 @@ function RunningSession({ session }) {
           <ModeView session={session} state={state} narrator={narrator} />
         </Suspense>
       </View>
+      {question.isAsking && (
+        <ConfirmDialog
+          title={t('study.leaveTitle')}
+          message={t('study.leaveMessage')}
+          confirmLabel={t('study.leave')}
+          cancelLabel={t('study.stay')}
+          onConfirm={leave}
+          onCancel={question.stay}
+        />
+      )}
     </SafeAreaView>
   );
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { seededRandom } from '../rules/random.js';
 import { sidesOf } from '../rules/sides.js';
 import { comparisonKey } from '../rules/text.js';

@@ -8,13 +8,10 @@ import { createSaveQueue } from './saveQueue.js';
 export const RIGHT_ANSWER_PAUSE_MS = 700;
 
 function reportOn({ answers }) {
-  const missed = new Map();
-  for (const { question, correct } of answers) {
-    if (!correct) missed.set(question.itemId, { prompt: question.prompt, answer: question.answer });
-  }
+  const missed = answers.filter(({ correct }) => !correct);
   const graded = answers.filter((answer) => answer.movesBox);
   return {
-    missed: [...missed.values()],
+    missed: [...new Set(missed.map(({ question }) => question.itemId))],
     movedUp: graded.filter(({ correct, question }) => correct && question.box < TOP_BOX).length,
     reset: graded.filter(({ correct }) => !correct).length,
   };
@@ -40,7 +37,7 @@ export async function startSession(
   const saves = createSaveQueue((saveError) => {
     if (saveError !== store.getState().saveError) store.setState({ saveError });
   });
-  const progressBefore = new Map();
+  const boxMoves = new Map();
   let storedId = null;
   let timer = null;
   let whenReady = async () => {};
@@ -48,8 +45,8 @@ export async function startSession(
   function saveAnswer(answer) {
     if (!answer.movesBox) return;
     saves.add(async () => {
-      const before = await library.progress.recordAnswer(answer.question.itemId, answer.correct);
-      progressBefore.set(answer, before);
+      const { question, correct } = answer;
+      boxMoves.set(answer, await library.progress.recordAnswer(question.itemId, correct));
     });
   }
 
@@ -58,7 +55,8 @@ export async function startSession(
     saves.add(async () => {
       if (storedId) await library.sessions.remove(storedId);
       storedId = null;
-      await library.progress.restore(answer.question.itemId, progressBefore.get(answer));
+      const { before, after } = boxMoves.get(answer);
+      await library.progress.restore(answer.question.itemId, before, { unlessChangedFrom: after });
     });
   }
 

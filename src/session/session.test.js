@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { NEVER_SEEN } from '../rules/leitner.js';
 import { MODE_IDS } from '../rules/modes.js';
 import { seededRandom } from '../rules/random.js';
@@ -150,4 +150,16 @@ test('any play of any mode ends in a result that the server would accept', async
     },
   );
   await fc.assert(property, { seed: 4, numRuns: 60 });
+});
+
+test('Undo leaves alone an answer that another device has given since', async () => {
+  const { library, session, state, answer } = await sessionOf('flashcards', 4);
+  const { itemId } = state().question;
+  answer(true);
+  await session.save();
+  const pulled = { box: 4, correctCount: 4, wrongCount: 0, lastSeenAt: Date.now() + 9, dueAt: 1 };
+  await library.progress.restore(itemId, pulled);
+  session.undo();
+  await session.save();
+  assert.deepEqual(await library.progress.get(itemId), pulled);
 });

@@ -22,7 +22,7 @@ export async function requireCollection(library, collectionId) {
 }
 
 /** What opening each of these screens amounts to, from its params. */
-export const GUARDED_SCREENS = {
+const GUARDED_SCREENS = {
   CollectionEditor: ({ collectionId }) => (collectionId ? 'manage' : 'create'),
   Import: ({ collectionId }) => (collectionId ? 'edit' : 'create'),
   ItemEditor: () => 'edit',

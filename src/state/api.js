@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createApi } from '../api/createApi.js';
 import { API_URL } from '../config.js';
 import { tokenStore } from '../platform/tokenStore';
@@ -12,6 +13,11 @@ function onUnauthorized(refusedToken) {
 
 /** Calls that stay with one account, whoever is signed in by the time they are sent. */
 export const apiWith = (token) =>
-  createApi({ baseUrl: API_URL, getToken: () => token, onUnauthorized });
+  createApi({
+    baseUrl: API_URL,
+    getToken: () => token,
+    onUnauthorized,
+    platformCompresses: Platform.OS !== 'web',
+  });
 
 export const currentApi = () => apiWith(useAccount.getState().token);

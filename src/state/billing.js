@@ -3,13 +3,14 @@ import { createLocalBilling, purchasesKey } from '../billing/localBilling.js';
 import { newId } from '../platform/newId.js';
 import { GUEST } from '../storage/library.js';
 import { useAccount } from './account.js';
+import { planClock } from './plan.js';
 
 /** The one place that chooses the Billing implementation. */
 export function billingFor(user) {
   return createLocalBilling({
     accountId: user?.id ?? GUEST,
     storage: AsyncStorage,
-    now: () => Date.now(),
+    now: planClock,
     newId,
     hasUsedTrial: () => Boolean(useAccount.getState().user?.trialUsed),
   });

@@ -1,8 +1,8 @@
 import { LIMITS } from '../rules/limits.js';
 import { Refusal } from '../rules/Refusal.js';
 import { itemContent } from '../rules/validation.js';
+import { requireAccess, usePlanAction } from './access.js';
 import { useLibrary } from './library.js';
-import { useAction } from './useAction.js';
 import { useForm } from './useForm.js';
 
 const DEFAULT_LANGUAGE = 'en';
@@ -51,11 +51,12 @@ export function useItemForm(collectionId, item, { onSaved }) {
   const library = useLibrary();
   const form = useForm(itemContent, toValues(item), toInput);
 
-  const saving = useAction(
-    (content) => {
+  const saving = usePlanAction(
+    async (content) => {
+      await requireAccess('ItemEditor', { collectionId });
       const input = { ...content, mediaType: form.values.mediaType, mediaId: form.values.mediaId };
       return item.id
-        ? library.items.update(item.id, input)
+        ? library.items.update(item.id, form.changesIn(input))
         : library.items.add(collectionId, input);
     },
     {
@@ -69,5 +70,5 @@ export function useItemForm(collectionId, item, { onSaved }) {
     },
   );
   const save = (options = {}) => form.submit((content) => saving.run(content, options));
-  return { form, saving, save };
+  return { form, save };
 }

@@ -1,7 +1,7 @@
 import { newId } from '../platform/newId.js';
 import { tokenStore } from '../platform/tokenStore';
 import { GUEST, openLibrary } from '../storage/library.js';
-import { adoptGuestLibrary, eraseOwner, guestHasData } from '../storage/owners.js';
+import { adoptLibrary, eraseOwner, hasCollections } from '../storage/owners.js';
 import { NOBODY, useAccount } from './account.js';
 import { apiWith, currentApi } from './api.js';
 import { erasePurchasesOf } from './billing.js';
@@ -30,25 +30,37 @@ function become(account, library) {
 }
 
 /** Opens the library of whoever used the app last. */
-export async function resumeOwner(token) {
+export async function resumeOwner(grant) {
   const { hasEntered, user } = useAccount.getState();
-  if (hasEntered) become({ token: user && token }, await openLibraryOf(user?.id ?? GUEST));
+  const token = user && grant?.userId === user.id ? grant.token : null;
+  if (hasEntered) become({ token }, await openLibraryOf(user?.id ?? GUEST));
 }
 
 export async function continueAsGuest() {
   become({ ...NOBODY, hasEntered: true }, await openLibraryOf(GUEST));
 }
 
-export const hasGuestCollections = () => guestHasData(database());
+/**
+ * The owner whose collections an account may take over, or null: the guest, or an earlier account
+ * with its email, which a server restored from an older backup no longer knows.
+ */
+export async function findAdoptable(account) {
+  const { user } = useAccount.getState();
+  const earlier = user?.email === account.email && user.id !== account.id ? [user.id] : [];
+  for (const ownerId of [...earlier, GUEST]) {
+    if (await hasCollections(database(), ownerId)) return ownerId;
+  }
+  return null;
+}
 
 /** Takes up a session that the server has granted. A new account keeps the guest's speech rate. */
-export async function enterAccount({ token, account }, { isNew, bringGuestAlong }) {
+export async function enterAccount({ token, account }, { isNew, adoptFrom }) {
   const previous = useAccount.getState().user;
   const [library, state] = await Promise.all([openLibraryOf(account.id), accountState(account)]);
-  await tokenStore.write(token);
+  await tokenStore.write({ userId: account.id, token });
   await disconnect();
   try {
-    if (bringGuestAlong) await adoptGuestLibrary(library);
+    if (adoptFrom) await adoptLibrary(library, adoptFrom);
   } catch (error) {
     await tokenStore.clear();
     reconnect();
@@ -78,14 +90,20 @@ export async function signOut() {
       .catch(() => {});
 }
 
-export async function deleteAccount() {
+export async function eraseAccountFromDevice() {
   const { user } = useAccount.getState();
   const collections = await currentLibrary().collections.list();
-  await currentApi().deleteAccount();
   await disconnect();
   await eraseMediaOf(database(), user.id);
   await eraseOwner(database(), user.id);
   await erasePurchasesOf(user);
   forgetStudyChoices(collections.map(({ id }) => id));
   await returnToWelcome();
+}
+
+export async function deleteAccount() {
+  await currentApi().deleteAccount();
+  // Should the erasing fail, Profile then offers to remove the account from this device.
+  useAccount.setState({ token: null });
+  await eraseAccountFromDevice();
 }

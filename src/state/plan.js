@@ -2,10 +2,14 @@ import { useEffect, useReducer } from 'react';
 import { leadingEntitlement, planAt } from '../rules/plans.js';
 import { MINUTE } from '../rules/time.js';
 import { useAccount } from './account.js';
+import { currentLibrary } from './library.js';
 
-export const currentPlan = () => planAt(useAccount.getState().entitlements, Date.now());
+/** The later of the device's clock and the server's, so that setting a clock back extends no plan. */
+export const planClock = () => Date.now() + Math.max(0, currentLibrary()?.clock.offset ?? 0);
 
-const currentEntitlement = (entitlements) => leadingEntitlement(entitlements, Date.now());
+export const currentPlan = () => planAt(useAccount.getState().entitlements, planClock());
+
+const currentEntitlement = (entitlements) => leadingEntitlement(entitlements, planClock());
 
 /** The entitlement behind the plan, or null on Free. It follows an expiry while the app is open. */
 export function useEntitlement() {
@@ -14,7 +18,7 @@ export function useEntitlement() {
   const expiresAt = entitlement?.expiresAt;
   useEffect(() => {
     if (!expiresAt) return undefined;
-    const timer = setInterval(() => Date.now() >= expiresAt && recheck(), MINUTE);
+    const timer = setInterval(() => planClock() >= expiresAt && recheck(), MINUTE);
     return () => clearInterval(timer);
   }, [expiresAt]);
   return entitlement;

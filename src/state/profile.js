@@ -8,8 +8,19 @@ import { useSettings } from './settings.js';
 const missingFrom = (known, purchases) =>
   purchases.filter((purchase) => !known.some(({ id }) => id === purchase.id));
 
+let tail = Promise.resolve();
+
+/** Runs calls one after another, so that a slow reply never overwrites a later one. */
+const inTurn =
+  (call) =>
+  (...values) => {
+    const result = tail.then(() => call(...values));
+    tail = result.catch(() => {});
+    return result;
+  };
+
 /** The store's fields for an account as the server sent it. Its record of a purchase wins. */
-export async function accountState({ entitlements, plan, ...user }) {
+export async function accountState({ entitlements, plan, trialEndsAt, ...user }) {
   const purchases = await billingFor(user).getEntitlements();
   return { user, entitlements: [...entitlements, ...missingFrom(entitlements, purchases)] };
 }
@@ -26,7 +37,7 @@ async function accept(account) {
 }
 
 /** Sends this device's speech rate and purchases, and fetches the name, rate and plan. */
-export async function refreshProfile() {
+export const refreshProfile = inTurn(async () => {
   const { user, token } = useAccount.getState();
   if (!token) return;
   const api = apiWith(token);
@@ -39,17 +50,18 @@ export async function refreshProfile() {
     account = { ...account, ...(await api.reportPurchase({ id, productId, purchasedAt })) };
   }
   await accept(account);
-}
+});
 
-export const rename = async ({ displayName }) =>
-  accept(await currentApi().updateAccount({ displayName }));
+export const rename = inTurn(async ({ displayName }) =>
+  accept(await currentApi().updateAccount({ displayName })),
+);
 
-export async function redeem(code) {
+export const redeem = inTurn(async (code) => {
   // Whatever was typed, an account that has redeemed a code hears that first.
   if (useAccount.getState().user.referralRedeemed) throw new Refusal('referralUsed');
   if (!referralCode.safeParse(code).success) throw new Refusal('referralInvalid');
   await accept(await currentApi().redeemReferral(code));
-}
+});
 
 export function takeInPurchases(purchases) {
   const { entitlements } = useAccount.getState();

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useAccount } from './account.js';
 import { billingFor } from './billing.js';
 import { catchUp } from './connection.js';
+import { currentPlan } from './plan.js';
 import { refreshProfile, takeInPurchases } from './profile.js';
 
 const currentBilling = () => billingFor(useAccount.getState().user);
@@ -17,7 +18,9 @@ export function useProducts() {
 async function grant(purchases) {
   takeInPurchases(purchases);
   // The plan holds on this device at once. Offline, the server hears of it on a later round.
-  await refreshProfile().catch(() => {});
+  await refreshProfile().catch((error) => {
+    if (currentPlan() === 'free') throw error;
+  });
   catchUp();
 }
 

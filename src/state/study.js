@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { sidesOf } from '../rules/sides.js';
 import { startSession } from '../session/session.js';
 import { offerPlan, requireCollection, requirePlan, usePlanAction } from './access.js';
 import { currentLibrary } from './library.js';
+import { useLibraryQuery } from './queries.js';
 import { rememberStudyChoices } from './studyChoices.js';
 import { toStudyParams, toStudyRequest } from './studyRequest.js';
 import { dismissGoodNews } from './toast.js';
@@ -69,9 +71,26 @@ export function showResults(navigation, session) {
 /** Takes back the rating that ended a Flashcards session, if that session is still in memory. */
 export function undoFor(navigation, record) {
   const session = lastFinished;
-  if (record.mode !== 'flashcards' || session?.store.getState().recordId !== record.id) return null;
+  const state = session?.store.getState();
+  if (record.mode !== 'flashcards' || state?.recordId !== record.id) return null;
+  // The board keeps a player's best score, so one that was sent can only be raised.
+  if (record.ranked && state.answers.at(-1).correct) return null;
   return () => {
     session.undo();
     showSession(navigation.replace, session);
   };
 }
+
+/** A finished session, with both sides of each missed item that still exists. */
+export const useResults = (recordId) =>
+  useLibraryQuery(
+    ['results', recordId],
+    async (library) => {
+      const record = await library.sessions.get(recordId);
+      if (!record) return null;
+      const { missed, request } = record.report;
+      const items = await library.items.getMany(missed);
+      return { ...record, missed: items.map((item) => sidesOf(item, request.reverse)) };
+    },
+    { follows: 'sessions' },
+  );

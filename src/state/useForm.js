@@ -19,6 +19,14 @@ export function useForm(schema, initialValues, toInput = (values) => values) {
     focus,
     isDirty: Object.keys(values).some((name) => values[name] !== saved[name]),
 
+    /** The part of a submitted value that the user changed, so that saving undoes no synced edit. */
+    changesIn(value) {
+      const before = toInput(saved);
+      const now = toInput(values);
+      const isChanged = ([name]) => JSON.stringify(now[name]) !== JSON.stringify(before[name]);
+      return Object.fromEntries(Object.entries(value).filter(isChanged));
+    },
+
     /** The props of a TextField. */
     field: (name) => ({
       ref(input) {

@@ -1,13 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { i18n } from '../locales/i18n.js';
 import { announce } from '../platform/announce';
 import { feelAnswer, feelFlip } from '../platform/haptics.js';
+import { MODES } from '../rules/modes.js';
 import { useSyncHold } from './connection.js';
 import { showResults } from './study.js';
 import { showError } from './toast.js';
 import { useAction } from './useAction.js';
+
+const PAUSES = {
+  change: (status) => status !== 'active',
+  // Android's notification shade takes the focus and leaves the app active.
+  ...(Platform.OS === 'android' && { blur: () => true, focus: () => false }),
+};
 
 function announcementOf({ kind, correct, question }) {
   if (kind === 'rated') return i18n.t(correct ? 'study.heard.knewIt' : 'study.heard.didNot');
@@ -21,7 +28,10 @@ function giveFeedback(state, before, { byEar }) {
     announce(announcementOf(state.answers.at(-1)));
   }
   if (state.turn !== before.turn) {
-    if (!byEar) announce(state.question.prompt.text);
+    const { prompt, options } = state.question;
+    if (MODES[state.mode].pairs)
+      announce(i18n.t('study.heard.pair', { prompt, shown: options[0] }));
+    else if (!byEar) announce(prompt.text);
   } else if (state.face !== before.face) {
     feelFlip();
     announce(state.question[state.face].text);
@@ -35,15 +45,15 @@ export function useRunningSession(session) {
 
   useEffect(() => {
     session.setPaused(false);
-    const appState = AppState.addEventListener('change', (status) =>
-      session.setPaused(status !== 'active'),
+    const watchers = Object.entries(PAUSES).map(([event, isPause]) =>
+      AppState.addEventListener(event, (status) => session.setPaused(isPause(status))),
     );
     const unsubscribe = session.store.subscribe((state, before) => {
       giveFeedback(state, before, session.request);
       if (state.recordId && !before.recordId) showResults(navigation, session);
     });
     return () => {
-      appState.remove();
+      watchers.forEach((watcher) => watcher.remove());
       unsubscribe();
       session.setPaused(true);
       session.save().then(() => {

@@ -1,27 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { GUEST } from '../storage/library.js';
 import { apiWith } from './api.js';
 import { currentLibrary } from './library.js';
-import { enterAccount, hasGuestCollections } from './owner.js';
+import { enterAccount, findAdoptable } from './owner.js';
+import { showError } from './toast.js';
 import { useAction } from './useAction.js';
 
-/** Signs in or up. While `isAsking`, `answer` says whether the guest's collections come along. */
+/** Signs in or up. While there is a `question`, `answer` says whether those collections come along. */
 export function useSignIn({ isNew }) {
   const navigation = useNavigation();
-  const [granted, setGranted] = useState(null);
+  const unanswered = useRef(null);
+  const [offer, setOffer] = useState(null);
 
-  async function finish(session, bringGuestAlong) {
+  async function finish(session, adoptFrom) {
     // From Welcome the navigator swaps its screens by itself.
-    const wasStudying = currentLibrary() !== null;
-    await enterAccount(session, { isNew, bringGuestAlong });
-    if (wasStudying) navigation.goBack();
+    const previous = currentLibrary()?.ownerId;
+    unanswered.current = null;
+    await enterAccount(session, { isNew, adoptFrom });
+    if (!previous) return;
+    const keepsLibrary = [adoptFrom, session.account.id].includes(previous);
+    const isInCollection = navigation.getState().routes.some(({ params }) => params?.collectionId);
+    if (isInCollection && !keepsLibrary) navigation.popToTop();
+    else if (navigation.isFocused()) navigation.goBack();
   }
+
+  // The account exists by now, so a browser's Back at the question signs in and adopts nothing.
+  const leave = useAction(() => unanswered.current && finish(unanswered.current, null), {
+    onError: showError,
+  }).run;
+  useEffect(() => () => void leave(), [leave]);
 
   const submission = useAction(async (credentials) => {
     const session = await apiWith(null)[isNew ? 'signUp' : 'signIn'](credentials);
-    if (await hasGuestCollections()) setGranted(session);
-    else await finish(session, false);
+    const ownerId = await findAdoptable(session.account);
+    if (!ownerId) return finish(session, null);
+    unanswered.current = session;
+    setOffer({ session, ownerId });
   });
-  const answer = useAction((bringGuestAlong) => finish(granted, bringGuestAlong));
-  return { submission, isAsking: granted !== null, answer };
+  const answer = useAction((isWanted) => finish(offer.session, isWanted ? offer.ownerId : null));
+  const question = offer && (offer.ownerId === GUEST ? 'fromGuest' : 'fromEarlierAccount');
+  return { submission, question, answer };
 }

@@ -18,11 +18,13 @@ const toCollection = (row) => row && { ...row, premium: Boolean(row.premium) };
 /** Refuses unless the collection exists and is the owner's own, since courses are read-only. */
 export async function requireEditable(sql, ownerId, id) {
   const row = await sql.first(
-    'SELECT source FROM collections WHERE owner_id = ? AND id = ? AND deleted_at IS NULL',
+    `SELECT source, title, description FROM collections
+    WHERE owner_id = ? AND id = ? AND deleted_at IS NULL`,
     [ownerId, id],
   );
   if (!row) throw new Refusal('collectionGone');
   if (row.source !== 'own') throw new Refusal('readOnly');
+  return row;
 }
 
 export async function insertCollection(sql, { ownerId, clock, newId, editedState }, input) {
@@ -47,7 +49,7 @@ export function collectionRepository(scope) {
         count(*) FILTER (WHERE due_at <= ?) AS due
       FROM items INDEXED BY items_by_box
       WHERE owner_id = ? AND collection_id = ? AND deleted_at IS NULL GROUP BY box`,
-      [clock.device(), ownerId, id],
+      [clock.corrected(), ownerId, id],
     );
     return summarise(tallies);
   }
@@ -83,10 +85,12 @@ export function collectionRepository(scope) {
 
     create: (input) => write((sql) => insertCollection(sql, scope, input)),
 
-    update: (id, input) =>
+    /** Lays `changes` over the collection as it is now. */
+    update: (id, changes) =>
       write(async (sql) => {
-        const { title, description } = requireValid(collectionContent, input);
-        await requireEditable(sql, ownerId, id);
+        const current = await requireEditable(sql, ownerId, id);
+        if (Object.keys(changes).length === 0) return;
+        const { title, description } = requireValid(collectionContent, { ...current, ...changes });
         await sql.run(
           `UPDATE collections SET title = ?, description = ?,
             updated_at = max(?, updated_at + 1), sync_state = ?

@@ -1,8 +1,6 @@
 import { courseCollectionId, generationToAdd } from '../rules/syncRows.js';
-import { upsertItems } from './itemRows.js';
+import { BATCH_ROWS, upsertItems } from './itemRows.js';
 import { findCollections } from './syncTables.js';
-
-const BATCH_ROWS = 2500;
 
 /** The courses in a library. `version` is null until this device has the items. */
 export const listAddedCourses = (sql, ownerId) =>
@@ -49,6 +47,13 @@ export const saveCourseDetails = (sql, ownerId, { id, title, description, premiu
     [title, description, Number(premium), ownerId, courseCollectionId(id)],
   );
 
+export const setCourseVersion = (sql, ownerId, { id, version }) =>
+  sql.run('UPDATE collections SET course_version = ? WHERE owner_id = ? AND id = ?', [
+    version,
+    ownerId,
+    courseCollectionId(id),
+  ]);
+
 /** Removes a course's items and leaves its progress, which finds them again by their ids. */
 export const dropCourseItems = (sql, ownerId, courseId) =>
   sql.run('DELETE FROM items WHERE owner_id = ? AND collection_id = ?', [
@@ -61,11 +66,7 @@ export async function saveCourseVersion(sql, ownerId, course) {
   const collection = await findCourseCollection(sql, ownerId, course.id);
   if (collection?.deletedAt !== null) return;
   await saveCourseDetails(sql, ownerId, course);
-  await sql.run('UPDATE collections SET course_version = ? WHERE owner_id = ? AND id = ?', [
-    course.version,
-    ownerId,
-    collection.id,
-  ]);
+  await setCourseVersion(sql, ownerId, course);
   await dropCourseItems(sql, ownerId, course.id);
   const items = course.items.map((item, index) => ({
     ...item,

@@ -4,6 +4,9 @@ export { EMPTY_ITEM_CONTENT } from '../rules/syncRows.js';
 
 // Rows cross to and from SQLite as one JSON value, which is many times quicker than one by one.
 
+/** As many as one statement should carry. */
+export const BATCH_ROWS = 2500;
+
 const ITEM_JSON = `json_object(
   'id', id, 'collectionId', collection_id, 'position', position,
   'prompt', prompt, 'answer', answer, 'distractors', json(distractors),
@@ -39,7 +42,11 @@ const COLUMNS = Object.entries({
   deleted_at: (item) => item.deletedAt,
   prompt_key: (item) => comparisonKey(item.prompt),
   answer_key: (item) => comparisonKey(item.answer),
-  search_text: (item) => `${searchKey(item.prompt)}\n${searchKey(item.answer)}`,
+  search_text: (item) =>
+    [item.prompt, item.answer, item.promptSayAs, item.answerSayAs]
+      .filter(Boolean)
+      .map(searchKey)
+      .join('\n'),
 });
 const NAMES = COLUMNS.map(([name]) => name);
 

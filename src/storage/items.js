@@ -3,9 +3,8 @@ import { Refusal } from '../rules/Refusal.js';
 import { searchKey } from '../rules/text.js';
 import { itemContent, languageTag, requireValid } from '../rules/validation.js';
 import { insertCollection, requireEditable } from './collections.js';
-import { EMPTY_ITEM_CONTENT, selectItems, upsertItems } from './itemRows.js';
+import { BATCH_ROWS, EMPTY_ITEM_CONTENT, selectItems, upsertItems } from './itemRows.js';
 
-const BATCH_ROWS = 2500;
 const IN_COLLECTION = `INDEXED BY items_in_order
   WHERE owner_id = ? AND collection_id = ? AND deleted_at IS NULL`;
 
@@ -47,16 +46,27 @@ export function itemRepository(scope) {
     return ids;
   }
 
-  async function revise(sql, id, changes) {
+  async function revise(sql, id, change) {
     const item = await find(sql, id);
     if (!item) throw new Refusal('itemGone');
     await requireEditable(sql, ownerId, item.collectionId);
     const updatedAt = Math.max(clock.corrected(), item.updatedAt + 1);
-    await upsertItems(sql, ownerId, [{ ...item, ...changes, updatedAt }], editedState);
+    await upsertItems(sql, ownerId, [{ ...item, ...change(item), updatedAt }], editedState);
   }
 
   return {
     get: (id) => read((sql) => find(sql, id)),
+
+    /** Those of `ids` that exist, in that order. */
+    getMany: (ids) =>
+      read((sql) =>
+        selectItems(
+          sql,
+          `JOIN (SELECT key, value FROM json_each(?)) ON id = value
+          WHERE owner_id = ? AND deleted_at IS NULL ORDER BY key`,
+          [JSON.stringify(ids), ownerId],
+        ),
+      ),
 
     /** In the order they were added. A negative limit gives them all. */
     list: (collectionId, { search = '', limit = -1 } = {}) =>
@@ -100,11 +110,17 @@ export function itemRepository(scope) {
         return id;
       }),
 
-    update: (id, input) => write((sql) => revise(sql, id, withMedia(input))),
+    /** Lays `changes` over the item as it is now. */
+    async update(id, changes) {
+      if (Object.keys(changes).length === 0) return;
+      await write((sql) => revise(sql, id, (item) => withMedia({ ...item, ...changes })));
+    },
 
     /** Its progress stays, unseen, in case a later edit on another device brings the item back. */
     remove: (id) =>
-      write((sql) => revise(sql, id, { ...EMPTY_ITEM_CONTENT, deletedAt: clock.corrected() })),
+      write((sql) =>
+        revise(sql, id, () => ({ ...EMPTY_ITEM_CONTENT, deletedAt: clock.corrected() })),
+      ),
 
     setLanguages: (collectionId, { promptLang, answerLang }) =>
       write(async (sql) => {

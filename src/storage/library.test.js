@@ -50,11 +50,15 @@ test('an owner reaches nothing of another, even by id', async () => {
 
 test('search ignores case and accents, and takes SQL wildcards as text', async () => {
   const { library } = await testLibrary();
-  const id = await addCollection(library, [testItem('Città', 'city'), testItem('100%', "o'clock")]);
+  const id = await addCollection(library, [
+    testItem('Città', 'city'),
+    testItem('100%', 'o’clock', { promptSayAs: 'cento' }),
+  ]);
   const found = async (search) => prompts(await library.items.list(id, { search }));
   assert.deepEqual(await found('CITTA'), ['Città']);
   assert.deepEqual(await found('%'), ['100%']);
   assert.deepEqual(await found("o'c"), ['100%']);
+  assert.deepEqual(await found('cento'), ['100%']);
   assert.deepEqual(await found('_'), []);
 });
 
@@ -129,4 +133,29 @@ test('a database from a newer version is refused, untouched', async () => {
   const before = connection.raw.serialize();
   await assert.rejects(openDatabase(connection), { code: 'databaseTooNew' });
   assert.deepEqual(connection.raw.serialize(), before);
+});
+
+test('an edit changes only its own fields, and an empty one writes nothing', async () => {
+  const { library } = await testLibrary();
+  const id = await addCollection(library, [testItem('uno', 'on')]);
+  const { id: itemId } = await library.items.last(id);
+  await library.items.update(itemId, { answer: 'one' });
+  await library.items.update(itemId, { prompt: 'Uno' });
+  const edited = await library.items.get(itemId);
+  assert.deepEqual([edited.prompt, edited.answer], ['Uno', 'one']);
+  await library.items.update(itemId, {});
+  await assert.rejects(library.items.update(itemId, { distractors: ['ONE'] }), { code: 'invalid' });
+  assert.deepEqual(await library.items.get(itemId), edited);
+
+  await library.collections.update(id, { description: 'Numbers' });
+  assert.equal((await library.collections.get(id)).title, 'Italian');
+});
+
+test('due times follow the server’s clock once the device knows its own is wrong', async () => {
+  const { library } = await testLibrary({ now: () => 366 * DAY });
+  library.clock.offset = -365 * DAY;
+  const id = await addCollection(library, numberedItems(1));
+  const { after } = await library.progress.recordAnswer((await library.items.last(id)).id, true);
+  assert.equal(after.dueAt, 2 * DAY);
+  assert.equal((await library.collections.figures(id)).dueCount, 0);
 });

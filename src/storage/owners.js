@@ -5,8 +5,10 @@ import {
   listAddedCourses,
   markCourseAdded,
   saveCourseDetails,
+  setCourseVersion,
 } from './courseRows.js';
 import { GUEST } from './library.js';
+import { requeueSynced } from './syncQueue.js';
 
 /** Asks the schema, so that a table added later cannot be forgotten. */
 async function tablesWith(sql, column) {
@@ -28,46 +30,46 @@ async function deleteRowsOf(sql, ownerId) {
 export const eraseOwner = (database, ownerId) =>
   database.write((sql) => deleteRowsOf(sql, ownerId));
 
-export const guestHasData = (database) =>
+export const hasCollections = (database, ownerId) =>
   database.read(async (sql) => {
     const text = 'SELECT 1 FROM collections WHERE owner_id = ? AND deleted_at IS NULL';
-    return (await sql.first(text, [GUEST])) !== null;
+    return (await sql.first(text, [ownerId])) !== null;
   });
 
-/** Adds the guest's course to the account, with the later version and each item's later progress. */
-async function mergeCourse(sql, scope, course) {
+/** Adds another owner's course to the account, in the later of their two versions. */
+async function mergeCourse(sql, scope, course, fromId) {
   const { ownerId } = scope;
-  const id = courseCollectionId(course.id);
   const own = await findCourseCollection(sql, ownerId, course.id);
   await markCourseAdded(sql, scope, course);
   if ((own?.courseVersion ?? 0) >= course.version) {
-    await dropCourseItems(sql, GUEST, course.id);
+    await dropCourseItems(sql, fromId, course.id);
   } else {
     await dropCourseItems(sql, ownerId, course.id);
     await saveCourseDetails(sql, ownerId, course);
-    await sql.run('UPDATE collections SET course_version = ? WHERE owner_id = ? AND id = ?', [
-      course.version,
-      ownerId,
-      id,
-    ]);
+    await setCourseVersion(sql, ownerId, course);
   }
-  await sql.run(
-    `DELETE FROM progress AS own WHERE owner_id = ? AND collection_id = ?
-      AND updated_at < (SELECT updated_at FROM progress WHERE owner_id = ? AND item_id = own.item_id)`,
-    [ownerId, id, GUEST],
-  );
+  // Boxes earned from scratch as a guest must lose to the account's, even those still on the server.
+  await sql.run('UPDATE progress SET updated_at = 1 WHERE owner_id = ? AND collection_id = ?', [
+    fromId,
+    courseCollectionId(course.id),
+  ]);
 }
 
-/** Moves all that the guest has into an account's library, as pending, in one transaction. */
-export const adoptGuestLibrary = ({ scope }) =>
+/**
+ * Moves all that the guest or an earlier account has into an account's library, as pending, in one
+ * transaction. Where both have a row, the account's stays.
+ */
+export const adoptLibrary = ({ scope }, fromId = GUEST) =>
   scope.write(async (sql) => {
     const { ownerId } = scope;
-    // The server never had what the guest deleted, and a removed course is not the account's.
+    // The server never had what was deleted, and a removed course is not the account's.
     for (const table of ['collections', 'items']) {
-      await sql.run(`DELETE FROM ${table} WHERE owner_id = ? AND deleted_at IS NOT NULL`, [GUEST]);
+      await sql.run(`DELETE FROM ${table} WHERE owner_id = ? AND deleted_at IS NOT NULL`, [fromId]);
     }
-    const courses = await listAddedCourses(sql, GUEST);
-    for (const course of courses) await mergeCourse(sql, scope, course);
+    await sql.run('DELETE FROM sync_positions WHERE owner_id = ?', [fromId]);
+    await requeueSynced(sql, fromId);
+    const courses = await listAddedCourses(sql, fromId);
+    for (const course of courses) await mergeCourse(sql, scope, course, fromId);
 
     const synced = await tablesWith(sql, 'sync_state');
     for (const table of await tablesWith(sql, 'owner_id')) {
@@ -75,10 +77,10 @@ export const adoptGuestLibrary = ({ scope }) =>
       await sql.run(
         `UPDATE OR IGNORE ${table} SET owner_id = ? ${synced.includes(table) ? queue : ''}
         WHERE owner_id = ?`,
-        [ownerId, GUEST],
+        [ownerId, fromId],
       );
     }
-    await deleteRowsOf(sql, GUEST);
+    await deleteRowsOf(sql, fromId);
 
     // Items and progress may now come from different sides: the trigger copies the boxes again.
     for (const course of courses) {

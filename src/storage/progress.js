@@ -34,15 +34,23 @@ export function progressRepository(scope) {
   return {
     get: (itemId) => read((sql) => find(sql, itemId)),
 
-    /** Moves the item's box in one transaction, and gives the progress it had before. */
+    /** Moves the item's box in one transaction, and gives its progress `before` and `after`. */
     recordAnswer: (itemId, correct) =>
       write(async (sql) => {
         const before = await find(sql, itemId);
-        await save(sql, itemId, progressAfterAnswer(before, correct, clock.device()));
-        return before;
+        const after = progressAfterAnswer(before, correct, clock.corrected());
+        await save(sql, itemId, after);
+        return { before, after };
       }),
 
-    /** Writes earlier values under a new stamp, so that the undo wins on other devices too. */
-    restore: (itemId, progress) => write((sql) => save(sql, itemId, progress)),
+    /**
+     * Writes earlier values under a new stamp, so that the undo wins on other devices too. An answer
+     * that another device has given since `unlessChangedFrom` stands.
+     */
+    restore: (itemId, progress, { unlessChangedFrom: expected } = {}) =>
+      write(async (sql) => {
+        if (expected && (await find(sql, itemId)).lastSeenAt !== expected.lastSeenAt) return;
+        await save(sql, itemId, progress);
+      }),
   };
 }

@@ -1,6 +1,7 @@
 import { courseIdOf, generationToAdd, stageOf, unpackRow } from '../rules/syncRows.js';
 import { upsertItems } from './itemRows.js';
 import { recoverItems } from './recoverItems.js';
+import { readPosition } from './syncQueue.js';
 import { emptyCollection, findCollections } from './syncTables.js';
 
 const unpackAll = (reply, kind) => (reply[kind] ?? []).map((values) => unpackRow(kind, values));
@@ -32,12 +33,13 @@ const saveCollection = (sql, ownerId, row) =>
   );
 
 /** Whether this device added a course after a removal elsewhere of which it had not yet heard. */
-const wasAddedAfter = (local, row) =>
+const wasAddedAfter = (local, row, isFirstSync) =>
   courseIdOf(row.id) !== null &&
   local.deletedAt === null &&
   local.syncState !== 'synced' &&
   local.resentStamp !== local.updatedAt &&
-  local.updatedAt > row.updatedAt;
+  // Until its first sync a device's clock is unchecked, and its add is taken to be the later.
+  (isFirstSync || local.updatedAt > row.updatedAt);
 
 async function addAgain(sql, ownerId, row) {
   await sql.run(
@@ -64,10 +66,11 @@ export async function applyDeletions(sql, scope, reply, recoveredTitle) {
     ownerId,
     rows.map(({ id }) => id),
   );
+  const { epoch } = await readPosition(sql, ownerId);
   for (const row of rows) {
     const local = known.get(row.id);
     if (local && stageOf(row) <= stageOf(local)) continue;
-    if (local && wasAddedAfter(local, row)) {
+    if (local && wasAddedAfter(local, row, epoch === null)) {
       await addAgain(sql, ownerId, row);
       continue;
     }

@@ -24,7 +24,7 @@ export function studyRepository({ ownerId, clock, read }) {
     /** The items as `{ box, overdue, members }` groups of equal weight. Members are references. */
     groups: (collectionId) =>
       read(async (sql) => {
-        const rows = await sql.all(GROUPS, { ...within(collectionId), $now: clock.device() });
+        const rows = await sql.all(GROUPS, { ...within(collectionId), $now: clock.corrected() });
         return rows.map(({ box, state, members }) => ({
           box,
           overdue: state === 'due',

@@ -127,6 +127,7 @@ export async function requeueSynced(sql, ownerId) {
       [ownerId],
     );
   }
+  await sql.run('UPDATE sessions SET submitted = 0 WHERE owner_id = ? AND ranked', [ownerId]);
 }
 
 export async function readPosition(sql, ownerId) {

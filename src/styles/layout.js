@@ -3,6 +3,7 @@ import { space } from './theme.js';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   shrink: { flexShrink: 1 },
   grow: { flexGrow: 1 },
   stack: { gap: space.md },

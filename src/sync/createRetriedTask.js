@@ -1,3 +1,5 @@
+import { retryDelay } from './retryDelay.js';
+
 /**
  * Runs `work` when asked, one run at a time, until `signal` aborts. A run that throws, or gives
  * `true` for "not finished", is repeated after a growing delay.
@@ -17,8 +19,7 @@ export function createRetriedTask(work, { signal, delays }) {
     }
     running = null;
     if (!mustRepeat || signal.aborted) return;
-    const longest = Math.min(delays.firstRetry * 2 ** setbacks++, delays.longestRetry);
-    timer = setTimeout(start, (longest * (1 + Math.random())) / 2);
+    timer = setTimeout(start, retryDelay(delays, setbacks++));
   }
 
   function start() {

@@ -5,6 +5,7 @@ import { GUEST } from '../storage/library.js';
 import { countPending, countRefused, listRefused, requeueRefused } from '../storage/syncQueue.js';
 import { fetchMissingCourses, refreshCourses } from './courses.js';
 import { FROM_SYNC } from './exchanges.js';
+import { retryDelay } from './retryDelay.js';
 import { submitSessions, syncLibrary } from './syncLibrary.js';
 
 const DELAYS = { afterChange: 1000, firstRetry: 2000, longestRetry: 5 * MINUTE };
@@ -64,9 +65,7 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
 
   function retryLater({ code, details }) {
     if (code === 'unauthorized' || signal.aborted || changeWaits) return;
-    const backoff = Math.min(delays.firstRetry * 2 ** failures, delays.longestRetry);
-    // The random part keeps every device from coming back at once after an outage.
-    const delay = backoff * (0.5 + Math.random() / 2);
+    const delay = retryDelay(delays, failures);
     timer = setTimeout(start, Math.max(delay, (details?.retryAfterSeconds ?? 0) * 1000));
   }
 

@@ -9,7 +9,6 @@ const SESSION_REFUSALS = [
   'tooFewQuestions',
   'impossibleScore',
   'futureSession',
-  'premiumRequired',
 ];
 
 /** Syncs the rows. When there is over a page of them, `onProgress` hears the share done, 0 to 1. */
@@ -33,7 +32,10 @@ export async function submitSessions({ library, api, signal, mayContinue }) {
     if (!mayContinue()) return;
     let accepted = true;
     try {
-      await api.submitSession(session, { signal });
+      // The clock may have been put right since the session, which cannot have ended later than now.
+      const ahead = Math.max(0, session.endedAt - library.clock.corrected());
+      const times = { startedAt: session.startedAt - ahead, endedAt: session.endedAt - ahead };
+      await api.submitSession({ ...session, ...times }, { signal });
     } catch (error) {
       if (!SESSION_REFUSALS.includes(error.code)) throw error;
       accepted = false;

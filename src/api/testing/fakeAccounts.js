@@ -1,11 +1,5 @@
 import { accountChanges, passwordForm, signInForm, signUpForm } from '../../rules/account.js';
-import {
-  planAt,
-  PRODUCT_TIERS,
-  PURCHASE_DAYS,
-  REFERRAL_DAYS,
-  TRIAL_DAYS,
-} from '../../rules/plans.js';
+import { planAt, PRODUCT_TIERS, purchaseExpiry, REFERRAL_DAYS } from '../../rules/plans.js';
 import { Refusal } from '../../rules/Refusal.js';
 import { purchaseReport } from '../../rules/submissions.js';
 import { DAY } from '../../rules/time.js';
@@ -91,8 +85,7 @@ export function fakeAccounts({ users, tokens, now }) {
       const { id, productId, purchasedAt = Infinity } = requireValid(purchaseReport, input);
       if (!user.entitlements.some((entitlement) => entitlement.id === id)) {
         const isTrial = !planStatus(user).trialUsed;
-        const expiresAt =
-          Math.min(purchasedAt, now()) + (isTrial ? TRIAL_DAYS : PURCHASE_DAYS) * DAY;
+        const expiresAt = purchaseExpiry(Math.min(purchasedAt, now()), isTrial);
         grant(user, {
           id,
           productId,

@@ -5,13 +5,6 @@ import { fakeCourses } from './fakeCourses.js';
 import { createFakeSync } from './fakeSync.js';
 
 const OPEN_TO_GUESTS = ['signUp', 'signIn', 'listCourses', 'getCourse', 'getCourseItems'];
-const WITHOUT_ARGUMENT = [
-  'signOut',
-  'getAccount',
-  'deleteAccount',
-  'listCourses',
-  'getEntitlements',
-];
 
 const overTheWire = (value) => value && JSON.parse(JSON.stringify(value));
 
@@ -37,16 +30,15 @@ export function createFakeBackend({ now = Date.now, courses = cannedCourses() } 
   }
 
   function createApi({ getToken, onUnauthorized } = {}) {
-    async function call(method, args) {
-      const [argument, options] = WITHOUT_ARGUMENT.includes(method) ? [undefined, ...args] : args;
-      const token = options?.token ?? (await getToken?.());
+    async function call(method, argument) {
+      const token = await getToken?.();
       return answer(method, token, argument).catch((error) => {
         if (error.code === 'unauthorized' && token) onUnauthorized?.(token);
         throw error;
       });
     }
     const methods = Object.keys(handlers);
-    return Object.fromEntries(methods.map((method) => [method, (...args) => call(method, args)]));
+    return Object.fromEntries(methods.map((method) => [method, (input) => call(method, input)]));
   }
 
   return {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { accountChanges } from '../../rules/account.js';
 import { useIsSignedIn, useUser } from '../../state/account.js';
-import { deleteAccount, signOut } from '../../state/owner.js';
+import { deleteAccount, eraseAccountFromDevice, signOut } from '../../state/owner.js';
 import { rename } from '../../state/profile.js';
 import { showError, showToast } from '../../state/toast.js';
 import { useAction } from '../../state/useAction.js';
@@ -88,6 +88,15 @@ export function AccountActions() {
           message={t('account.deleteMessage')}
           confirmLabel={t('common.delete')}
           onDelete={deleteAccount}
+        />
+      )}
+      {!isSignedIn && (
+        <DeleteButton
+          label={t('account.forget')}
+          title={t('account.forgetTitle')}
+          message={t('account.forgetMessage')}
+          confirmLabel={t('account.remove')}
+          onDelete={eraseAccountFromDevice}
         />
       )}
       {isChangingPassword && <PasswordDialog onClose={() => setChangingPassword(false)} />}

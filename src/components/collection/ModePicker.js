@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MODES, needsOptions, SESSION_LENGTHS } from '../../rules/modes.js';
@@ -54,13 +53,12 @@ function ModePanel({ id, icon, obstacle, lockedBy, onPress }) {
 }
 
 /** `modes` is the registry of views, by mode id. */
-export function ModePicker({ collection, modes }) {
+export function ModePicker({ collection, modes, dueOnly, onDueOnly }) {
   const { t } = useTranslation();
   const { id: collectionId, figures } = collection;
   const plan = usePlan();
   const length = useSettings((settings) => settings.sessionLength);
   const { reverse, byEar } = useStudyChoices(collectionId);
-  const [dueOnly, setDueOnly] = useState(false);
   const canFormOptions = useCanFormOptions(collectionId, reverse);
   const start = useStartStudy();
   const open = useGuardedNavigate();
@@ -104,7 +102,7 @@ export function ModePicker({ collection, modes }) {
           icon="clock-outline"
           label={t('collection.due')}
           value={dueOnly}
-          onChange={setDueOnly}
+          onChange={onDueOnly}
         />
         <SwitchChip
           icon="swap-horizontal"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { withColumn, withSidesSwapped } from '../../rules/deck/changeSettings.js';
+import { describeLanguage } from '../../rules/languages.js';
 import { styles } from '../../styles/components/Import.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
@@ -82,6 +83,13 @@ export function DeckPreview({ deck, settings, onChange }) {
           />
         ))}
       </View>
+      {languageOf('prompt') === languageOf('answer') && (
+        <AppText variant="caption">
+          {t('decks.preview.oneLanguage', {
+            language: describeLanguage(languageOf('prompt')).name,
+          })}
+        </AppText>
+      )}
       <PagedList rows={deck.items} renderRow={(item) => <PreviewRow item={item} />} />
     </Panel>
   );

@@ -65,6 +65,7 @@ export function DeckSource({ source }) {
         <View ref={source.pasteAreaRef}>
           <TextField
             multiline
+            scrollEnabled
             label={t('decks.source.paste')}
             hint={t('decks.source.pasteHint')}
             placeholder={t('decks.source.example')}

@@ -46,6 +46,7 @@ export function ReferralPanel() {
         accessory={
           <Button
             kind="secondary"
+            once
             label={t('referral.redeem')}
             busy={redemption.busy}
             onPress={submit}

@@ -45,9 +45,10 @@ function LanguageVoice({ tag, onOpen }) {
 
 export function VoiceSettings() {
   const { t } = useTranslation();
-  const tags = useVoiceLanguages();
+  const [added, setAdded] = useState([]);
+  const tags = [...new Set([...useVoiceLanguages(), ...added])];
   const hasNoEngine = useSpeech((speech) => speech.voiceStatus === 'empty');
-  // Null, or the open dialog: `{}` to choose a language, then `{ tag }` to choose its voice.
+  // Null, or the open dialog: `{}` to add a language, or `{ tag }` to choose its voice.
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
 
@@ -73,7 +74,10 @@ export function VoiceSettings() {
       {dialog && !dialog.tag && (
         <LanguageDialog
           title={t('speech.voices.another')}
-          onChoose={(tag) => setDialog({ tag })}
+          onChoose={(tag) => {
+            setAdded([...added, tag]);
+            close();
+          }}
           onClose={close}
         />
       )}

@@ -108,9 +108,13 @@ test('auto-read keeps quiet while a screen reader is on', async () => {
 
 test('the slider stores a tidy rate and reads a sample at it', async () => {
   await show(<SpeechSettings />);
-  const slider = screen.getByLabelText('Speech rate');
+  const slider = screen.getByTestId('slider', { includeHiddenElements: true });
   fireEvent(slider, 'valueChange', 1.2000000476837158);
   fireEvent(slider, 'slidingComplete');
   expect(useSettings.getState().speechRate).toBe(1.2);
   expect(speech.speak.mock.lastCall[1]).toMatchObject({ voice: 'emma', rate: 1.2 });
+
+  const nativeEvent = { actionName: 'increment' };
+  fireEvent(screen.getByLabelText('Speech rate'), 'accessibilityAction', { nativeEvent });
+  expect(useSettings.getState().speechRate).toBe(1.3);
 });

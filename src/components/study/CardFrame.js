@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { useTapGuard } from '../../state/useTapGuard.js';
 import { useWindowShape } from '../../state/useWindowShape.js';
 import { styles } from '../../styles/components/CardFrame.styles.js';
 import { layout } from '../../styles/layout.js';
@@ -65,12 +66,17 @@ export function CardFrame({ face = 'prompt', side, concealed = false, ...props }
   const { isInView, onPress, children } = props;
   const { t } = useTranslation();
   const shape = useWindowShape();
+  const press = useTapGuard(onPress, { once: true });
   return (
     <View style={[styles.card, styles[face]]}>
       {!side.media && <Watermark />}
-      <ScrollView nestedScrollEnabled contentContainerStyle={layout.grow}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        nestedScrollEnabled
+        contentContainerStyle={layout.grow}
+      >
         {/* A button beside the card does the same, so this stays plain text to screen readers. */}
-        <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.content}>
+        <Pressable accessible={false} tabIndex={-1} onPress={press} style={styles.content}>
           {side.media && <MediaView media={side.media} isInView={isInView} style={styles.media} />}
           {concealed ? (
             <View style={side.media ? layout.row : [layout.centre, layout.tightStack]}>

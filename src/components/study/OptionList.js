@@ -8,6 +8,7 @@ import { Icon } from '../Icon.js';
 import { Touchable } from '../Touchable.js';
 import { SpokenText } from './SpokenText.js';
 
+const ROOMY_HEIGHT = 680;
 const MARKS = { right: 'check-bold', wrong: 'close-thick' };
 // Drawn as icons, so that an option's text is its answer and nothing else.
 const NUMBERS = ['numeric-1', 'numeric-2', 'numeric-3', 'numeric-4'];
@@ -53,7 +54,7 @@ function Option({ option, index, verdict, isOpen, isCompact, onPress }) {
 /** The options of a session's question, chosen by tap or by the keys 1 to 4. */
 export function OptionList({ state, onChoose }) {
   const { question, outcome, removedOptions } = state;
-  const { isShort } = useWindowShape();
+  const isCompact = useWindowShape().height < ROOMY_HEIGHT;
   useKeys(
     Object.fromEntries(question.options.map((_, index) => [index + 1, () => onChoose(index)])),
   );
@@ -67,7 +68,7 @@ export function OptionList({ state, onChoose }) {
     <View style={styles.list}>
       {question.options.map((option, index) =>
         removedOptions.includes(index) ? (
-          <View key={index} style={[styles.gap, isShort && styles.compact]} />
+          <View key={index} style={[styles.gap, isCompact && styles.compact]} />
         ) : (
           <Option
             key={index}
@@ -75,7 +76,7 @@ export function OptionList({ state, onChoose }) {
             index={index}
             verdict={verdictOn(index)}
             isOpen={!outcome}
-            isCompact={isShort}
+            isCompact={isCompact}
             onPress={() => onChoose(index)}
           />
         ),

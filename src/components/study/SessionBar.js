@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { recoverFocus } from '../../platform/page';
 import { useScreenTitle } from '../../state/useScreenTitle.js';
 import { styles } from '../../styles/components/StudyLayout.styles.js';
 import { layout } from '../../styles/layout.js';
@@ -8,10 +10,11 @@ import { IconButton } from '../Button.js';
 import { Icon } from '../Icon.js';
 import { MeterBar } from '../MeterBar.js';
 
-export function SessionBar({ state: { mode, answers, phase, length, score }, onLeave }) {
+export function SessionBar({ state: { mode, answers, phase, length, score, turn }, onLeave }) {
   const { t } = useTranslation();
   const modeName = t(`modes.${mode}.name`);
   const heading = useScreenTitle(modeName);
+  useEffect(() => recoverFocus(heading.current), [heading, turn, phase]);
   const number = answers.length + (phase === 'asking' ? 1 : 0);
   return (
     <View style={styles.bar}>

@@ -17,11 +17,23 @@ export default {
     displayName: 'Display name',
     displayNameHint: 'Others see this on leaderboards. 3 to 20 characters.',
     nameSaved: 'Name saved',
-    adoptTitle: 'Bring the guest’s collections along?',
-    adoptMessage:
-      'This device has collections that were used without an account. If they are yours, they move into your account with their progress.',
+    fromGuest: {
+      title: 'Bring the guest’s collections along?',
+      message:
+        'This device has collections that were used without an account. If they are yours, they move into your account with their progress.',
+    },
+    fromEarlierAccount: {
+      title: 'Bring your earlier collections along?',
+      message:
+        'This device has the collections of an earlier account with this email, which the server no longer has. They can move into this one with their progress.',
+    },
+    forget: 'Remove from this device',
+    forgetTitle: 'Remove this account from this device?',
+    forgetMessage:
+      'Its collections, progress and media are erased here, with any changes that were never synced. The server’s copy, if there is one, stays.',
+    remove: 'Remove',
     adopt: 'Bring them along',
-    leaveWithGuest: 'Leave them',
+    leave: 'Leave them',
     changePassword: 'Change password',
     changePasswordMessage: 'Your other devices will be signed out.',
     currentPassword: 'Current password',

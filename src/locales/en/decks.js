@@ -59,6 +59,8 @@ export default {
       swap: 'Swap sides',
       promptLang: 'Prompt language',
       answerLang: 'Answer language',
+      oneLanguage:
+        'Both sides will be read aloud in {{language}}. Change one if that is not right.',
       saidAs: 'Said as {{text}}',
       wrong: 'Wrong: {{text}}',
       showMore: 'Show {{count, number}} more',

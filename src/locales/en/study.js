@@ -12,6 +12,9 @@ export default {
   },
   study: {
     leave: 'Leave session',
+    leaveTitle: 'Leave this session?',
+    leaveMessage: 'Your answers so far are saved, but the session gets no score.',
+    stay: 'Keep studying',
     counter: '{{number}} / {{length}}',
     position: '{{mode}}, {{number}} of {{length}}',
     progress: 'Session progress',
@@ -37,6 +40,7 @@ export default {
     choiceKeys: '1–4 choose · Enter moves on · S reads',
     option: { right: '{{text}}, the right answer', wrong: '{{text}}, wrong' },
     heard: {
+      pair: '{{prompt.text}}: is it {{shown.text}}?',
       knewIt: 'Marked as known.',
       didNot: 'Marked as missed.',
       right: 'Right.',

@@ -19,12 +19,15 @@ const CARD_HEIGHTS = [
   [Infinity, 164],
 ];
 const LONGEST_BRIEF_OPTION = 120;
+const LARGEST_TEXT_SHARE = 0.19;
 const MEDIA_SHARE = 0.12;
 const SMALLEST_FIELD_SHARE = 0.28;
 
 function cardHeightFor({ text, media }, screenHeight) {
   const [, height] = CARD_HEIGHTS.find(([length]) => text.length <= length);
-  return height + (media ? MEDIA_SHARE * screenHeight : 0);
+  return (
+    Math.min(height, LARGEST_TEXT_SHARE * screenHeight) + (media ? MEDIA_SHARE * screenHeight : 0)
+  );
 }
 
 function Field({ state, arcade, Scene, style, children }) {

@@ -26,14 +26,24 @@ const ROLES = new Map(
 const MAX_NAME_LENGTH = 40;
 const MAX_ROWS_ABOVE = 10;
 
-/** What a column's name says of it, as in "Wrong answer 2", "Italian" or "Front (Italian)". */
+const roleNamed = (text) => ROLES.get(searchKey(text).replace(/[\s\d_:.-]/g, ''));
+
+// Only these, and only in capitals, since most codes are words too: `it`, `es`, `ID`, `NO`.
+const languageCoded = (text) => text.match(/^\s*(EN|IT|ES|FR|DE)\s*$/)?.[1].toLowerCase();
+
+/** What a column's name says of it, as in "Wrong answer 2", "Italian word" or "Front (Italian)". */
 export function describeColumnName(cell = '') {
   if (cell.length > MAX_NAME_LENGTH) return {};
-  const parts = [cell, ...cell.normalize('NFKC').split(/[()]/)];
-  const [role] = parts.flatMap(
-    (part) => ROLES.get(searchKey(part).replace(/[\s\d_:.-]/g, '')) ?? [],
-  );
-  const [language] = parts.flatMap((part) => languageNamed(part) ?? []);
+  const words = cell.trim().split(/\s+/);
+  const isLanguageAndRole =
+    words.length === 2 && words.some(roleNamed) && words.some(languageNamed);
+  const parts = [
+    cell,
+    ...cell.normalize('NFKC').split(/[()]/),
+    ...(isLanguageAndRole ? words : []),
+  ];
+  const [role] = parts.flatMap((part) => roleNamed(part) ?? []);
+  const [language] = parts.flatMap((part) => languageNamed(part) ?? languageCoded(part) ?? []);
   return { role, language };
 }
 
@@ -41,7 +51,7 @@ export function describeColumnName(cell = '') {
  * Two known names are needed, with different meanings: `question,domanda` and `italiano,Italian`
  * are items.
  */
-export function isHeader(cells) {
+function isHeader(cells) {
   const names = cells.slice(0, 30).map(describeColumnName);
   const meanings = new Set(names.map(({ role, language }) => language ?? role).filter(Boolean));
   const namesASide = ({ role, language }) => language || role === 'prompt' || role === 'answer';

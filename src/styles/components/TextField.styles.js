@@ -4,7 +4,7 @@ import { colors, radius, size, space } from '../theme.js';
 export const styles = StyleSheet.create({
   field: { gap: space.xs },
   input: { minHeight: size.control, backgroundColor: colors.field },
-  multiline: { maxHeight: 200 },
+  paragraph: { minHeight: 96 },
   multilineContent: { paddingTop: 13, paddingBottom: 13 },
   searchContent: { marginLeft: 28 },
   searchIcon: {
