@@ -5,7 +5,8 @@ import { ensureInstalled, markInstalled } from './lib/install.js';
 import { ROOT } from './lib/run.js';
 import { ensureBuilt } from './lib/webBuild.js';
 
-const { npm_command: command, npm_config_local_prefix: project = '' } = process.env;
+const command = process.env.npm_command;
+const project = process.env.npm_config_local_prefix ?? ROOT;
 const isOwnInstall = path.relative(ROOT, project) === '' && !['pack', 'publish'].includes(command);
 
 if (isOwnInstall) {

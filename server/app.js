@@ -14,6 +14,13 @@ import { validatorCompiler } from './http/schemas.js';
 import { webApp } from './http/webApp.js';
 
 /** Builds the server on an open database, without listening. Routes find the rest in `settings`. */
+/** A browser that was given a malformed address gets the app instead of an error in JSON. */
+function answerBadAddress(error, request, reply) {
+  const wantsPage =
+    !request.url.startsWith('/api/') && request.headers.accept?.includes('text/html');
+  return wantsPage ? reply.redirect('/') : sendError(error, request, reply);
+}
+
 export async function buildApp({ db, now = Date.now, ...settings }) {
   const { webRoot, trustProxy = false, allowedOrigins = [], logLevel, logStream } = settings;
   const app = Fastify({
@@ -23,7 +30,7 @@ export async function buildApp({ db, now = Date.now, ...settings }) {
     trustProxy,
     forceCloseConnections: false,
     logger: logLevel && loggerOptions({ level: logLevel, stream: logStream }),
-    frameworkErrors: sendError,
+    frameworkErrors: answerBadAddress,
   });
   app.decorate('db', db).decorate('now', now).decorate('settings', settings);
   app.setValidatorCompiler(validatorCompiler);

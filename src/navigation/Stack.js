@@ -1,5 +1,4 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Unavailable } from '../components/Unavailable.js';
 import { CollectionEditorScreen } from '../screens/CollectionEditorScreen.js';
@@ -14,16 +13,25 @@ import { FaultScreen } from '../screens/StartUpScreen.js';
 import { StudyScreen } from '../screens/StudyScreen.js';
 import { WelcomeScreen } from '../screens/WelcomeScreen.js';
 import { useLibrary } from '../state/library.js';
+import { useLoadedOnce } from '../state/useLoadedOnce.js';
 import { useReducedMotion } from '../state/useReducedMotion.js';
 import { guarded } from './guarded.js';
 import { Tabs } from './Tabs.js';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator();
 
+/** A screen whose code is fetched when it opens, so that a failed fetch is tried again next time. */
+function loadedOnDemand(load) {
+  return function OnDemandScreen(props) {
+    const { data, error } = useLoadedOnce(async () => ({ Loaded: await load() }));
+    return data ? <data.Loaded {...props} /> : <Unavailable error={error} />;
+  };
+}
+
 // The deck reader's libraries are large, and most visits never need them.
-const ImportScreen = lazy(async () => ({
-  default: (await import('../screens/ImportScreen.js')).ImportScreen,
-}));
+const ImportScreen = loadedOnDemand(
+  async () => (await import('../screens/ImportScreen.js')).ImportScreen,
+);
 
 const LIBRARY_SCREENS = {
   Tabs,
@@ -45,11 +53,7 @@ function screenLayout({ navigation, children }) {
   const renderFault = ({ resetErrorBoundary }) => (
     <FaultScreen onRecover={navigation.canGoBack() ? navigation.goBack : resetErrorBoundary} />
   );
-  return (
-    <ErrorBoundary fallbackRender={renderFault}>
-      <Suspense fallback={<Unavailable />}>{children}</Suspense>
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary fallbackRender={renderFault}>{children}</ErrorBoundary>;
 }
 
 export function Stack() {

@@ -8,6 +8,7 @@ import { LeaderboardsScreen } from '../screens/LeaderboardsScreen.js';
 import { ProfileScreen } from '../screens/ProfileScreen.js';
 import { useWindowShape } from '../state/useWindowShape.js';
 import { colors, fonts } from '../styles/theme.js';
+import { TabScene } from './TabScene.js';
 
 const { Navigator, Screen } = createBottomTabNavigator();
 
@@ -29,6 +30,7 @@ export function Tabs() {
   const fontSize = width < 380 ? 11 : 12;
   return (
     <Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{
         headerShown: false,
         tabBarPosition: isRail ? 'left' : 'bottom',

@@ -1,7 +1,8 @@
 import { i18n } from '../locales/i18n.js';
 import { Refusal } from '../rules/Refusal.js';
 
-const DISK_FULL = /disk is full|quota|no space/i;
+// In a browser, SQLite reports a spent quota as an I/O error.
+const DISK_FULL = /disk is full|disk I\/O error|quota|no space/i;
 
 export function errorMessage(error) {
   if (error instanceof Refusal && i18n.exists(`errors.${error.code}`)) {
