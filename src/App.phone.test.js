@@ -82,13 +82,8 @@ test('an answer that cannot be saved is shown, and saved on a second try', async
 test('a screen that fails to draw offers a way back, and the library is whole', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   await openCollectionOf(1);
-  const library = currentLibrary();
-  jest.spyOn(library.sessions, 'get').mockResolvedValue({
-    report: { missed: [] },
-    get score() {
-      return Symbol('undrawable');
-    },
-  });
+  const undrawable = [{ prompt: { not: 'text' }, answer: '' }];
+  jest.spyOn(currentLibrary().items, 'getMany').mockResolvedValue(undrawable);
   await press(/^Flashcards/);
   await press('Flip');
   await press('Knew it');

@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: space.sm,
   },
-  title: { flex: 1, minWidth: 0, paddingHorizontal: space.sm },
+  title: { flex: 1, paddingHorizontal: space.sm },
   content: { flexGrow: 1, gap: space.md, padding: space.md, paddingTop: space.sm },
   footerBand: {
     borderTopWidth: 1,
