@@ -35,7 +35,7 @@ function Lifelines({ session, lifelines }) {
 
 export function MillionaireMode({ session, state, narrator }) {
   const { t } = useTranslation();
-  const { isShort } = useWindowShape();
+  const { isLow } = useWindowShape();
   useScreenAwake(true);
   useKeys({ f: session.fiftyFifty, k: session.skip });
 
@@ -49,7 +49,7 @@ export function MillionaireMode({ session, state, narrator }) {
         details={<CardDetails state={state} narrator={narrator} />}
         controls={
           <>
-            {!isShort && lifelines}
+            {!isLow && lifelines}
             <OptionList state={state} onChoose={session.choose} />
           </>
         }
@@ -58,9 +58,9 @@ export function MillionaireMode({ session, state, narrator }) {
           <Verdict
             outcome={state.outcome}
             onContinue={session.next}
-            keyHint={!isShort && t('games.millionaire.keys')}
+            keyHint={!isLow && t('games.millionaire.keys')}
           >
-            {isShort && lifelines}
+            {isLow && lifelines}
           </Verdict>
         }
       />

@@ -33,9 +33,9 @@ export function HomeScreen({ navigation }) {
       />
       <Button
         kind="outline"
-        icon="tray-arrow-down"
         label={t('home.import')}
         onPress={() => open('Import')}
+        style={layout.grow}
       />
     </>
   );

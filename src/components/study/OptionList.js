@@ -8,7 +8,6 @@ import { Icon } from '../Icon.js';
 import { Touchable } from '../Touchable.js';
 import { SpokenText } from './SpokenText.js';
 
-const ROOMY_HEIGHT = 680;
 const MARKS = { right: 'check-bold', wrong: 'close-thick' };
 // Drawn as icons, so that an option's text is its answer and nothing else.
 const NUMBERS = ['numeric-1', 'numeric-2', 'numeric-3', 'numeric-4'];
@@ -54,7 +53,7 @@ function Option({ option, index, verdict, isOpen, isCompact, onPress }) {
 /** The options of a session's question, chosen by tap or by the keys 1 to 4. */
 export function OptionList({ state, onChoose }) {
   const { question, outcome, removedOptions } = state;
-  const isCompact = useWindowShape().height < ROOMY_HEIGHT;
+  const { isLow: isCompact } = useWindowShape();
   useKeys(
     Object.fromEntries(question.options.map((_, index) => [index + 1, () => onChoose(index)])),
   );
