@@ -13,7 +13,6 @@ import { loggerOptions } from './http/logger.js';
 import { validatorCompiler } from './http/schemas.js';
 import { webApp } from './http/webApp.js';
 
-/** Builds the server on an open database, without listening. Routes find the rest in `settings`. */
 /** A browser that was given a malformed address gets the app instead of an error in JSON. */
 function answerBadAddress(error, request, reply) {
   const wantsPage =
@@ -21,6 +20,7 @@ function answerBadAddress(error, request, reply) {
   return wantsPage ? reply.redirect('/') : sendError(error, request, reply);
 }
 
+/** Builds the server on an open database, without listening. Routes find the rest in `settings`. */
 export async function buildApp({ db, now = Date.now, ...settings }) {
   const { webRoot, trustProxy = false, allowedOrigins = [], logLevel, logStream } = settings;
   const app = Fastify({
