@@ -1,3 +1,5 @@
+// Loaded now, because a screen reader must know of the live region before anything is put in it.
+import './src/platform/announce';
 import './src/locales/i18n.js';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';

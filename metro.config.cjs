@@ -4,6 +4,13 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
+// A module then runs when it is first used, so that starting runs only what the first screen needs.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (...values) => {
+  const options = await getTransformOptions(...values);
+  return { ...options, transform: { ...options.transform, inlineRequires: true } };
+};
+
 // The address is compiled into the bundle, so output that was cached for another must not be used.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 config.cacheVersion += apiUrl;
