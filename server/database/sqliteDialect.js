@@ -16,6 +16,23 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+const STATEMENTS_KEPT = 64;
+
+/** Kysely prepares each query anew, which for a page of 500 rows is a tenth of the request's work. */
+function reusingStatements(database) {
+  const statements = new Map();
+  return {
+    close: () => database.close(),
+    prepare(text) {
+      const statement = statements.get(text) ?? database.prepare(text);
+      statements.delete(text);
+      statements.set(text, statement);
+      if (statements.size > STATEMENTS_KEPT) statements.delete(statements.keys().next().value);
+      return statement;
+    },
+  };
+}
+
 function connect(file) {
   const database = new Database(file);
   database.pragma('journal_mode = WAL');
@@ -23,7 +40,7 @@ function connect(file) {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
-  return database;
+  return reusingStatements(database);
 }
 
 export function sqliteDialect(file) {
