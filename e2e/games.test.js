@@ -96,7 +96,7 @@ describeApp('the four games', (app) => {
     return page;
   }
 
-  test('check 11: at question 5, 50/50 removes two wrong options and greys out', async (t) => {
+  test('Acceptance check 11: at question 5, 50/50 removes two wrong options and greys out', async (t) => {
     const page = await open(t, 'Millionaire');
     for (let rung = 1; rung < 5; rung += 1) await chooseRightly(page);
     await see(page, 'Question 5 for 500 points');
