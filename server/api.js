@@ -27,6 +27,15 @@ const HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
+async function setHeaders(request, reply) {
+  reply.headers(HEADERS);
+  // HTTP/1.1 keeps a connection open unasked. Node's two headers that say so are a seventh of an
+  // idle sync's reply.
+  if (request.raw.httpVersion === '1.1' && reply.raw.shouldKeepAlive) {
+    reply.raw.removeHeader('connection');
+  }
+}
+
 const SECURITY = { required: [{ bearer: [] }], optional: [{}, { bearer: [] }], none: [] };
 
 function describeRoute({ schema, route, ...rest }) {
@@ -50,7 +59,7 @@ export async function api(app) {
   app.removeContentTypeParser('text/plain');
   app.decorateRequest('userId', null);
   app.decorateRequest('token', null);
-  app.addHook('onRequest', async (request, reply) => void reply.headers(HEADERS));
+  app.addHook('onRequest', setHeaders);
   app.addHook('onRequest', authenticate);
 
   for (const feature of FEATURES) await app.register(feature);

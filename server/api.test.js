@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
@@ -248,6 +250,13 @@ test('the OpenAPI document describes each route, and who may call it', async (t)
     const needsToken = operation.security.length === 1;
     assert.equal(needsToken, !OPEN_ROUTES.includes(name), name);
   }
+});
+
+test('a client that asks for its connection to close is told that it will', async (t) => {
+  const { url } = await startTestServer(t);
+  const request = get(`${url}/api/courses`, { headers: { connection: 'close' } });
+  const [response] = await once(request, 'response');
+  assert.equal(response.resume().headers.connection, 'close');
 });
 
 test('other sites may call the API only when the operator lists them', async (t) => {

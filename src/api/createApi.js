@@ -8,7 +8,7 @@ const coursePath = (id) => `/courses/${encodeURIComponent(id)}`;
  * The last argument of each call may hold a `signal`.
  */
 export function createApi(settings) {
-  const send = createTransport(settings);
+  const { send, prepare } = createTransport(settings);
   const plain = (method, path, traits) => (options) => send({ method, path, ...traits }, options);
   const withBody = (method, path, traits) => (body, options) =>
     send({ method, path, body, ...traits }, options);
@@ -29,6 +29,7 @@ export function createApi(settings) {
       send({ method: 'GET', path: `${coursePath(id)}/items`, slow: true }, options),
 
     sync: withBody('POST', '/sync', { slow: true }),
+    prepareSync: prepare,
 
     submitSession({ id, courseId, mode, startedAt, endedAt, score, correct, total }, options) {
       const body = { id, courseId, mode, startedAt, endedAt, score, correct, total };

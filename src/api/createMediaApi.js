@@ -16,7 +16,7 @@ function toRefusal({ status, body }) {
 
 /** The server's media calls. `files` moves the bytes, so that on a phone they never enter JavaScript. */
 export function createMediaApi({ baseUrl, getToken, files }) {
-  const send = createTransport({ baseUrl, getToken });
+  const { send } = createTransport({ baseUrl, getToken });
 
   /** Calls `work(url, { headers, signal })`, and gives up on a transfer that has stalled. */
   async function transfer(id, signal, work) {

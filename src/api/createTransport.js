@@ -8,12 +8,12 @@ const COMPRESS_FROM_LENGTH = 1024;
 // A page of items shrinks several times over. React Native gzips a text body that has this header,
 // and mishandles one that is gzipped already: Android drops the header, and iOS gzips it again.
 function encode(body, platformCompresses) {
-  if (body === undefined) return { headers: {} };
+  if (body === undefined) return {};
   const json = JSON.stringify(body);
-  const headers = { 'Content-Type': 'application/json' };
-  if (json.length < COMPRESS_FROM_LENGTH) return { data: json, headers };
+  const bodyHeaders = { 'Content-Type': 'application/json' };
+  if (json.length < COMPRESS_FROM_LENGTH) return { data: json, bodyHeaders };
   const data = platformCompresses ? json : gzipSync(strToU8(json), { level: 1 }).buffer;
-  return { data, headers: { ...headers, 'Content-Encoding': 'gzip' } };
+  return { data, bodyHeaders: { ...bodyHeaders, 'Content-Encoding': 'gzip' } };
 }
 
 const isObject = (data) => typeof data === 'object' && data !== null;
@@ -25,7 +25,10 @@ function toRefusal({ response }) {
   return new Refusal(response?.status === 413 ? 'tooLarge' : 'offline');
 }
 
-/** Gives `send(request, options)`, which resolves to the reply's JSON or rejects with a Refusal. */
+/**
+ * Gives `send(request, options)`, which resolves to the reply's JSON or rejects with a Refusal, and
+ * `prepare(body)`, which encodes a body early. A prepared body must not change before it is sent.
+ */
 export function createTransport(settings) {
   const {
     baseUrl,
@@ -34,12 +37,19 @@ export function createTransport(settings) {
     platformCompresses,
     timeoutMs = TIMEOUT_MS,
   } = settings;
-  const http = create({ baseURL: `${baseUrl.replace(/\/+$/, '')}/api`, transformRequest: [] });
+  const http = create({
+    baseURL: `${baseUrl.replace(/\/+$/, '')}/api`,
+    transformRequest: [],
+    // The server answers only in JSON, so axios's list of types would be bytes spent on nothing.
+    headers: { Accept: null },
+  });
+  const prepared = new WeakMap();
+  const prepare = (body) => void prepared.set(body, encode(body, platformCompresses));
 
-  return async function send({ method, path, body, anonymous, slow }, options = {}) {
+  async function send({ method, path, body, anonymous, slow }, options = {}) {
     const token = anonymous ? null : await getToken?.();
-    const { data, headers } = encode(body, platformCompresses);
-    if (token) headers.Authorization = `Bearer ${token}`;
+    const { data, bodyHeaders } = prepared.get(body) ?? encode(body, platformCompresses);
+    const headers = { ...bodyHeaders, ...(token && { Authorization: `Bearer ${token}` }) };
     const timeout = slow ? 3 * timeoutMs : timeoutMs;
 
     let response;
@@ -56,5 +66,7 @@ export function createTransport(settings) {
     // A hotel's sign-in page answers 200 too.
     if (!isObject(response.data)) throw new Refusal('offline');
     return response.data;
-  };
+  }
+
+  return { send, prepare };
 }

@@ -51,6 +51,20 @@ test('a large request travels compressed, with the token', async (t) => {
   assert.ok(size < 500, `${size} bytes`);
 });
 
+test('a prepared body is encoded once, and sent with the token of the moment', async (t) => {
+  async function echo(request, response) {
+    const body = JSON.parse(await buffer(request));
+    response.end(JSON.stringify({ body, authorization: request.headers.authorization }));
+  }
+  let token = 'first';
+  const api = await apiBehind(t, echo, { getToken: () => token });
+  const body = { toJSON: t.mock.fn(() => ({ cursor: 7 })) };
+  api.prepareSync(body);
+  token = 'second';
+  assert.deepEqual(await api.sync(body), { body: { cursor: 7 }, authorization: 'Bearer second' });
+  assert.equal(body.toJSON.mock.callCount(), 1);
+});
+
 test('where the platform gzips a request, it is handed plain text under that header', async (t) => {
   async function echo(request, response) {
     const text = String(await buffer(request));

@@ -23,6 +23,18 @@ const readAhead = ({ scope: { ownerId, read } }, request) =>
     ? {}
     : read((sql) => readPendingPage(sql, ownerId, { after: request }));
 
+/**
+ * The request that will follow if the server takes every row and has none to give, compressed while
+ * the server is still at work.
+ */
+function anticipate(api, request, ahead) {
+  const next = { epoch: request.epoch, cursor: request.cursor + countRows(request), ...ahead };
+  if (countRows(ahead) > 0) api.prepareSync(next);
+  return next;
+}
+
+const isAt = (request, { epoch, cursor }) => request.epoch === epoch && request.cursor === cursor;
+
 function send({ library: { clock }, api, signal }, request) {
   const sentAt = clock.device();
   const flight = api
@@ -40,8 +52,7 @@ async function save({ library, recoveredTitle }, { request, reply, sentAt, recei
   // The server read its clock during the request. Moving the offset only as far as that proves it
   // wrong keeps a slow reply from spoiling a good estimate.
   const clockOffset = Math.max(now - receivedAt, Math.min(clock.offset, now - sentAt));
-  const moved = epoch !== request.epoch || cursor !== request.cursor;
-  if (!moved && clockOffset === clock.offset && countRows(request) === 0) return;
+  if (isAt(request, reply) && clockOffset === clock.offset && countRows(request) === 0) return;
 
   clock.offset = clockOffset;
   await scope.write(async (sql) => {
@@ -68,18 +79,20 @@ const letRequestLeave = () => new Promise((resolve) => setTimeout(resolve));
  * it is safe the next leaves before the last reply is saved, so that neither end stands idle.
  */
 export async function* exchanges(context) {
-  const { library, signal, mayContinue = () => true } = context;
+  const { library, api, signal, mayContinue = () => true } = context;
   let request = await readRequest(library);
   let flight = null;
   while (flight || mayContinue()) {
     flight ??= send(context, request);
     const ahead = await readAhead(library, request);
+    const expected = anticipate(api, request, ahead);
     const answer = await flight;
     const { reply } = answer;
 
     flight = null;
     if (leavesWork(reply, ahead) && !mayChangeQueue(reply) && mayContinue()) {
-      request = { epoch: reply.epoch, cursor: reply.cursor, ...ahead };
+      const { epoch, cursor } = reply;
+      request = isAt(expected, reply) ? expected : { epoch, cursor, ...ahead };
       flight = send(context, request);
       await letRequestLeave();
     }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startTestServer } from '../../server/testing/harness.js';
+import { meterWire } from '../../server/testing/meterWire.js';
 import { NEVER_SEEN } from '../rules/leitner.js';
 import { LIMITS } from '../rules/limits.js';
 import { countRows } from '../rules/syncRows.js';
@@ -165,6 +166,40 @@ test('a long sync goes in pages, and reports rising progress both ways', async (
   }
   assert.deepEqual(phone.requests.slice(1).map(countRows), [500, 500, 500, 500]);
   assert.deepEqual(phone.rows(), tablet.rows());
+});
+
+test('a long push sends the pages that it prepared, unless the cursor moved otherwise', async (t) => {
+  const { phone, tablet, itemIds } = await twoDevices(t);
+  await addCollection(phone.library, numberedItems(1999));
+  const prepareSync = t.mock.method(phone.api, 'prepareSync');
+  phone.requests.length = 0;
+  phone.network = async (body, send) => {
+    if (phone.requests.length === 2) {
+      await tablet.library.progress.recordAnswer(itemIds[0], true);
+      await tablet.sync();
+    }
+    return send();
+  };
+  await syncInTurn(phone, tablet);
+
+  const prepared = prepareSync.mock.calls.map((call) => call.arguments[0]);
+  const wasPrepared = phone.requests.map((request) => prepared.includes(request));
+  assert.deepEqual(wasPrepared, [false, true, false, true]);
+  assert.equal(phone.rows().progress.length, 1);
+  assert.deepEqual(phone.rows(), tablet.rows());
+});
+
+test('a sync with nothing changed takes under 600 bytes, on the same connection', async (t) => {
+  const server = await startTestServer(t);
+  const wire = await meterWire(server.url);
+  t.after(wire.close);
+  const device = await testDevice(wire, await server.signUp());
+  await addCollection(device.library, numberedItems(3));
+  await device.sync();
+
+  const { up, down } = await wire.during(device.sync);
+  assert.ok(up > 0 && up + down < 600, `${up} bytes up and ${down} down`);
+  assert.equal(wire.countConnections(), 1);
 });
 
 test('one device keeps a cursor and a queue for each account', async (t) => {

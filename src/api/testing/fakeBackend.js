@@ -37,8 +37,9 @@ export function createFakeBackend({ now = Date.now, courses = cannedCourses() } 
         throw error;
       });
     }
-    const methods = Object.keys(handlers);
-    return Object.fromEntries(methods.map((method) => [method, (input) => call(method, input)]));
+    const calls = Object.keys(handlers).map((method) => [method, (input) => call(method, input)]);
+    // Nothing is compressed on the way to this server, so there is nothing to do early.
+    return { ...Object.fromEntries(calls), prepareSync: () => {} };
   }
 
   return {
