@@ -1,6 +1,8 @@
 // Loaded now, because a screen reader must know of the live region before anything is put in it.
 import './src/platform/announce';
 import './src/locales/i18n.js';
+// The screens load while the database opens, rather than after it.
+import './src/navigation/Stack.js';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { PaperProvider } from 'react-native-paper';

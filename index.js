@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App.js';
+import { launch } from './src/platform/launch';
 import { startUp } from './src/state/startUp.js';
 
-startUp();
-registerRootComponent(App);
+launch({ open: startUp, draw: () => registerRootComponent(App) });
