@@ -20,6 +20,7 @@ import {
   press,
   promptText,
   rateCard,
+  see,
   startWith,
 } from './support/learner.js';
 import { offlineCopyReady, tapWire } from './support/wire.js';
@@ -100,6 +101,18 @@ describeApp('the installed web app', (app) => {
     assert.deepEqual(fonts, ['loaded', 'loaded', 'loaded']);
     await assert.rejects(page.evaluate(() => fetch('/api/courses')));
     await assert.rejects(page.goto('/api/courses'));
+  });
+
+  test('Import opens on a second try when its code did not arrive on the first', async (t) => {
+    const page = await app.visit(t);
+    await enterAsGuest(page);
+    await createCollection(page);
+    await page.route('**/ImportScreen-*.js', (route) => route.abort(), { times: 1 });
+    await press(page, 'Import');
+    await see(page, 'The server cannot be reached.');
+    await press(page, 'Back');
+    await pasteItems(page, numberedPairs(4));
+    await see(page, 'parola 4');
   });
 
   test('an update leaves an open session alone, and is taken up at the next start', async (t) => {

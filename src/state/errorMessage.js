@@ -8,6 +8,8 @@ export function errorMessage(error) {
   if (error instanceof Refusal && i18n.exists(`errors.${error.code}`)) {
     return i18n.t(`errors.${error.code}`, { replace: error.details });
   }
+  // Import and export fetch their code on first use, unless the offline copy is ready.
+  if (error.name === 'AsyncRequireError') return i18n.t('errors.offline');
   if (DISK_FULL.test(`${error.name} ${error.message}`)) return i18n.t('errors.diskFull');
   return i18n.t('errors.unexpected', { reason: error.message });
 }
