@@ -20,6 +20,7 @@
         background: #003262;
         color: #e6ecf0;
         color-scheme: dark;
+        scrollbar-color: #6483a8 #003262;
       }
       #root {
         display: flex;
