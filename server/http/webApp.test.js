@@ -65,6 +65,15 @@ test('any address of the app gives its page, but a missing file or route does no
   assert.equal((await get('/profile', {}, 'POST')).status, 404);
 });
 
+test('a malformed address leads a browser to the app, and gives a program a code', async (t) => {
+  const get = await serveBuild(t);
+  const asPage = { accept: 'text/html' };
+  assert.equal((await get('/collections/100%', asPage)).body, 'the app');
+  for (const reply of [await get('/collections/100%'), await get('/api/courses/100%', asPage)]) {
+    assert.deepEqual([reply.status, reply.body.code], [400, 'badRequest']);
+  }
+});
+
 test('nothing hidden or outside the build is served', async (t) => {
   const get = await serveBuild(t);
   for (const path of ['/.built-from', '/..%2Foutside.txt', '/%2e%2e%5coutside.txt', '/a%00.js']) {
