@@ -16,8 +16,8 @@ export async function syncRoutes(app) {
     async ({ userId, body }, reply) => {
       const moment = { epoch: await readEpoch(app.db), now: app.now() };
       const text = await answerSync(rowStore(app.db, userId), body, moment);
-      // To a string Fastify would add a charset, which JSON does not have.
-      return reply.type('application/json').send(Buffer.from(text));
+      // Without a serializer of its own, the reply gets a charset, which JSON does not have.
+      return reply.type('application/json').serializer(String).send(text);
     },
   );
 }

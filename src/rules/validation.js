@@ -41,8 +41,9 @@ export const itemContent = z
     answerSayAs: optionalText(LIMITS.textLength).default(''),
   })
   .superRefine(({ answer, distractors }, context) => {
+    const answerKey = distractors.length > 0 && comparisonKey(answer);
     distractors.forEach((distractor, index) => {
-      if (distractor && comparisonKey(distractor) === comparisonKey(answer)) {
+      if (distractor && comparisonKey(distractor) === answerKey) {
         context.addIssue({ code: 'custom', message: 'sameAsAnswer', path: ['distractors', index] });
       }
     });
