@@ -7,7 +7,7 @@ import { BackHandler, Platform } from 'react-native';
 import { useAccount } from './state/account.js';
 import { currentLibrary, useLibraryStore } from './state/library.js';
 import { addCollection, numberedItems } from './storage/testing/testLibrary.js';
-import { press, renderApp, see, type } from './testing/renderApp.js';
+import { eventually, press, renderApp, see, type } from './testing/renderApp.js';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -35,6 +35,7 @@ test('a guest makes a collection, studies it in both modes, and mastery grows', 
   await press('Add item');
   const answers = { uno: 'one', due: 'two', tre: 'three', quattro: 'four' };
   for (const [prompt, answer] of Object.entries(answers)) {
+    await eventually(() => expect(screen.getByLabelText('Prompt')).toHaveDisplayValue(''));
     await type('Prompt', prompt);
     await type('Answer', answer);
     await press(prompt === 'quattro' ? 'Save' : 'Save and add another');
@@ -75,8 +76,8 @@ test('an answer that cannot be saved is shown, and saved on a second try', async
   await see(/out of storage space/);
   await database.read((sql) => sql.exec('DROP TRIGGER full'));
   await press('Try again');
+  await eventually(() => expect(screen.queryByText(/out of storage space/)).toBeNull());
   expect(await query('SELECT box FROM progress')).toEqual([{ box: 1 }]);
-  expect(screen.queryByText(/out of storage space/)).toBeNull();
 });
 
 test('a screen that fails to draw offers a way back, and the library is whole', async () => {
@@ -89,9 +90,7 @@ test('a screen that fails to draw offers a way back, and the library is whole', 
   await press('Knew it');
   await see('This screen ran into a problem');
   await press('Go back');
-  expect(await screen.findByRole('progressbar', { name: 'Mastery' })).toHaveAccessibilityValue({
-    now: 20,
-  });
+  await eventually(() => screen.getByRole('progressbar', { name: 'Mastery', value: { now: 20 } }));
   logged.mockRestore();
 });
 
@@ -109,7 +108,7 @@ test('the token is kept in secure storage, and work done offline is sent on reco
 
   backend.setOffline(true);
   await act(() => addCollection(currentLibrary(), numberedItems(2)));
-  await screen.findByRole('button', { name: /^Offline/ }, { timeout: 15_000 });
+  await eventually(() => screen.getByRole('button', { name: /^Offline/ }));
   backend.setOffline(false);
   const listeners = addNetworkStateListener.mock.calls.flat();
   await act(() => Promise.all(listeners.map((listener) => listener({ isConnected: true }))));

@@ -5,7 +5,7 @@ import { useAccount } from '../state/account.js';
 import { currentLibrary } from '../state/library.js';
 import { queryClient } from '../state/queries.js';
 import { testItem } from '../storage/testing/testLibrary.js';
-import { press, renderApp, see } from '../testing/renderApp.js';
+import { eventually, press, renderApp, see } from '../testing/renderApp.js';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -82,8 +82,9 @@ test('Quick Pick stops in the background, times out, and lets the screen sleep a
   pass(6);
   await see(/^Time ran out/);
   expect(textOf(screen.getByTestId('answer'))).toBe(rightAnswer());
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
   await press('Leave session');
-  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+  await eventually(() => expect(deactivateKeepAwake).toHaveBeenCalledTimes(1));
 });
 
 test('Millionaire shows 15 rungs, and uses each lifeline once', async () => {

@@ -1,10 +1,9 @@
-import { waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { pickFile } from '../platform/pickFile';
-import { press, renderApp, see } from '../testing/renderApp.js';
+import { eventually, press, renderApp, see } from '../testing/renderApp.js';
 
 // The files live in expo-file-system's own in-memory stand-in.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -33,7 +32,7 @@ function willPick(name, content) {
 }
 
 async function sharedFile(mimeType) {
-  await waitFor(() =>
+  await eventually(() =>
     expect(shareAsync).toHaveBeenLastCalledWith(
       expect.any(String),
       expect.objectContaining({ mimeType }),

@@ -32,11 +32,14 @@ export async function renderApp() {
   return phoneBackend.current;
 }
 
+/** A press returns before its work is stored, so what follows from that work is awaited. */
+export const eventually = (check) => waitFor(check, PATIENCE);
+
 export const see = (text) => screen.findByText(text, {}, PATIENCE);
 
 /** Waits for an enabled control with this accessible name, and presses it. */
 export async function press(name, role = 'button') {
-  const control = await waitFor(() => screen.getByRole(role, { name, disabled: false }), PATIENCE);
+  const control = await eventually(() => screen.getByRole(role, { name, disabled: false }));
   await act(async () => fireEvent.press(control));
 }
 

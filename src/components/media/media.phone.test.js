@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
@@ -6,7 +6,7 @@ import { createMediaApi } from '../../api/createMediaApi.js';
 import { mediaFiles } from '../../platform/mediaFiles';
 import { currentLibrary } from '../../state/library.js';
 import { speaker } from '../../state/speech.js';
-import { press, renderApp, see, type } from '../../testing/renderApp.js';
+import { eventually, press, renderApp, see, type } from '../../testing/renderApp.js';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -20,8 +20,6 @@ jest.mock('expo-speech', () => ({
   speak: (text, { onStart }) => onStart?.(),
   stop: async () => {},
 }));
-
-const PATIENCE = { timeout: 15_000 };
 
 /** What the picker gives: a copy in the cache. */
 function picked(name, details) {
@@ -43,7 +41,7 @@ async function openEditor() {
 
 async function save() {
   await press('Save');
-  await screen.findByRole('button', { name: 'Add item' }, PATIENCE);
+  await eventually(() => screen.getByRole('button', { name: 'Add item' }));
   const [collection] = await currentLibrary().collections.list();
   return (await currentLibrary().items.list(collection.id))[0];
 }
@@ -61,10 +59,10 @@ test('a photo moves into app storage, stays there for its item, and shows on the
   await press('Replace image or video');
   expect(await save()).toMatchObject({ mediaType: 'image' });
 
-  await waitFor(async () => expect(await mediaFiles.list()).toHaveLength(1), PATIENCE);
+  await eventually(async () => expect(await mediaFiles.list()).toHaveLength(1));
   expect(new File(second.assets[0].uri).exists).toBe(false);
   await press(/^Flashcards/);
-  const image = await screen.findByLabelText('Image for this item', {}, PATIENCE);
+  const image = await eventually(() => screen.getByLabelText('Image for this item'));
   const [kept] = new Directory(Paths.document, 'media').list();
   expect(image.props.source).toEqual({ uri: kept.uri });
   expect(kept.name).toMatch(/\.jpg$/);
