@@ -3,16 +3,26 @@ import { Refusal } from '../rules/Refusal.js';
 import { collectionContent, requireValid } from '../rules/validation.js';
 import { emptyCollection } from './syncTables.js';
 
-const SELECT_LIVE = `
+const LIVE = `
   SELECT id, title, description, source, course_id AS courseId, course_version AS courseVersion,
     premium, created_at AS createdAt, updated_at AS updatedAt, sync_state AS syncState,
-    (SELECT count(*) FROM collections older
-      WHERE older.owner_id = c.owner_id AND older.source = 'own' AND older.deleted_at IS NULL
-        AND (older.created_at, older.id) < (c.created_at, c.id)) AS ageRank,
-    (SELECT max(last_seen_at) FROM progress
-      WHERE progress.owner_id = c.owner_id AND collection_id = c.id) AS lastStudiedAt
-  FROM collections c WHERE owner_id = ? AND deleted_at IS NULL`;
+    count(*) FILTER (WHERE source = 'own')
+      OVER (ORDER BY created_at, id ROWS UNBOUNDED PRECEDING EXCLUDE CURRENT ROW) AS ageRank
+  FROM collections WHERE owner_id = $owner AND deleted_at IS NULL`;
 
+const LAST_STUDIED = `
+  (SELECT max(last_seen_at) FROM progress WHERE owner_id = $owner AND collection_id = c.id)`;
+
+// As JSON, so that one query gives every collection's: a query each would hold up the next answer.
+const TALLIES = `
+  (SELECT json_group_array(json_object('box', box, 'count', count, 'seen', seen, 'due', due))
+  FROM (
+    SELECT box, count(*) AS count, count(due_at) AS seen,
+      count(*) FILTER (WHERE due_at <= $now) AS due
+    FROM items INDEXED BY items_by_box
+    WHERE owner_id = $owner AND collection_id = c.id AND deleted_at IS NULL GROUP BY box))`;
+
+const toFigures = (tallies) => summarise(JSON.parse(tallies));
 const toCollection = (row) => row && { ...row, premium: Boolean(row.premium) };
 
 /** Refuses unless the collection exists and is the owner's own, since courses are read-only. */
@@ -43,34 +53,35 @@ export async function insertCollection(sql, { ownerId, clock, newId, editedState
 export function collectionRepository(scope) {
   const { ownerId, clock, editedState, read, write } = scope;
 
-  async function figuresOf(sql, id) {
-    const tallies = await sql.all(
-      `SELECT box, count(*) AS count, count(due_at) AS seen,
-        count(*) FILTER (WHERE due_at <= ?) AS due
-      FROM items INDEXED BY items_by_box
-      WHERE owner_id = ? AND collection_id = ? AND deleted_at IS NULL GROUP BY box`,
-      [clock.corrected(), ownerId, id],
-    );
-    return summarise(tallies);
-  }
-
   return {
     get: (id) =>
       read(async (sql) =>
-        toCollection(await sql.first(`${SELECT_LIVE} AND id = ?`, [ownerId, id])),
+        toCollection(
+          await sql.first(`SELECT * FROM (${LIVE}) WHERE id = $id`, { $owner: ownerId, $id: id }),
+        ),
       ),
 
-    figures: (id) => read((sql) => figuresOf(sql, id)),
+    figures: (id) =>
+      read(async (sql) => {
+        const { tallies } = await sql.first(
+          `SELECT ${TALLIES} AS tallies FROM (SELECT $id AS id) c`,
+          { $owner: ownerId, $id: id, $now: clock.corrected() },
+        );
+        return toFigures(tallies);
+      }),
 
-    /** Newest first, each with its figures. */
+    /** Newest first, each with its figures and `lastStudiedAt`. */
     list: () =>
       read(async (sql) => {
-        const rows = await sql.all(`${SELECT_LIVE} ORDER BY created_at DESC, id DESC`, [ownerId]);
-        const collections = [];
-        for (const row of rows) {
-          collections.push({ ...toCollection(row), figures: await figuresOf(sql, row.id) });
-        }
-        return collections;
+        const rows = await sql.all(
+          `SELECT *, ${LAST_STUDIED} AS lastStudiedAt, ${TALLIES} AS tallies
+          FROM (${LIVE}) c ORDER BY createdAt DESC, id DESC`,
+          { $owner: ownerId, $now: clock.corrected() },
+        );
+        return rows.map(({ tallies, ...row }) => ({
+          ...toCollection(row),
+          figures: toFigures(tallies),
+        }));
       }),
 
     countOwn: () =>

@@ -31,6 +31,35 @@ test('figures follow answers, time, edits and deletes', async () => {
   assert.deepEqual((await library.collections.figures(id)).boxCounts, [3, 0, 0, 0, 0, 0]);
 });
 
+test('the list gives each collection its own figures, rank and last study, in one query', async (t) => {
+  let time = 0;
+  const { library, connection, open } = await testLibrary({ now: () => (time += 1) });
+  await addCollection(await open('other'), numberedItems(9));
+  const studied = await addCollection(library, numberedItems(2), 'Studied');
+  await addCollection(library, [], 'Empty');
+  await addCollection(library, numberedItems(3), 'Unseen');
+  const [first, second] = await library.items.list(studied);
+  await library.progress.recordAnswer(first.id, true);
+  const { after } = await library.progress.recordAnswer(second.id, false);
+
+  const reads = ['getAllAsync', 'getFirstAsync'].map((name) => t.mock.method(connection, name));
+  const listed = await library.collections.list();
+  assert.equal(reads.flatMap(({ mock }) => mock.calls).length, 1);
+  assert.deepEqual(
+    listed.map(({ title, ageRank, lastStudiedAt, figures }) => [
+      title,
+      ageRank,
+      lastStudiedAt,
+      [figures.itemCount, figures.newCount, figures.dueCount, figures.mastery],
+    ]),
+    [
+      ['Unseen', 2, null, [3, 3, 0, 0]],
+      ['Empty', 1, null, [0, 0, 0, 0]],
+      ['Studied', 0, after.lastSeenAt, [2, 0, 1, 10]],
+    ],
+  );
+});
+
 test('an owner reaches nothing of another, even by id', async () => {
   const { library, open } = await testLibrary();
   const id = await addCollection(library, numberedItems(4));
