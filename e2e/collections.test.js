@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { numberedItems } from '../src/storage/testing/testLibrary.js';
 import { describeApp } from './support/app.js';
 import { queryDevice } from './support/deviceDatabase.js';
 import {
@@ -16,8 +17,10 @@ import {
   press,
   rateCard,
   see,
+  signIn,
   startWith,
 } from './support/learner.js';
+import { accountWithDecks } from './support/stockedAccount.js';
 
 const storedItems = (page) =>
   queryDevice(
@@ -149,6 +152,28 @@ describeApp('Collections and items', (app) => {
     await press(page, 'Back');
     await press(page, 'Back');
     await see(page, 'Continue studying');
+  });
+
+  test('among many collections, Home finds one by its title and scrolls to the oldest', async (t) => {
+    const page = await app.visit(t);
+    await signIn(page, await accountWithDecks(app.server, 60, numberedItems(1)));
+    const tiles = modeButton(page, 'Deck ');
+    const titles = () =>
+      tiles.evaluateAll((nodes) => nodes.map(({ ariaLabel }) => ariaLabel.split(',')[0]));
+    await field(page, 'Search collections').fill('DÉCK 6');
+    await eventually(titles, ['Deck 60', 'Deck 6']);
+    await field(page, 'Search collections').fill('verbs');
+    await see(page, 'No collection has that in its title.');
+
+    await field(page, 'Search collections').fill('');
+    await tiles.first().hover();
+    assert.ok((await tiles.count()) < 60);
+    await eventually(async () => {
+      await page.mouse.wheel(0, 600);
+      return (await titles()).at(-1);
+    }, 'Deck 1');
+    await modeButton(page, 'Deck 1,').click();
+    await page.getByRole('heading', { name: 'Deck 1', exact: true }).waitFor();
   });
 
   test('a second tab says so, and takes over when the first closes', async (t) => {

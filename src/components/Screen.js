@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { FlatList, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardShown } from '../state/useKeyboardShown.js';
 import { useScreenTitle } from '../state/useScreenTitle.js';
@@ -15,9 +15,10 @@ import { FormScroll } from './FormScroll.js';
 
 /**
  * A screen's frame: header, body and footer, clear of the notch, the home bar and the keyboard.
- * A `tab` has no Back and sits above the tab bar. Set `scroll` to false to bring your own list.
+ * A `tab` has no Back and sits above the tab bar. `list` takes the props of a FlatList that scrolls
+ * below the children. Set `scroll` to false to lay out your own.
  */
-export function Screen({ title, actions, footer, children, ...options }) {
+export function Screen({ title, actions, footer, list, children, ...options }) {
   const { tab = false, back = !tab, scroll = true, wide = false } = options;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -61,7 +62,15 @@ export function Screen({ title, actions, footer, children, ...options }) {
         </View>
       </LinearGradient>
       <View style={[layout.fill, sides, !footer && bottom]}>
-        {scroll ? (
+        {list ? (
+          <FlatList
+            keyboardShouldPersistTaps="handled"
+            removeClippedSubviews={false}
+            contentContainerStyle={[column, styles.listContent]}
+            ListHeaderComponent={<View style={layout.stack}>{children}</View>}
+            {...list}
+          />
+        ) : scroll ? (
           <FormScroll contentContainerStyle={[column, styles.content]}>
             {children}
             {isCramped && footer && <View style={layout.wrap}>{footer}</View>}

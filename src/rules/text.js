@@ -19,6 +19,11 @@ export function searchKey(text) {
   return key.normalize('NFD').replace(LATIN_AND_GREEK_ACCENTS, '').normalize('NFC');
 }
 
+export function withTitleMatching(entries, search) {
+  const key = searchKey(search);
+  return entries.filter(({ title }) => searchKey(title).includes(key));
+}
+
 /** Counts an emoji or a rare kanji as one character, not as two UTF-16 units. */
 export function isLongerThan(text, limit) {
   return text.length > limit && (text.length > limit * 2 || [...text].length > limit);

@@ -10,7 +10,7 @@ import { EmptyState, Notice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
 import { SearchField } from '../components/TextField.js';
 import { Touchable } from '../components/Touchable.js';
-import { searchKey } from '../rules/text.js';
+import { withTitleMatching } from '../rules/text.js';
 import { useCollections } from '../state/collections.js';
 import { useCourses, useOpenCourse } from '../state/courses.js';
 import { layout } from '../styles/layout.js';
@@ -36,7 +36,7 @@ export function CoursesScreen() {
       </Screen>
     );
   }
-  const matches = courses.filter(({ title }) => searchKey(title).includes(searchKey(search)));
+  const matches = withTitleMatching(courses, search);
   return (
     <Screen tab title={t('tabs.Courses')}>
       <SearchField label={t('courses.search')} value={search} onChangeText={setSearch} />

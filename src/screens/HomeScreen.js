@@ -1,3 +1,4 @@
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SignInBanner, SyncIndicator, SyncProgress } from '../components/account/SyncStatus.js';
@@ -7,10 +8,14 @@ import { CollectionTile } from '../components/collection/CollectionTile.js';
 import { ResumePanel } from '../components/collection/ResumePanel.js';
 import { EmptyState, ErrorNotice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
+import { SearchField } from '../components/TextField.js';
+import { withTitleMatching } from '../rules/text.js';
 import { useGuardedNavigate } from '../state/access.js';
 import { useCollections } from '../state/collections.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Home.styles.js';
+
+const SEARCH_FROM = 10;
 
 const lastStudied = (collections) =>
   collections
@@ -21,8 +26,38 @@ export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { data: collections, error, refetch } = useCollections();
   const open = useGuardedNavigate();
-  const recent = collections && lastStudied(collections);
+  const [search, setSearch] = useState('');
+  // Left out during a search, so that the matches have room above the keyboard.
+  const recent = collections && search === '' && lastStudied(collections);
+  const openCollection = useCallback(
+    (collectionId) => navigation.navigate('Collection', { collectionId }),
+    [navigation],
+  );
 
+  const nothingListed = search ? (
+    <AppText role="status" tone="muted">
+      {t('home.noMatch')}
+    </AppText>
+  ) : (
+    <EmptyState icon="cards-outline" message={t('home.empty')}>
+      <Button
+        kind="secondary"
+        label={t('home.browse')}
+        onPress={() => navigation.navigate('Courses')}
+      />
+    </EmptyState>
+  );
+  const list = {
+    data: collections && withTitleMatching(collections, search),
+    renderItem: ({ item }) => <CollectionTile collection={item} onOpen={openCollection} />,
+    ListEmptyComponent: collections && nothingListed,
+    // On a narrow screen each pair wraps into one column.
+    numColumns: 2,
+    columnWrapperStyle: [styles.grid, styles.gridRow],
+    initialNumToRender: 4,
+    maxToRenderPerBatch: 3,
+    windowSize: 5,
+  };
   const footer = (
     <>
       <Button
@@ -40,7 +75,7 @@ export function HomeScreen({ navigation }) {
     </>
   );
   return (
-    <Screen tab title={t('common.appName')} footer={footer} actions={<SyncIndicator />}>
+    <Screen tab title={t('common.appName')} footer={footer} list={list} actions={<SyncIndicator />}>
       <SignInBanner />
       <SyncProgress />
       <ErrorNotice error={error} onRetry={refetch} />
@@ -53,28 +88,13 @@ export function HomeScreen({ navigation }) {
         </View>
       )}
       {collections && (
-        <View style={[layout.tightStack, layout.grow]}>
+        <View style={styles.listHeading}>
           <AppText variant="heading" level={2}>
             {t('home.myCollections')}
           </AppText>
-          {collections.length === 0 && (
-            <EmptyState icon="cards-outline" message={t('home.empty')}>
-              <Button
-                kind="secondary"
-                label={t('home.browse')}
-                onPress={() => navigation.navigate('Courses')}
-              />
-            </EmptyState>
+          {(collections.length >= SEARCH_FROM || search !== '') && (
+            <SearchField label={t('home.search')} value={search} onChangeText={setSearch} />
           )}
-          <View style={styles.grid}>
-            {collections.map((collection) => (
-              <CollectionTile
-                key={collection.id}
-                collection={collection}
-                onPress={() => navigation.navigate('Collection', { collectionId: collection.id })}
-              />
-            ))}
-          </View>
         </View>
       )}
     </Screen>

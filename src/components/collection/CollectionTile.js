@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout.js';
@@ -21,7 +22,7 @@ export function MasteryLine({ collection: { title, figures } }) {
   );
 }
 
-export function CollectionTile({ collection, onPress }) {
+export const CollectionTile = memo(function CollectionTile({ collection, onOpen }) {
   const { t } = useTranslation();
   const { title, source, figures } = collection;
   const facts = [
@@ -34,7 +35,7 @@ export function CollectionTile({ collection, onPress }) {
   return (
     <Touchable
       aria-label={t('home.tileLabel', { title, facts, mastery: figures.mastery })}
-      onPress={onPress}
+      onPress={() => onOpen(collection.id)}
       style={styles.tile}
     >
       <View style={layout.tightStack}>
@@ -49,4 +50,4 @@ export function CollectionTile({ collection, onPress }) {
       </View>
     </Touchable>
   );
-}
+});

@@ -3,6 +3,8 @@ export default {
     myCollections: 'My collections',
     continueStudying: 'Continue studying',
     empty: 'No collections yet – create one or browse courses',
+    search: 'Search collections',
+    noMatch: 'No collection has that in its title.',
     create: 'Create collection',
     import: 'Import',
     browse: 'Browse courses',

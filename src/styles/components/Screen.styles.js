@@ -15,6 +15,7 @@ export const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingHorizontal: space.sm },
   content: { flexGrow: 1, gap: space.md, padding: space.md, paddingTop: space.sm },
+  listContent: { flexGrow: 1, paddingHorizontal: space.md, paddingTop: space.sm },
   footerBand: {
     borderTopWidth: 1,
     borderTopColor: colors.border,

@@ -3,6 +3,8 @@ import { colors, radius, space } from '../theme.js';
 
 export const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  gridRow: { marginBottom: 12 },
+  listHeading: { gap: space.sm, marginBottom: space.sm },
   tile: {
     flexGrow: 1,
     flexBasis: 300,
