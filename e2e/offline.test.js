@@ -12,6 +12,7 @@ import {
   createCollection,
   enterAsGuest,
   eventually,
+  field,
   mastery,
   masteryBar,
   modeButton,
@@ -110,9 +111,9 @@ describeApp('the installed web app', (app) => {
     await page.route('**/ImportScreen-*.js', (route) => route.abort(), { times: 1 });
     await press(page, 'Import');
     await see(page, 'The server cannot be reached.');
-    await press(page, 'Back');
-    await pasteItems(page, numberedPairs(4));
-    await see(page, 'parola 4');
+    await press(page, 'Try again');
+    await field(page, 'Paste items').fill('uno,one');
+    await see(page, '1 item to add');
   });
 
   test('an update leaves an open session alone, and is taken up at the next start', async (t) => {

@@ -20,11 +20,11 @@ import { Tabs } from './Tabs.js';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator();
 
-/** A screen whose code is fetched when it opens, so that a failed fetch is tried again next time. */
+/** A screen whose code is fetched when it opens, so that a failed fetch can be tried again. */
 function loadedOnDemand(load) {
   return function OnDemandScreen(props) {
-    const { data, error } = useLoadedOnce(async () => ({ Loaded: await load() }));
-    return data ? <data.Loaded {...props} /> : <Unavailable error={error} />;
+    const { data, error, retry } = useLoadedOnce(async () => ({ Loaded: await load() }));
+    return data ? <data.Loaded {...props} /> : <Unavailable error={error} onRetry={retry} />;
   };
 }
 

@@ -1,15 +1,22 @@
 import { useEffect, useState } from 'react';
 import { currentLibrary } from './library.js';
 
-/** Reads the library when a screen opens, and not again, so that a sync never resets a form. */
+const LOADING = { data: undefined, error: null };
+
+/** Reads the library when a screen opens, and then only on `retry`, so that a sync never resets a form. */
 export function useLoadedOnce(read) {
-  const [firstRead] = useState(() => read);
-  const [result, setResult] = useState({ data: undefined, error: null });
+  const [attempt, setAttempt] = useState({ read });
+  const [result, setResult] = useState(LOADING);
   useEffect(() => {
-    firstRead(currentLibrary()).then(
+    attempt.read(currentLibrary()).then(
       (data) => setResult({ data, error: null }),
       (error) => setResult({ data: undefined, error }),
     );
-  }, [firstRead]);
-  return result;
+  }, [attempt]);
+
+  function retry() {
+    setResult(LOADING);
+    setAttempt({ read });
+  }
+  return { ...result, retry };
 }
