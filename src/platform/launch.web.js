@@ -1,12 +1,18 @@
+import { InteractionManager } from 'react-native';
+
 // A worker cannot start while the page's thread is busy. Once SQLite's has started, it opens the
 // database while the page runs the app's modules.
 const WORKER_HEAD_START_MS = 30;
+
+// With no deadline, lists add rows in idle callbacks, which Chromium can withhold after a wheel scroll.
+const LIST_WORK_MS = 8;
 
 export function launch({ open, draw }) {
   // Libraries throw and catch errors as they load. Under the bundle's own top-level call, Chromium
   // may parse the whole bundle again to place one.
   queueMicrotask(() => {
     open();
+    InteractionManager.setDeadline(LIST_WORK_MS);
     setTimeout(draw, WORKER_HEAD_START_MS);
   });
 }
