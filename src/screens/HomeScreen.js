@@ -54,7 +54,7 @@ export function HomeScreen({ navigation }) {
     // On a narrow screen each pair wraps into one column.
     numColumns: 2,
     columnWrapperStyle: [styles.grid, styles.gridRow],
-    initialNumToRender: 4,
+    initialNumToRender: 6,
     maxToRenderPerBatch: 3,
     windowSize: 5,
   };
