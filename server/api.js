@@ -6,6 +6,7 @@ import { accountRoutes } from './accounts/routes.js';
 import { courseRoutes } from './courses/routes.js';
 import { authenticate } from './http/authenticate.js';
 import { failure } from './http/schemas.js';
+import { takeTurns } from './http/takeTurns.js';
 import { leaderboardRoutes } from './leaderboards/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { planRoutes } from './plans/routes.js';
@@ -59,6 +60,7 @@ export async function api(app) {
   app.removeContentTypeParser('text/plain');
   app.decorateRequest('userId', null);
   app.decorateRequest('token', null);
+  takeTurns(app);
   app.addHook('onRequest', setHeaders);
   app.addHook('onRequest', authenticate);
 
