@@ -3,9 +3,22 @@ import { sql } from 'kysely';
 import { Refusal } from '../../src/rules/Refusal.js';
 
 const PREVIEW_ITEMS = 5;
-const SUMMARY = ['id', 'title', 'subject', 'description', 'premium', 'published', 'version', 'itemCount'];
+const SUMMARY = [
+  'id',
+  'title',
+  'subject',
+  'description',
+  'premium',
+  'published',
+  'version',
+  'itemCount',
+];
 
-const fromRow = (row) => ({ ...row, premium: Boolean(row.premium), published: Boolean(row.published) });
+const fromRow = (row) => ({
+  ...row,
+  premium: Boolean(row.premium),
+  published: Boolean(row.published),
+});
 
 /** Every course, published or not, by title. The engines disagree on how text sorts. */
 export async function listCourses(db) {
@@ -27,7 +40,13 @@ export async function requireCourse(db, id, extras) {
 }
 
 function toRow({ id, title, subject, description, premium, items }) {
-  const content = { title, subject, description, premium: Number(premium), items: JSON.stringify(items) };
+  const content = {
+    title,
+    subject,
+    description,
+    premium: Number(premium),
+    items: JSON.stringify(items),
+  };
   const preview = items
     .slice(0, PREVIEW_ITEMS)
     .map(({ distractors, promptSayAs, answerSayAs, ...shown }) => shown);
@@ -44,7 +63,9 @@ function toRow({ id, title, subject, description, premium, items }) {
 function upsert(db, course, { bundled, changes, onlyIf = sql`true` }) {
   const { id, ...row } = toRow(course);
   const version = sql`courses.version + CASE WHEN courses.digest = excluded.digest THEN 0 ELSE 1 END`;
-  const fresh = Object.fromEntries(Object.keys(row).map((name) => [name, sql.ref(`excluded.${name}`)]));
+  const fresh = Object.fromEntries(
+    Object.keys(row).map((name) => [name, sql.ref(`excluded.${name}`)]),
+  );
   return db
     .insertInto('courses')
     .values({ id, ...row, bundled, published: 1, version: 1 })

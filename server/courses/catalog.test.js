@@ -24,7 +24,11 @@ onEachEngine('the catalog', (engine) => {
     assert.deepEqual(await stateAfter(storeBundledCourse(db, birds('owl'))), [1, true, 'owl']);
     assert.deepEqual(await stateAfter(storeBundledCourse(db, birds('owl'))), [1, true, 'owl']);
     assert.deepEqual(await stateAfter(unpublishCourse(db, 'birds')), [1, false, 'owl']);
-    assert.deepEqual(await stateAfter(storeBundledCourse(db, birds('an owl'))), [2, false, 'an owl']);
+    assert.deepEqual(await stateAfter(storeBundledCourse(db, birds('an owl'))), [
+      2,
+      false,
+      'an owl',
+    ]);
     assert.deepEqual(await stateAfter(publishCourse(db, birds('an owl'))), [2, true, 'an owl']);
     assert.deepEqual(await stateAfter(publishCourse(db, birds('the owl'))), [3, true, 'the owl']);
     assert.deepEqual(await stateAfter(storeBundledCourse(db, birds('owls'))), [3, true, 'the owl']);

@@ -22,7 +22,8 @@ function spreadLanguages(course) {
 function refuseRepeatedIds(items, context) {
   const seen = new Set();
   items.forEach(({ id }, index) => {
-    if (seen.has(id)) context.addIssue({ code: 'custom', message: 'repeated', path: [index, 'id'] });
+    if (seen.has(id))
+      context.addIssue({ code: 'custom', message: 'repeated', path: [index, 'id'] });
     seen.add(id);
   });
 }

@@ -84,7 +84,8 @@ export async function courseRoutes(app) {
       const { items, published, ...course } = await visibleCourse(request, ['items']);
       const { userId } = request;
       const plan = userId ? (await readPlanStatus(db, userId, now())).plan : 'free';
-      if (missingTier(plan, { action: 'addCourse', course })) throw refuse(request, 'premiumRequired');
+      if (missingTier(plan, { action: 'addCourse', course }))
+        throw refuse(request, 'premiumRequired');
       // The items were checked when they were published, and go out as they are stored.
       reply.type('application/json');
       return `${JSON.stringify(course).slice(0, -1)},"items":${items}}`;
