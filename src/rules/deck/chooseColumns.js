@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../Refusal.js';
 import { guessLanguage, KANA } from './guessLanguage.js';
-import { describeColumnName } from './header.js';
+import { describeColumnNames } from './header.js';
 import { isFilled } from './splitRows.js';
 
 const MAX_COLUMNS = 100;
@@ -20,13 +20,12 @@ function listColumns({ rows, names, file }) {
     }
   }
   const width = Math.min(Math.max(texts.length, names.length), MAX_COLUMNS);
+  const meanings = describeColumnNames(names.slice(0, width));
   return Array.from({ length: width }, (_, index) => ({
     index,
     name: names[index] ?? '',
     texts: texts[index] ?? [],
-    ...(file.reservedColumns.includes(index)
-      ? { role: 'other' }
-      : describeColumnName(names[index])),
+    ...(file.reservedColumns.includes(index) ? { role: 'other' } : meanings[index]),
   })).filter(({ name, texts }) => name || texts.length > 0);
 }
 

@@ -4,12 +4,13 @@ import { isFilled } from './splitRows.js';
 
 const ROLE_NAMES = {
   prompt: `prompt, front, front side, question, term, word, expression, phrase, vocabulary, vocab,
-    kanji, hanzi, side, source, domanda, fronte, parola, termine, pregunta, anverso, palabra,
+    kanji, hanzi, side, domanda, fronte, parola, termine, pregunta, anverso, palabra,
     termino, recto, mot, terme, frage, vorderseite, wort, begriff, vokabel, pergunta, frente`,
   answer: `answer, back, back side, correct answer, right answer, definition, meaning, translation,
     target, risposta, retro, traduzione, significato, definizione, respuesta, reverso, traduccion,
     significado, definicion, verso, reponse, traduction, antwort, ruckseite, ubersetzung,
     bedeutung, resposta, traducao`,
+  source: 'source',
   wrong: 'wrong answer, wrong answers, wrong, incorrect answer, incorrect, distractor',
   promptLang: 'prompt language, prompt lang, front language',
   answerLang: 'answer language, answer lang, back language',
@@ -47,15 +48,30 @@ export function describeColumnName(cell = '') {
   return { role, language };
 }
 
+export const namesASide = ({ role, language }) =>
+  role ? role === 'prompt' || role === 'answer' : Boolean(language);
+
+/** "Source" names the prompts, unless both sides have other names: then it is a reference. */
+export function describeColumnNames(cells) {
+  const names = cells.map(describeColumnName);
+  const role = names.filter(namesASide).length >= 2 ? 'other' : 'prompt';
+  return names.map((name) => (name.role === 'source' ? { ...name, role } : name));
+}
+
+export const isIdName = (cell) => searchKey(cell) === 'id';
+
+/** A row with a cell to spare for an id, beside the two sides. */
+export const isWideRow = ({ cells }) => cells.filter(isFilled).length >= 3;
+
 /**
  * Two known names are needed, with different meanings: `question,domanda` and `italiano,Italian`
- * are items.
+ * are items. After a leading `id`, any two names will do.
  */
-function isHeader(cells) {
-  const names = cells.slice(0, 30).map(describeColumnName);
+function isHeader({ cells }) {
+  if (isIdName(cells[0]) && isWideRow({ cells })) return true;
+  const names = describeColumnNames(cells.slice(0, 30));
   const meanings = new Set(names.map(({ role, language }) => language ?? role).filter(Boolean));
-  const namesASide = ({ role, language }) => language || role === 'prompt' || role === 'answer';
-  return meanings.size >= 2 && names.some(namesASide);
+  return meanings.size >= 2 && names.some((name) => name.language || namesASide(name));
 }
 
 export const isFullRow = (row) => row.cells.filter(isFilled).length >= 2;
@@ -66,16 +82,19 @@ export const isComment = (row) => row.hashed && /^#+ /.test(row.cells[0]);
 /**
  * Where the table begins, below any title, and whether its first row names the columns. A title
  * with a comma in it looks like an item, so the header below it needs a gap or a capital:
- * `front,back` may be the second item in a list of opposites.
+ * `front,back` may be the second item in a list of opposites. A table that `hasIds` begins at the
+ * row that names them.
  */
-export function findTableStart(rows) {
+export function findTableStart(rows, { hasIds = false } = {}) {
   const top = rows.slice(0, MAX_ROWS_ABOVE);
+  const idRow = top.findIndex((row) => hasIds && isWideRow(row) && row.cells.some(isIdName));
+  if (idRow >= 0) return { start: idRow, header: true };
   const first = top.findIndex((row) => isFullRow(row) && !isComment(row));
   if (first < 0) return { start: 0, header: false };
-  if (isHeader(top[first].cells)) return { start: first, header: true };
+  if (isHeader(top[first])) return { start: first, header: true };
   const second = top[first + 1];
   const standsOut = second && (second.afterGap || /^\s*[A-Z]/.test(second.cells[0]));
-  if (standsOut && isHeader(second.cells)) return { start: first + 1, header: true };
+  if (standsOut && isHeader(second)) return { start: first + 1, header: true };
 
   let start = first;
   while (start > 0 && !top[start].afterGap && !isComment(top[start - 1])) start -= 1;

@@ -1,6 +1,6 @@
 import { readDirectives } from './anki.js';
 import { guessRowEnd, guessSeparator, TABLE_SEPARATORS } from './guessMarks.js';
-import { findTableStart, isComment, isFullRow } from './header.js';
+import { findTableStart, isComment, isFullRow, isWideRow } from './header.js';
 import { isFilled, splitRows } from './splitRows.js';
 
 /** Code fences and the rule under a header come along when a table is copied from a chat. */
@@ -20,9 +20,9 @@ function withPunctuation(cells, separator) {
 
 /**
  * In `piano,slowly, softly` the second comma is punctuation. That reading is taken only if it
- * leaves no row of the file with a third column.
+ * leaves no row of the file, and no header, with a third column.
  */
-function restorePunctuation(rows, separator) {
+function restorePunctuation(rows, separator, header) {
   if (separator !== ',' && separator !== ';') return rows;
   const restored = [];
   for (const row of rows) {
@@ -30,7 +30,7 @@ function restorePunctuation(rows, separator) {
     if (cells.slice(2).some(isFilled)) return rows;
     restored.push(cells !== row.cells && isFullRow({ cells }) ? { ...row, cells } : row);
   }
-  return restored;
+  return header && restored.slice(0, 1).some(isWideRow) ? rows : restored;
 }
 
 function splitOnce(row, separator) {
@@ -65,10 +65,10 @@ export function readTable(text, settings) {
     else if (!isMarkup(row, separator)) kept.push(twoColumns ? splitOnce(row, separator) : row);
   }
 
-  const found = findTableStart(kept);
+  const found = findTableStart(kept, settings);
   const header = settings.header ?? found.header;
   const above = kept.slice(0, found.start);
-  const table = restorePunctuation(kept.slice(found.start), separator);
+  const table = restorePunctuation(kept.slice(found.start), separator, header);
   const names = header ? table[0]?.cells : file.columnNames?.split(separator);
   const rows = header ? table.slice(1) : table;
   const title =
