@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { FREE_COURSE, PREMIUM_COURSE } from '../server/testing/fixtures.js';
@@ -62,7 +62,7 @@ describe('flashcard-study', { concurrency: 3 }, () => {
   test('course publish reads a spreadsheet with an id column', async (t) => {
     const { run, get } = await setUp(t);
     const deck = fileWith(
-      'birds.csv',
+      'Birds.csv',
       'ID,Italian,English,Wrong answer 1\nowl,il gufo,"the owl, a bird",the duck\n',
     );
     await run('course', 'publish', deck, '--title', 'Birds', '--subject', 'Nature');
@@ -75,7 +75,7 @@ describe('flashcard-study', { concurrency: 3 }, () => {
     const unnamed = await run(
       'course',
       'publish',
-      fileWith('birds.csv', 'id,Prompt,Answer\nowl,il gufo,the owl\n'),
+      fileWith('owls.csv', 'id,Prompt,Answer\nowl,il gufo,the owl\n'),
     );
     assert.match(unnamed.stderr, /add --prompt-language/);
     const withoutIds = await run('course', 'publish', fileWith('birds.csv', 'il gufo,the owl\n'));
@@ -106,6 +106,46 @@ describe('flashcard-study', { concurrency: 3 }, () => {
         /^Cannot read .*\n$/,
       );
     }
+  });
+
+  test('course publish refuses a misspelt field, and a number in place of text', async (t) => {
+    const { run } = await setUp(t);
+    const items = [{ id: 'four', prompt: 'quattro', answer: 4, distracters: ['5'] }];
+    const file = fileWith('c.json', { ...BIRDS, Premium: true, items });
+    assert.deepEqual((await run('course', 'publish', file)).stderr.split('\n').slice(1, -1), [
+      '  Item 1: answer must be text, in quotes',
+      '  Item 1: distracters is not a known field; check its spelling',
+      '  Premium is not a known field; check its spelling',
+    ]);
+    assert.match((await run('course', 'check', file)).stderr, /publish --dry-run/);
+  });
+
+  test('an update keeps the languages, and must be told to drop every item', async (t) => {
+    const { run, get } = await setUp(t);
+    const publish = (...args) => run('course', 'publish', ...args);
+    const sheet = (id) =>
+      fileWith('birds.csv', `id,Prompt,Answer\n${id},gufo,owl\njay,ghiandaia,jay`);
+    const stored = async () =>
+      (await get('/birds/items')).items.map((item) => `${item.id} ${item.promptLang}`);
+    await publish(fileWith('c.json', BIRDS));
+    assert.match((await publish(sheet('1'))).stderr, /none of its item ids, such as "owl"/);
+    assert.match(
+      (await publish(sheet('owl'), '--dry-run')).stdout,
+      /^Would publish birds: 2 items.*Items: 1 kept, 1 added, 0 removed/s,
+    );
+    assert.deepEqual(await stored(), ['owl it']);
+    await publish('birds', '--prompt-language', 'French');
+    await publish(sheet('1'), '--replace');
+    assert.deepEqual(await stored(), ['1 fr', 'jay fr']);
+  });
+
+  test('a command that is pointed at the wrong folder says so', async () => {
+    const storage = { dataDir: temporaryFolder() };
+    for (const args of [['new-epoch'], ['user', 'reset-password', 'ada@example.com']]) {
+      assert.match((await runProgram(args, storage)).stderr, /^There is no database in /);
+    }
+    assert.deepEqual(readdirSync(storage.dataDir), []);
+    assert.match((await runProgram(['course', 'list'], storage)).stderr, /^Started a new database/);
   });
 
   test('what staff do to the bundled courses outlasts a restart', async (t) => {

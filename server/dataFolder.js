@@ -5,6 +5,10 @@ import { OperatorError } from './OperatorError.js';
 
 export const databaseFile = (dataDir) => join(dataDir, 'study.db');
 
+/** For messages. PostgreSQL's address is not repeated, because it may hold a password. */
+export const describeDatabase = ({ dataDir, databaseUrl }) =>
+  `the database ${databaseUrl ? 'that DATABASE_URL names' : databaseFile(dataDir)}`;
+
 export const mediaFolder = (dataDir) => join(dataDir, 'media');
 
 /** Every file of an account lives here, which is how deletion and backups find it. */

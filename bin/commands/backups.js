@@ -27,8 +27,10 @@ async function restore(path, options) {
 
 async function newEpoch(options) {
   const { startNewEpoch } = await import('../../server/database/epoch.js');
-  await withDatabase(options, startNewEpoch);
-  console.log(AFTER_RESTORE);
+  await withDatabase(options, async (db, name) => {
+    await startNewEpoch(db);
+    console.log(`Started a new epoch in ${name}.\n${AFTER_RESTORE}`);
+  });
 }
 
 export function addBackups(program) {

@@ -1,22 +1,7 @@
-import { readFile, stat } from 'node:fs/promises';
-import { decodeDeck, ENCODINGS, requireImportSize } from '../../src/rules/deck/decodeDeck.js';
 import { readDeck } from '../../src/rules/deck/readDeck.js';
-import { Refusal } from '../../src/rules/Refusal.js';
+import { cannotRead, isJsonFile, printable, withFileText } from './fileText.js';
 
 const SHOWN_LINES = 5;
-
-export const CAUSES = {
-  deckTooLarge: ({ megabytes }) => `the file is larger than ${megabytes} MB. Split it up.`,
-  deckTooLong: ({ limit }) => `it has more rows than the ${limit} items that a collection holds.`,
-  deckNotText: () =>
-    'this is not a text file. Save a spreadsheet as CSV, or export "Notes in Plain Text" from Anki.',
-  deckWrongEncoding: ({ encoding }) =>
-    `the file is not ${encoding}. Name its encoding with --encoding: ${ENCODINGS.join(', ')}.`,
-  deckUnknownEncoding: ({ encoding }) =>
-    `${encoding} is not an encoding. Choose from ${ENCODINGS.join(', ')}.`,
-  deckNoColumn: ({ column }) => `there is nothing in column ${column}.`,
-  deckSameColumn: () => 'the prompt and the answer need different columns.',
-};
 
 const FIELDS = {
   prompt: 'The prompt',
@@ -42,9 +27,6 @@ const REMARKS = {
   extra: 'Text in a column that is not read',
   media: 'Picture or sound left out',
 };
-
-/** A deck's text must not be able to send commands to the terminal. */
-const printable = (text) => text.replace(/\p{Cc}/gu, ' ');
 
 function rejectedLines({ rejected, duplicates }) {
   return [
@@ -83,26 +65,12 @@ function jsonOf({ items }, rejected) {
   return JSON.stringify({ items: texts, rejected });
 }
 
-async function readDeckFile(file, { encoding, promptColumn, answerColumn }) {
-  requireImportSize((await stat(file)).size);
-  const text = decodeDeck(await readFile(file), encoding);
-  return readDeck(text, { prompt: promptColumn, answer: answerColumn });
-}
-
 export async function checkDeckFile(file, options) {
-  function fail(cause) {
-    console.error(`Cannot read ${file}: ${cause}`);
-    process.exitCode = 1;
+  if (isJsonFile(file)) {
+    throw cannotRead(file, 'JSON is not a deck. Check a course with `course publish --dry-run`.');
   }
-
-  let deck;
-  try {
-    deck = await readDeckFile(file, options);
-  } catch (error) {
-    if (error instanceof Refusal) return fail(CAUSES[error.code](error.details));
-    if (error.syscall) return fail(error.code === 'ENOENT' ? 'no such file.' : error.message);
-    throw error;
-  }
+  const columns = { prompt: options.promptColumn, answer: options.answerColumn };
+  const deck = await withFileText(file, options, (text) => readDeck(text, columns));
 
   const rejected = rejectedLines(deck);
   console.log(
@@ -111,5 +79,8 @@ export async function checkDeckFile(file, options) {
   remarkLines(deck).forEach((line) => console.error(printable(line)));
   if (deck.items.length > 0) return;
   const [first] = rejected;
-  fail(first ? `no row makes an item. Line ${first.line}: ${first.reason}.` : 'it has no rows.');
+  throw cannotRead(
+    file,
+    first ? `no row makes an item. Line ${first.line}: ${first.reason}.` : 'it has no rows.',
+  );
 }

@@ -1,49 +1,6 @@
-import { extname } from 'node:path';
-import { Option } from 'commander';
-import { OperatorError } from '../../server/OperatorError.js';
-import { addCourseCheck } from './courseCheck.js';
-import { dataOption, withDatabase } from './storage.js';
-
-/** The bundled courses are stored first, so that staff can work before the server's first start. */
-async function withCatalog(options, work) {
-  const catalog = await import('../../server/courses/catalog.js');
-  const { storeBundledCourses } = await import('../../server/courses/storeBundledCourses.js');
-  return withDatabase(options, async (db) => {
-    await storeBundledCourses(db);
-    return work(db, catalog);
-  });
-}
-
-const noSuchCourse = (id) =>
-  new OperatorError(`There is no course "${id}". \`flashcard-study course list\` shows their ids.`);
-
-const planOf = ({ premium }) => (premium ? 'premium' : 'free');
-
-async function publish(source, options) {
-  const { checkCourse, readCourseSource } = await import('./readCourseSource.js');
-  const isFile = extname(source) !== '';
-  const read = isFile ? await readCourseSource(source, options) : { fields: { id: source } };
-  const { title, subject, description, free } = options;
-  const chosen = {
-    id: options.id,
-    title,
-    subject,
-    description,
-    premium: free ? false : options.premium,
-  };
-  const given = Object.entries(chosen).filter(([, value]) => value !== undefined);
-  const fields = { ...read.fields, ...Object.fromEntries(given) };
-
-  const course = await withCatalog(options, async (db, { findCourse, publishCourse }) => {
-    // What is left unsaid stays as it was, so a new list of items cannot make a paid course free.
-    const stored = await findCourse(db, isFile ? String(fields.id) : source, ['items']);
-    if (!isFile && !stored) throw noSuchCourse(fields.id);
-    const kept = { ...stored, items: isFile ? undefined : JSON.parse(stored.items) };
-    return publishCourse(db, checkCourse(source, { ...kept, ...fields }, read.lines));
-  });
-  const size = course.itemCount === 1 ? '1 item' : `${course.itemCount} items`;
-  console.log(`Published ${course.id}, version ${course.version}: ${size}, ${planOf(course)}.`);
-}
+import { InvalidArgumentError, Option } from 'commander';
+import { dataOption } from './storage.js';
+import { noSuchCourse, withCatalog } from './withCatalog.js';
 
 async function unpublish(id, options) {
   const found = await withCatalog(options, (db, { unpublishCourse }) => unpublishCourse(db, id));
@@ -61,7 +18,7 @@ async function list(options) {
         course.id,
         `${course.version}`,
         `${course.itemCount}`,
-        planOf(course),
+        course.premium ? 'premium' : 'free',
         state,
         course.title,
       ];
@@ -78,10 +35,20 @@ async function list(options) {
   }
 }
 
+function parseColumn(text) {
+  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('Columns count from 1.');
+  return Number(text) - 1;
+}
+
+const withFileOptions = (command) =>
+  command
+    .option('--prompt-column <n>', 'the column of the prompts, counted from 1', parseColumn)
+    .option('--answer-column <n>', 'the column of the answers, counted from 1', parseColumn)
+    .option('--encoding <label>', 'the encoding of a file that is not UTF-8, such as windows-1252');
+
 export function addCourse(program) {
   const course = program.command('course').description('check, publish and withdraw courses');
-  course
-    .command('publish')
+  withFileOptions(course.command('publish'))
     .description('publish or update a course; what is not given stays as it was')
     .argument(
       '<source>',
@@ -93,11 +60,12 @@ export function addCourse(program) {
     .option('--title <text>', "the course's title")
     .option('--subject <text>', "the course's subject")
     .option('--description <text>', "the course's description")
-    .option('--prompt-language <tag>', "the language of a deck's prompts, such as it")
-    .option('--answer-language <tag>', "the language of a deck's answers")
-    .option('--encoding <label>', 'the encoding of a file that is not UTF-8')
+    .option('--prompt-language <tag>', 'the language of every prompt, such as it')
+    .option('--answer-language <tag>', 'the language of every answer')
+    .option('--replace', "allow an update that keeps none of the course's item ids")
+    .option('--dry-run', 'check the course and report, without publishing')
     .addOption(dataOption())
-    .action(publish);
+    .action(async (source, options) => (await import('./publish.js')).publish(source, options));
   course
     .command('unpublish')
     .description('take a course off the list; those who added it keep it')
@@ -109,5 +77,11 @@ export function addCourse(program) {
     .description('list every course, published or not')
     .addOption(dataOption())
     .action(list);
-  addCourseCheck(course);
+  withFileOptions(course.command('check'))
+    .description("read a deck with the app's own reader, and save nothing")
+    .argument('<file>', 'CSV, TSV, or a text export from Anki or Quizlet')
+    .option('--json', 'print every item and rejected row as JSON')
+    .action(async (file, options) =>
+      (await import('./checkDeckFile.js')).checkDeckFile(file, options),
+    );
 }

@@ -10,7 +10,10 @@ import {
 
 const SUBJECT_LENGTH = 40;
 
-const courseItem = itemContent.safeExtend({ id: slug });
+// A misspelt "premium" would otherwise publish a paid course for free.
+const unknownField = z.undefined('unknownField');
+
+const courseItem = itemContent.safeExtend({ id: slug }).catchall(unknownField);
 
 /** Items take the course's languages unless they name their own. */
 function spreadLanguages(course) {
@@ -30,16 +33,18 @@ function refuseRepeatedIds(items, context) {
 
 export const courseFile = z.preprocess(
   spreadLanguages,
-  collectionContent.extend({
-    id: slug,
-    subject: requiredText(SUBJECT_LENGTH),
-    premium: z.boolean('boolean').default(false),
-    promptLang: languageTag.optional(),
-    answerLang: languageTag.optional(),
-    items: z
-      .array(courseItem, 'required')
-      .min(1, 'required')
-      .max(LIMITS.itemsPerCollection, 'tooManyItems')
-      .superRefine(refuseRepeatedIds),
-  }),
+  collectionContent
+    .extend({
+      id: slug,
+      subject: requiredText(SUBJECT_LENGTH),
+      premium: z.boolean('boolean').default(false),
+      promptLang: languageTag.optional(),
+      answerLang: languageTag.optional(),
+      items: z
+        .array(courseItem, 'required')
+        .min(1, 'required')
+        .max(LIMITS.itemsPerCollection, 'tooManyItems')
+        .superRefine(refuseRepeatedIds),
+    })
+    .catchall(unknownField),
 );

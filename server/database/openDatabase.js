@@ -1,5 +1,5 @@
 import { CamelCasePlugin, Kysely, Migrator } from 'kysely';
-import { databaseFile, prepareDataFolder } from '../dataFolder.js';
+import { databaseFile, describeDatabase, prepareDataFolder } from '../dataFolder.js';
 import { OperatorError } from '../OperatorError.js';
 import { migrations } from './migrations/index.js';
 
@@ -42,9 +42,8 @@ export async function openDatabase({ dataDir, databaseUrl }) {
   } catch (cause) {
     await db.destroy();
     if (cause instanceof OperatorError) throw cause;
-    // The address is not repeated, because it may hold a password.
-    const which = databaseUrl ? 'that DATABASE_URL names' : databaseFile(dataDir);
+    const name = describeDatabase({ dataDir, databaseUrl });
     const reason = cause.message || cause.code;
-    throw new OperatorError(`Cannot open the database ${which}: ${reason}.`, { cause });
+    throw new OperatorError(`Cannot open ${name}: ${reason}.`, { cause });
   }
 }
