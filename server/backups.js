@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { copyFile, cp, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
@@ -14,11 +14,12 @@ import { OperatorError } from './OperatorError.js';
 export const BACKUP_DAYS = 30;
 
 const BACKUP_NAME = /^flashcard-backup-\d{8}T\d{9}Z$/;
+const STAGING_PREFIX = '.unfinished-';
 const nameAt = (time) => `flashcard-backup-${new Date(time).toISOString().replace(/[-:.]/g, '')}`;
 const remove = (path) => rm(path, { recursive: true, force: true });
 
 async function backupsIn(folder) {
-  const names = existsSync(folder) ? await readdir(folder) : [];
+  const names = existsSync(folder) && statSync(folder).isDirectory() ? await readdir(folder) : [];
   return names.filter((name) => BACKUP_NAME.test(name)).sort();
 }
 
@@ -42,9 +43,19 @@ async function copyMedia(from, to, triesLeft = 5) {
   }
 }
 
+/** An interrupted run leaves a copy of the accounts. A younger one may still be in use. */
+async function removeAbandoned(parent) {
+  for (const name of await readdir(parent)) {
+    const path = join(parent, name);
+    if (name.startsWith(STAGING_PREFIX) && statSync(path).mtimeMs < Date.now() - DAY)
+      await remove(path);
+  }
+}
+
 /** Work is done in a folder of its own, so that a failure leaves nothing that looks finished. */
 async function inStagingFolder(parent, work) {
-  const staging = await mkdtemp(join(parent, '.unfinished-'));
+  await removeAbandoned(parent);
+  const staging = await mkdtemp(join(parent, STAGING_PREFIX));
   try {
     await work(staging);
   } finally {
@@ -94,6 +105,9 @@ function isSound(file) {
   }
 }
 
+const listsMedia = (file) =>
+  withSqlite(file, {}, (database) => database.prepare('SELECT 1 FROM media_files').get());
+
 /** SQLite leaves its write-ahead mode only when nobody else has the database open. */
 function isInUse(file) {
   try {
@@ -120,6 +134,11 @@ export async function restoreBackup(path, dataDir, { replace = false } = {}) {
       throw new OperatorError(`The backup ${backup} is damaged.`);
     const db = await openDatabase({ dataDir: staging });
     await startNewEpoch(db).finally(() => db.destroy());
+    if (listsMedia(databaseFile(staging)) && !existsSync(mediaFolder(backup))) {
+      throw new OperatorError(
+        `The folder ${mediaFolder(backup)} is missing. Put it back, or make an empty one to restore without the media.`,
+      );
+    }
     await mkdir(mediaFolder(staging));
     await copyMedia(backup, staging);
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import { readdirSync, truncateSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync, truncateSync, utimesSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
 import { DAY } from '../src/rules/time.js';
 import { createBackup, restoreBackup } from './backups.js';
-import { databaseFile, userMediaFolder } from './dataFolder.js';
+import { databaseFile, mediaFolder, userMediaFolder } from './dataFolder.js';
 import { fillAccount, PICTURE, PICTURE_ID, push } from './testing/fixtures.js';
 import { PASSWORD, startTestServer, temporaryFolder } from './testing/harness.js';
 
@@ -50,11 +50,12 @@ test('a restore changes nothing unasked, under a running server, or from a damag
   const replace = { replace: true };
   await assert.rejects(restoreBackup(path, server.dataDir), /Add --replace/);
   await assert.rejects(restoreBackup(path, server.dataDir, replace), /Stop the server/);
-  await assert.rejects(
-    restoreBackup(temporaryFolder(), server.dataDir, replace),
-    /There is no backup/,
-  );
+  for (const wrong of [temporaryFolder(), databaseFile(path)]) {
+    await assert.rejects(restoreBackup(wrong, server.dataDir, replace), /There is no backup/);
+  }
   await server.close();
+  rmSync(mediaFolder(path), { recursive: true });
+  await assert.rejects(restoreBackup(path, server.dataDir, replace), /media is missing/);
   for (const size of [50_000, 0]) {
     truncateSync(databaseFile(path), size);
     await assert.rejects(restoreBackup(path, server.dataDir, replace), /is damaged/);
@@ -83,4 +84,14 @@ test('a backup removes those that are 30 days old, and nothing else', async (t) 
     names.push(basename((await createBackup(dataDir, folder, Date.UTC(2030, 0) + day * DAY)).path));
   }
   assert.deepEqual(readdirSync(folder).sort(), ['a-note.txt', names[1], names[2]]);
+});
+
+test('a backup removes what an interrupted one left, and spares one that may be running', async (t) => {
+  const { dataDir } = await startTestServer(t);
+  const folder = temporaryFolder();
+  for (const name of ['.unfinished-old', '.unfinished-new']) mkdirSync(join(folder, name));
+  const earlier = new Date(Date.now() - 2 * DAY);
+  utimesSync(join(folder, '.unfinished-old'), earlier, earlier);
+  const { path } = await createBackup(dataDir, folder);
+  assert.deepEqual(readdirSync(folder).sort(), ['.unfinished-new', basename(path)]);
 });
