@@ -34,6 +34,14 @@ function readProxies(text) {
   return proxies.length > 0 && proxies;
 }
 
+/** As a browser sends it, whatever the letter case or the path of what was typed. */
+function readOrigin(text) {
+  if (/^https?:/i.test(text) && URL.canParse(text)) return new URL(text).origin;
+  throw new OperatorError(
+    'FLASHCARD_ALLOWED_ORIGINS takes origins, such as https://study.example.com.',
+  );
+}
+
 function readLogLevel(text) {
   if (LOG_LEVELS.includes(text)) return text;
   throw new OperatorError(`FLASHCARD_LOG_LEVEL takes one of ${LOG_LEVELS.join(', ')}.`);
@@ -47,7 +55,7 @@ export function readSettings({ data } = {}, env = process.env) {
     databaseUrl: env.DATABASE_URL || undefined,
     webRoot: env.FLASHCARD_WEB_ROOT || fileURLToPath(new URL('../dist', import.meta.url)),
     trustProxy: readProxies(env.FLASHCARD_TRUST_PROXY),
-    allowedOrigins: list(env.FLASHCARD_ALLOWED_ORIGINS),
+    allowedOrigins: list(env.FLASHCARD_ALLOWED_ORIGINS).map(readOrigin),
     mediaQuotaBytes: readMediaQuota(env.FLASHCARD_MEDIA_QUOTA_MB),
     logLevel: readLogLevel(env.FLASHCARD_LOG_LEVEL || 'warn'),
   };

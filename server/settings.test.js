@@ -15,6 +15,17 @@ test('proxies are addresses or ranges, and never everyone', () => {
   }
 });
 
+test('origins match as a browser sends them, and are never everyone', () => {
+  const originsOf = (text) => readSettings({}, { FLASHCARD_ALLOWED_ORIGINS: text }).allowedOrigins;
+  assert.deepEqual(originsOf('https://Study.example.com/, http://localhost:8081'), [
+    'https://study.example.com',
+    'http://localhost:8081',
+  ]);
+  for (const text of ['*', 'study.example.com', 'localhost:8081']) {
+    assert.throws(() => originsOf(text), { name: 'OperatorError' }, text);
+  }
+});
+
 test('an unknown log level is named', () => {
   assert.throws(
     () => readSettings({}, { FLASHCARD_LOG_LEVEL: 'loud' }),
