@@ -15,6 +15,11 @@ const UPLOADS_AT_ONCE = 4;
 const params = z.object({ id: z.string().regex(/^[0-9a-f-]{36}$/, 'invalid') });
 const storedFile = z.object({ id: z.string(), mimeType: z.string(), bytes: z.int() });
 
+const fileContent = (description) => ({
+  description,
+  content: { 'image/*': { schema: z.file() }, 'video/*': { schema: z.file() } },
+});
+
 async function uploadRoute(app, { filesOf }) {
   const running = new Set();
   app.removeAllContentTypeParsers();
@@ -25,8 +30,10 @@ async function uploadRoute(app, { filesOf }) {
     {
       decompress: false,
       schema: {
-        summary: 'Store the image or video that a synced item uses. The body is the file.',
+        summary: 'Store the image or video that a synced item uses',
         params,
+        consumes: ['application/octet-stream'],
+        body: z.unknown().describe('The file'),
         response: noContent,
       },
     },
@@ -65,7 +72,7 @@ export async function mediaRoutes(app) {
       schema: {
         summary: 'One of your files, whole or the part that a Range header names',
         params,
-        response: { 200: z.unknown().describe('The file') },
+        response: { 200: fileContent('The file'), 206: fileContent('The range of it') },
       },
       errorHandler(error, request, reply) {
         reply.removeHeader('content-type');

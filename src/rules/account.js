@@ -23,6 +23,9 @@ const atLeast = (limit) => [
   { error: 'tooShort', params: { limit } },
 ];
 
+// The OpenAPI document cannot see into a refinement.
+const lengths = ({ min, max }) => ({ minLength: min, maxLength: max });
+
 export const email = requiredText(ACCOUNT_LIMITS.emailLength).toLowerCase().regex(EMAIL, 'email');
 
 /** Spaces count in a password. Its Unicode form does not, since keyboards differ in that. */
@@ -35,12 +38,15 @@ const typedPassword = z
     params: { limit: ACCOUNT_LIMITS.password.max },
   });
 
-export const password = typedPassword.refine(...atLeast(ACCOUNT_LIMITS.password.min));
+export const password = typedPassword
+  .refine(...atLeast(ACCOUNT_LIMITS.password.min))
+  .meta(lengths(ACCOUNT_LIMITS.password));
 
 export const displayName = optionalText(ACCOUNT_LIMITS.displayName.max)
   .regex(VISIBLE, 'required')
   .refine(...atLeast(ACCOUNT_LIMITS.displayName.min))
-  .refine((text) => !CONTROLS.test(text), 'unstorable');
+  .refine((text) => !CONTROLS.test(text), 'unstorable')
+  .meta(lengths(ACCOUNT_LIMITS.displayName));
 
 export const ttsRate = z
   .number('required')
