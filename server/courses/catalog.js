@@ -11,6 +11,7 @@ const SUMMARY = [
   'premium',
   'published',
   'version',
+  'digest',
   'itemCount',
 ];
 

@@ -14,6 +14,7 @@ const summary = z.object({
   description: z.string(),
   premium: z.boolean(),
   version: z.int(),
+  digest: z.string().describe('Changes with the content, even if a restore repeats a version'),
   itemCount: z.int(),
 });
 

@@ -130,7 +130,7 @@ for (const [kind, start] of Object.entries(BACKENDS)) {
 
     test('gives a guest previews, and the items of free courses', async (t) => {
       const { guest, free, paid } = await setUp(t);
-      assert.equal(keysOf(free), 'description id itemCount premium subject title version');
+      assert.equal(keysOf(free), 'description digest id itemCount premium subject title version');
       const { preview, ...summary } = await guest.getCourse(paid.id);
       assert.deepEqual(summary, paid);
       assert.deepEqual(

@@ -5,7 +5,8 @@ import { findCollections } from './syncTables.js';
 /** The courses in a library. `version` is null until this device has the items. */
 export const listAddedCourses = (sql, ownerId) =>
   sql.all(
-    `SELECT course_id AS id, course_version AS version, title, description, premium
+    `SELECT course_id AS id, course_version AS version, course_digest AS digest,
+      title, description, premium
     FROM collections WHERE owner_id = ? AND source = 'course' AND deleted_at IS NULL`,
     [ownerId],
   );
@@ -47,12 +48,11 @@ export const saveCourseDetails = (sql, ownerId, { id, title, description, premiu
     [title, description, Number(premium), ownerId, courseCollectionId(id)],
   );
 
-export const setCourseVersion = (sql, ownerId, { id, version }) =>
-  sql.run('UPDATE collections SET course_version = ? WHERE owner_id = ? AND id = ?', [
-    version,
-    ownerId,
-    courseCollectionId(id),
-  ]);
+export const setCourseVersion = (sql, ownerId, { id, version, digest = null }) =>
+  sql.run(
+    'UPDATE collections SET course_version = ?, course_digest = ? WHERE owner_id = ? AND id = ?',
+    [version, digest, ownerId, courseCollectionId(id)],
+  );
 
 /** Removes a course's items and leaves its progress, which finds them again by their ids. */
 export const dropCourseItems = (sql, ownerId, courseId) =>

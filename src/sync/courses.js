@@ -63,7 +63,8 @@ export async function refreshCourses(library, api, options = {}) {
     if (changed && mayWrite()) {
       await scope.write((sql) => saveCourseDetails(sql, ownerId, course), FROM_SYNC);
     }
-    if (own.version === null || course.version !== own.version) {
+    const isOutdated = course.version !== own.version || (course.digest ?? null) !== own.digest;
+    if (own.version === null || isOutdated) {
       await fetchVersion(library, api, own.id, options);
     }
   }

@@ -82,6 +82,19 @@ test('a new version changes the items and details, and keeps progress', async (t
   );
 });
 
+test('a version number that a restored server uses again is fetched again, once', async (t) => {
+  const { server, phone } = await setUp(t);
+  await add(phone);
+  await learn(phone, 'uno');
+  await server.db.deleteFrom('courses').where('id', '=', course.id).execute();
+  const items = [{ ...course.items[0], prompt: 'uno, una' }];
+  assert.equal((await publishCourse(server.db, { ...course, items })).version, 1);
+
+  const fetches = t.mock.method(phone.api, 'getCourseItems').mock;
+  for (let round = 0; round < 2; round += 1) await refreshCourses(phone.library, phone.api);
+  assert.deepEqual([await learned(phone), fetches.callCount()], [['uno, una'], 1]);
+});
+
 test('a removed course starts afresh, even on a device that missed the removal', async (t) => {
   const { phone, tablet } = await setUp(t);
   await add(phone);

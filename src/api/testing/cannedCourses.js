@@ -9,6 +9,7 @@ const numbersIn = (language, course) => ({
   subject: 'Languages',
   description: 'The numbers from one to twelve.',
   version: 1,
+  digest: language,
   items: NUMBERS.en.split(' ').map((answer, index) => ({
     id: answer,
     prompt: NUMBERS[language].split(' ')[index],

@@ -1,5 +1,6 @@
 import library from './001-library.js';
 import media from './002-media.js';
+import courseDigest from './003-course-digest.js';
 
 // A migration's number is its place here. Once released, it never changes: add another.
-export const MIGRATIONS = [library, media];
+export const MIGRATIONS = [library, media, courseDigest];
