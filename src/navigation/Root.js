@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SpeechNotice } from '../components/speech/SpeechNotice.js';
 import { Toast } from '../components/Toast.js';
 import { StartUpScreen } from '../screens/StartUpScreen.js';
+import { freshenLibrary } from '../state/connection.js';
 import { speaker } from '../state/speech.js';
 import { useStartUp } from '../state/startUp.js';
 import { navigationColors } from '../styles/theme.js';
@@ -14,6 +15,11 @@ import { Stack } from './Stack.js';
 const theme = { ...DarkTheme, colors: navigationColors };
 
 preventAutoHideAsync();
+
+function onNavigate() {
+  speaker.dismissNotice();
+  freshenLibrary();
+}
 
 export function Root() {
   const { status, error } = useStartUp();
@@ -32,7 +38,7 @@ export function Root() {
           theme={theme}
           linking={linking}
           documentTitle={{ enabled: false }}
-          onStateChange={speaker.dismissNotice}
+          onStateChange={onNavigate}
         >
           <Stack />
         </NavigationContainer>

@@ -57,6 +57,8 @@ export async function catchUp() {
   await engine?.syncNow();
 }
 
+export const freshenLibrary = () => useConnection.getState().engine?.freshen();
+
 /** Catches up on coming back to the app and to the network. Called once, at start. */
 export function watchConnection() {
   AppState.addEventListener('change', (status) => status === 'active' && catchUp());
@@ -66,7 +68,7 @@ export function watchConnection() {
   useSettings.subscribe(({ speechRate }, before) => {
     if (speechRate === before.speechRate) return;
     clearTimeout(timer);
-    timer = setTimeout(refreshProfileQuietly, RATE_SETTLE_MS);
+    timer = setTimeout(catchUp, RATE_SETTLE_MS);
   });
 }
 

@@ -8,7 +8,12 @@ import { FROM_SYNC } from './exchanges.js';
 import { retryDelay } from './retryDelay.js';
 import { submitSessions, syncLibrary } from './syncLibrary.js';
 
-const DELAYS = { afterChange: 1000, firstRetry: 2000, longestRetry: 5 * MINUTE };
+const DELAYS = {
+  afterChange: 1000,
+  untilStale: 30_000,
+  firstRetry: 2000,
+  longestRetry: 5 * MINUTE,
+};
 
 /**
  * Keeps one library in step with the server, one round at a time, from now until `stop()`. A guest's
@@ -28,10 +33,15 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
   const { signal } = stopping;
   const holds = new Set();
   const withheld = new Set();
+  // Whether the server may have rows that this device lacks. A hold lets those come, because an
+  // answer that moved an outdated box would overwrite what another device has earned.
+  let isBehind = false;
   const mayContinue = () => !signal.aborted && holds.size === 0;
+  const mayExchange = () => mayContinue() || (isBehind && !signal.aborted);
   const publish = (state) => signal.aborted || store.setState(state);
   const onProgress = (progress) => publish({ progress });
-  const context = { library, api, recoveredTitle, signal, mayContinue, onProgress };
+  const onReply = ({ cursor, latest }) => (isBehind = cursor < latest);
+  const context = { library, api, recoveredTitle, signal, mayContinue, onProgress, onReply };
   const courseOptions = { signal, mayWrite: mayContinue, withheld };
 
   let wanted = false;
@@ -41,6 +51,7 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
   let timer = null;
   let changeWaits = false;
   let failures = 0;
+  let lastRoundAt = 0;
 
   const readQueue = () =>
     scope.read(async (sql) => ({
@@ -56,7 +67,7 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
       if (isThorough && queue.refusedCount > 0 && mayContinue()) {
         await scope.write((sql) => requeueRefused(sql, ownerId), FROM_SYNC);
       }
-      await syncLibrary(context);
+      await syncLibrary({ ...context, mayContinue: mayExchange });
       await submitSessions(context);
     }
     if (isThorough) await refreshCourses(library, api, courseOptions);
@@ -82,6 +93,7 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
       retryLater(failure);
       failures += 1;
     }
+    lastRoundAt = library.clock.device();
     if (error || !mayContinue()) thorough ||= isThorough;
     if (!mayContinue()) wanted = true;
     const status = error ? (error === 'offline' ? 'offline' : 'failed') : 'idle';
@@ -98,7 +110,7 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
 
   function start() {
     wanted = true;
-    if (mayContinue()) running ??= runRounds();
+    if (mayExchange()) running ??= runRounds();
     return running ?? Promise.resolve();
   }
 
@@ -111,9 +123,17 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
 
   /** Resolves once the round is over, or at once while held. A failure shows in the store. */
   function syncNow() {
-    thorough = true;
+    thorough = isBehind = true;
     failures = 0;
     return start();
+  }
+
+  /** Asks what other devices have done, unless it has just heard. */
+  function freshen() {
+    const isFresh = Math.abs(library.clock.device() - lastRoundAt) < delays.untilStale;
+    if (isFresh || running || !mayContinue()) return;
+    isBehind = true;
+    start();
   }
 
   syncNow();
@@ -121,9 +141,11 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
   return {
     store,
     syncNow,
+    freshen,
 
-    /** Sends and changes nothing new until the function that it gives is called. */
+    /** Catches up, and then sends and changes nothing until the function that it gives is called. */
     hold() {
+      freshen();
       const token = {};
       holds.add(token);
       return () => {

@@ -12,12 +12,13 @@ import {
 } from '../storage/testing/testLibrary.js';
 import { addCourse } from './courses.js';
 import { createSyncEngine } from './createSyncEngine.js';
+import { syncLibrary } from './syncLibrary.js';
 
 const COURSE = 'italian-numbers';
 
 /** An engine on the fake backend, which has finished its first round. Timers are simulated. */
 async function setUp(t, { guest = false } = {}) {
-  t.mock.timers.enable({ apis: ['setTimeout'] });
+  t.mock.timers.enable({ apis: ['setTimeout', 'Date'], now: Date.now() });
   const backend = createFakeBackend();
   const form = { email: 'ada@example.com', password: 'correct horse', displayName: 'Ada' };
   const { token, account } = await backend.createApi().signUp(form);
@@ -41,7 +42,27 @@ async function setUp(t, { guest = false } = {}) {
   const firstCalls = await pass();
   const edit = () => library.items.add(collectionId, testItem('nuovo', 'new'));
   const state = engine.store.getState;
-  return { backend, engineApi, library, connection, engine, pass, firstCalls, edit, state };
+
+  /** Has another device of the account do `work(library)`, and sync it. */
+  async function elsewhere(work) {
+    const context = { ...(await testLibrary({ ownerId: account.id })), api };
+    await syncLibrary(context);
+    await work(context.library);
+    await syncLibrary(context);
+  }
+  return {
+    elsewhere,
+    collectionId,
+    backend,
+    engineApi,
+    library,
+    connection,
+    engine,
+    pass,
+    firstCalls,
+    edit,
+    state,
+  };
 }
 
 async function studyCourse(library, result = {}) {
@@ -104,6 +125,36 @@ test('a held session costs one sync request, and its score is submitted once', a
   assert.deepEqual(await pass(MINUTE), []);
   assert.equal(state().pending, 0);
   assert.equal((await library.sessions.get(id)).submitted, true);
+});
+
+test('a session on a device that was left open builds on the boxes earned elsewhere', async (t) => {
+  const { elsewhere, collectionId, library, engine, pass } = await setUp(t);
+  const { id } = await library.items.last(collectionId);
+  await elsewhere((other) => other.progress.recordAnswer(id, true));
+  await pass(MINUTE);
+
+  const release = engine.hold();
+  assert.deepEqual(await pass(), ['sync']);
+  assert.equal((await library.progress.recordAnswer(id, true)).after.box, 2);
+  assert.deepEqual(await pass(MINUTE), []);
+  engine.freshen();
+  release();
+  engine.freshen();
+  assert.deepEqual(await pass(), ['sync']);
+});
+
+test('a session does not stop a download of several pages', async (t) => {
+  const { engineApi, engine, pass } = await setUp(t);
+  const { sync } = engineApi;
+  let pagesLeft = 3;
+  engineApi.sync = async (body) => {
+    const reply = await sync(body);
+    return { ...reply, latest: reply.cursor + (pagesLeft -= 1) };
+  };
+  engine.syncNow();
+  engine.hold();
+  for (let step = 0; step < 6; step += 1) await pass(1);
+  assert.equal(pagesLeft, 0);
 });
 
 test('a score stays queued while offline, and leaves the queue when refused', async (t) => {

@@ -88,6 +88,7 @@ export async function* exchanges(context) {
     const expected = anticipate(api, request, ahead);
     const answer = await flight;
     const { reply } = answer;
+    context.onReply?.(reply);
 
     flight = null;
     if (leavesWork(reply, ahead) && !mayChangeQueue(reply) && mayContinue()) {
