@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useAction } from '../state/useAction.js';
 import { Button } from './Button.js';
 import { ConfirmDialog } from './Dialog.js';
-import { ErrorNotice } from './Notice.js';
 
 /** Asks, runs `onDelete`, and keeps the question open with the reason if that fails. */
 export function DeleteButton({ label, title, message, confirmLabel, onDelete, onDone }) {
@@ -27,11 +26,10 @@ export function DeleteButton({ label, title, message, confirmLabel, onDelete, on
           message={message}
           confirmLabel={confirmLabel}
           busy={deletion.busy}
+          error={deletion.error}
           onConfirm={deletion.run}
           onCancel={() => setAsking(false)}
-        >
-          <ErrorNotice error={deletion.error} />
-        </ConfirmDialog>
+        />
       )}
     </>
   );

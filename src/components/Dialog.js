@@ -8,12 +8,14 @@ import { layout } from '../styles/layout.js';
 import { AppText } from './AppText.js';
 import { Button, IconButton } from './Button.js';
 import { FormScroll } from './FormScroll.js';
+import { ErrorNotice } from './Notice.js';
 
 /**
  * Shown for as long as it is mounted. React Native's Modal traps the focus and turns Escape and
- * Android's back button into `onClose`. A `tall` dialog brings its own list.
+ * Android's back button into `onClose`. A `tall` dialog brings its own list. An `error` stays in view
+ * wherever the rest is scrolled to.
  */
-export function Dialog({ title, onClose, actions, tall = false, children }) {
+export function Dialog({ title, onClose, actions, error, tall = false, children }) {
   const { t } = useTranslation();
   const { isShort } = useWindowShape();
   const givesWay = useKeyboardShown() && isShort && layout.hidden;
@@ -50,6 +52,7 @@ export function Dialog({ title, onClose, actions, tall = false, children }) {
                   {children}
                 </FormScroll>
               )}
+              <ErrorNotice error={error} />
               {actions && <View style={[styles.actions, givesWay]}>{actions}</View>}
             </View>
           </SafeAreaView>
@@ -61,7 +64,7 @@ export function Dialog({ title, onClose, actions, tall = false, children }) {
 
 /** While `busy` it cannot be left, since the action would happen all the same. */
 export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, children, ...props }) {
-  const { kind = 'danger', busy, onConfirm, onCancel, onClose = onCancel } = props;
+  const { kind = 'danger', busy, error, onConfirm, onCancel, onClose = onCancel } = props;
   const { t } = useTranslation();
   const actions = (
     <>
@@ -75,7 +78,7 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, child
     </>
   );
   return (
-    <Dialog title={title} onClose={() => busy || onClose()} actions={actions}>
+    <Dialog title={title} onClose={() => busy || onClose()} actions={actions} error={error}>
       {message && <AppText>{message}</AppText>}
       {children}
     </Dialog>

@@ -5,7 +5,6 @@ import { PRINTS_TO_FILE, usePrint } from '../state/useExport.js';
 import { AppText } from './AppText.js';
 import { Segments } from './Choice.js';
 import { ConfirmDialog } from './Dialog.js';
-import { ErrorNotice } from './Notice.js';
 import { OptionField } from './OptionField.js';
 
 const localPaper = () => paperFor(new Intl.DateTimeFormat().resolvedOptions().locale);
@@ -24,6 +23,7 @@ export function PrintDialog({ collection, onClose }) {
       title={t('decks.print.title')}
       confirmLabel={t(PRINTS_TO_FILE ? 'decks.print.share' : 'decks.print.start')}
       busy={printing.busy}
+      error={printing.error}
       onCancel={onClose}
       onConfirm={() => printing.run({ ...batch, paper })}
     >
@@ -51,7 +51,6 @@ export function PrintDialog({ collection, onClose }) {
           onChange={setPaper}
         />
       )}
-      <ErrorNotice error={printing.error} />
     </ConfirmDialog>
   );
 }

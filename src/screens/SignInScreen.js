@@ -76,13 +76,12 @@ export function SignInScreen({ navigation, route }) {
           confirmLabel={t('account.adopt')}
           cancelLabel={t('account.leave')}
           busy={answer.busy}
+          error={answer.error}
           onConfirm={() => answer.run(true)}
           onCancel={() => answer.run(false)}
           // Back or Escape is no answer, and the question would not come again.
           onClose={() => {}}
-        >
-          <ErrorNotice error={answer.error} />
-        </ConfirmDialog>
+        />
       )}
     </Screen>
   );

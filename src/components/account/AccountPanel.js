@@ -22,7 +22,12 @@ import { SignInBanner, SyncDetails } from './SyncStatus.js';
 function DisplayName({ displayName }) {
   const { t } = useTranslation();
   const form = useForm(accountChanges, { displayName });
-  const saving = useAction(rename, { onDone: () => showToast(t('account.nameSaved')) });
+  const saving = useAction(rename, {
+    onDone(_, saved) {
+      form.reset(saved);
+      showToast(t('account.nameSaved'));
+    },
+  });
   const save = () => form.submit(saving.run);
   return (
     <>

@@ -5,7 +5,6 @@ import { showToast } from '../../state/toast.js';
 import { useAction } from '../../state/useAction.js';
 import { useForm } from '../../state/useForm.js';
 import { ConfirmDialog } from '../Dialog.js';
-import { ErrorNotice } from '../Notice.js';
 import { PasswordField } from './PasswordField.js';
 
 export function PasswordDialog({ onClose }) {
@@ -25,17 +24,22 @@ export function PasswordDialog({ onClose }) {
       message={t('account.changePasswordMessage')}
       confirmLabel={t('common.save')}
       busy={change.busy}
+      error={change.error}
       onConfirm={submit}
       onCancel={onClose}
     >
-      <PasswordField label={t('account.currentPassword')} {...form.field('currentPassword')} />
+      <PasswordField
+        label={t('account.currentPassword')}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.focus('newPassword')}
+        {...form.field('currentPassword')}
+      />
       <PasswordField
         isNew
         label={t('account.newPassword')}
         onSubmitEditing={submit}
         {...form.field('newPassword')}
       />
-      <ErrorNotice error={change.error} />
     </ConfirmDialog>
   );
 }

@@ -5,7 +5,6 @@ import { showToast } from '../../state/toast.js';
 import { useAction } from '../../state/useAction.js';
 import { ConfirmDialog } from '../Dialog.js';
 import { LanguageField } from '../LanguageField.js';
-import { ErrorNotice } from '../Notice.js';
 
 /** Sets both languages on every item of a collection, starting from those of `sample`. */
 export function LanguagesDialog({ collection, sample, onClose }) {
@@ -29,12 +28,12 @@ export function LanguagesDialog({ collection, sample, onClose }) {
       message={t('languages.setAllMessage', { count: collection.figures.itemCount })}
       confirmLabel={t('languages.apply')}
       busy={apply.busy}
+      error={apply.error}
       onConfirm={apply.run}
       onCancel={onClose}
     >
       <LanguageField label={t('item.promptLang')} value={promptLang} onChange={setPromptLang} />
       <LanguageField label={t('item.answerLang')} value={answerLang} onChange={setAnswerLang} />
-      <ErrorNotice error={apply.error} />
     </ConfirmDialog>
   );
 }
