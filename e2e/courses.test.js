@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { describeApp } from './support/app.js';
+import { queryDevice } from './support/deviceDatabase.js';
 import {
   addCourse,
   button,
@@ -8,6 +9,7 @@ import {
   eventually,
   field,
   mastery,
+  masteryBar,
   modeButton,
   openTab,
   press,
@@ -49,6 +51,26 @@ describeApp('Courses and leaderboards', (app) => {
     await modeButton(page, ITALIAN).waitFor();
     await openTab(page, 'Leaderboards');
     await see(page, 'Sign in to see how you rank');
+  });
+
+  test('a slow download adds the course and leaves the learner where they have gone', async (t) => {
+    const page = await app.visit(t);
+    const download = new Promise((resolve) =>
+      page.route('**/api/courses/italian-*/items', resolve),
+    );
+    await enterAsGuest(page);
+    await openTab(page, 'Courses');
+    await modeButton(page, ITALIAN).click();
+    await see(page, 'Preview');
+    await page.reload();
+    await press(page, 'Add to my library');
+    await press(page, 'Back');
+    await modeButton(page, 'French for beginners').click();
+    await (await download).continue();
+    await eventually(async () => (await queryDevice(page, 'SELECT id FROM items')).length, 92);
+    await press(page, 'Add to my library');
+    await masteryBar(page).waitFor();
+    assert.match(page.url(), /course-french-beginners$/);
   });
 
   test('Acceptance check 12: a finished course session is on the weekly board', async (t) => {

@@ -32,6 +32,12 @@ function withCollectionBelow(state) {
   return { ...state, routes, index: routes.length - 1 };
 }
 
+function withCoursesBelow(state) {
+  const top = state?.routes.at(-1);
+  if (top?.name !== 'Course') return state;
+  return { ...state, routes: [{ name: 'Tabs', state: { routes: [{ name: 'Courses' }] } }, top] };
+}
+
 /** Until somebody is studying, every address but those of the two forms leads to Welcome. */
 function withWelcomeBelow(state) {
   const forms = state?.routes.filter(({ name }) => name === 'SignIn' || name === 'SignUp') ?? [];
@@ -43,6 +49,8 @@ export const linking = {
   config,
   getStateFromPath: (path, options) => {
     const state = getStateFromPath(path, options);
-    return currentLibrary() ? withCollectionBelow(state) : withWelcomeBelow(state);
+    return currentLibrary()
+      ? withCoursesBelow(withCollectionBelow(state))
+      : withWelcomeBelow(state);
   },
 };

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { Refusal } from '../rules/Refusal.js';
+import { slug } from '../rules/submissions.js';
 import { addCourse } from '../sync/courses.js';
 import { offerPlan, requirePlan, usePlanAction } from './access.js';
 import { currentApi } from './api.js';
@@ -27,9 +29,10 @@ export function useCourses() {
 
 /** A course with its preview, or from the cached list without one. */
 export function useCourse(courseId) {
-  const { data, error, refetch } = useServerQuery(['course', courseId], (api) =>
-    api.getCourse(courseId),
-  );
+  const { data, error, refetch } = useServerQuery(['course', courseId], async (api) => {
+    if (!slug.safeParse(courseId).success) throw new Refusal('notFound');
+    return api.getCourse(courseId);
+  });
   const cached = useCourseCache((cache) => cache.courses?.find(({ id }) => id === courseId));
   return { course: data ?? (error?.code === 'notFound' ? undefined : cached), error, refetch };
 }
@@ -56,6 +59,10 @@ export function useAddCourse(course) {
       if (course.premium) await refreshProfile();
       return addCourse(currentLibrary(), currentApi(), course.id);
     },
-    { onDone: (collectionId) => navigation.replace('Collection', { collectionId }) },
+    // A slow download must not take over whatever the learner has opened since.
+    {
+      onDone: (collectionId) =>
+        navigation.isFocused() && navigation.replace('Collection', { collectionId }),
+    },
   );
 }
