@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { httpClient } from '../server/testing/harness.js';
+import { runProgram } from '../server/testing/serverProcess.js';
 import { describeApp } from './support/app.js';
 import { queryDevice } from './support/deviceDatabase.js';
 import {
   addItem,
   button,
+  completeSignUp,
   createCollection,
   enterAsGuest,
   eventually,
@@ -32,6 +35,12 @@ async function signOut(page) {
 }
 
 describeApp('Accounts and sync', (app) => {
+  async function deleteOnServer(body) {
+    const { request } = httpClient(app.server.url);
+    const { token } = (await request('POST', '/api/auth/sign-in', { body })).body;
+    await request('DELETE', '/api/account', { token });
+  }
+
   test('Acceptance check 9: two items made offline sync on reconnect, to a second browser', async (t) => {
     const phone = await app.visit(t);
     const account = await signUp(phone);
@@ -183,6 +192,44 @@ describeApp('Accounts and sync', (app) => {
     await press(page, 'Remove');
     await button(page, 'Continue as guest').waitFor();
     assert.deepEqual(await queryDevice(page, 'SELECT id FROM collections'), []);
+  });
+
+  test('a signed-out library is offered to its email after a restore, and not after a deletion', async (t) => {
+    const page = await app.visit(t);
+    const account = await signUp(page);
+    await createCollection(page, 'Diary');
+    await addItem(page, 'uno', 'one');
+    await allSynced(page, 1);
+    await press(page, 'Back');
+    await signOut(page);
+    await deleteOnServer(account);
+
+    await signUp(page, account);
+    await see(page, 'No collections yet');
+    await signOut(page);
+    await runProgram(['new-epoch'], app.server);
+    await signIn(page, account);
+    await press(page, 'Bring them along');
+    await modeButton(page, 'Diary').waitFor();
+  });
+
+  test('deleting an account that is already gone says so, and the next finds clean tabs', async (t) => {
+    const page = await app.visit(t);
+    const account = await signUp(page);
+    await openTab(page, 'Profile');
+    await see(page, 'Up to date');
+    await field(page, 'Redeem referral code').fill('SECRET');
+    await press(page, 'Delete account');
+    await deleteOnServer(account);
+    await press(page, 'Delete');
+    await see(page, 'the account may be deleted already');
+
+    await press(page, 'Sign in');
+    await press(page, 'Create an account');
+    const { email } = await completeSignUp(page);
+    await see(page, email);
+    assert.equal(await field(page, 'Redeem referral code').inputValue(), '');
+    assert.equal(await page.getByText('may be deleted already').count(), 0);
   });
 
   test('a tab that was waiting does not undo a sign-out', async (t) => {

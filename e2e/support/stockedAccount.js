@@ -3,7 +3,7 @@ import { addCollection } from '../../src/storage/testing/testLibrary.js';
 import { testDevice } from '../../src/sync/testing/testDevice.js';
 import { newAccount } from './learner.js';
 
-/** An account to which another device has synced "Deck 1" to "Deck <count>", each of `items`. */
+/** An account to which its `device` has synced "Deck 1" to "Deck <count>", each of `items`. */
 export async function accountWithDecks(server, count, items) {
   const account = newAccount();
   let time = Date.now() - count * 1000;
@@ -13,5 +13,5 @@ export async function accountWithDecks(server, count, items) {
     await addCollection(device.library, items, `Deck ${deck}`);
   }
   await device.sync();
-  return account;
+  return { ...account, device };
 }

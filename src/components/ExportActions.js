@@ -1,13 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsLibraryPartial } from '../state/collections.js';
 import { useExport } from '../state/useExport.js';
 import { Button } from './Button.js';
+import { ConfirmDialog } from './Dialog.js';
 import { PrintDialog } from './PrintDialog.js';
 
 export function ExportActions({ collection }) {
   const { t } = useTranslation();
   const exporting = useExport(collection);
   const [isPrinting, setPrinting] = useState(false);
+  const [isAsking, setAsking] = useState(false);
+  const isPartial = useIsLibraryPartial();
   const isEmpty = collection.figures.itemCount === 0;
   return (
     <>
@@ -17,7 +21,7 @@ export function ExportActions({ collection }) {
         label={t('decks.export')}
         disabled={isEmpty}
         busy={exporting.busy}
-        onPress={exporting.run}
+        onPress={isPartial ? () => setAsking(true) : exporting.run}
       />
       <Button
         kind="outline"
@@ -26,6 +30,17 @@ export function ExportActions({ collection }) {
         disabled={isEmpty}
         onPress={() => setPrinting(true)}
       />
+      {isAsking && (
+        <ConfirmDialog
+          kind="primary"
+          title={t('sync.exportPartialTitle')}
+          message={t('sync.exportPartialMessage')}
+          confirmLabel={t('sync.exportPartial')}
+          onCancel={() => setAsking(false)}
+          busy={exporting.busy}
+          onConfirm={() => exporting.run().then(() => setAsking(false))}
+        />
+      )}
       {isPrinting && !isEmpty && (
         <PrintDialog collection={collection} onClose={() => setPrinting(false)} />
       )}

@@ -8,6 +8,7 @@ import { StartUpScreen } from '../screens/StartUpScreen.js';
 import { freshenLibrary } from '../state/connection.js';
 import { speaker } from '../state/speech.js';
 import { useStartUp } from '../state/startUp.js';
+import { dismissError } from '../state/toast.js';
 import { navigationColors } from '../styles/theme.js';
 import { linking } from './links.js';
 import { Stack } from './Stack.js';
@@ -18,6 +19,7 @@ preventAutoHideAsync();
 
 function onNavigate() {
   speaker.dismissNotice();
+  dismissError();
   freshenLibrary();
 }
 

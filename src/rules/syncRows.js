@@ -87,3 +87,7 @@ export const stageOf = ({ generation, deletedAt }) => generation * 2 + (deletedA
 
 /** The generation in which a course is added, given the row that it already has, if any. */
 export const generationToAdd = (existing) => (existing ? Math.ceil(stageOf(existing) / 2) : 0);
+
+/** Whether this is a course that another device added, and whose items have not been fetched. */
+export const awaitsItems = ({ source, courseVersion }) =>
+  source === 'course' && courseVersion === null;

@@ -10,6 +10,7 @@ import { TextField } from '../components/TextField.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { collectionContent } from '../rules/validation.js';
 import { requireAccess, requireCollection, usePlanAction } from '../state/access.js';
+import { useIsLibraryPartial } from '../state/collections.js';
 import { currentLibrary } from '../state/library.js';
 import { useDiscardGuard } from '../state/useDiscardGuard.js';
 import { useForm } from '../state/useForm.js';
@@ -23,6 +24,7 @@ function CollectionForm({ navigation, collection: { id, title, description } }) 
   const { t } = useTranslation();
   const form = useForm(collectionContent, { title, description });
   const guard = useDiscardGuard(form.isDirty);
+  const isPartial = useIsLibraryPartial();
   const saving = usePlanAction(
     async (content) => {
       if (id) return currentLibrary().collections.update(id, form.changesIn(content));
@@ -70,7 +72,7 @@ function CollectionForm({ navigation, collection: { id, title, description } }) 
         <DeleteButton
           label={t('collection.delete')}
           title={t('collection.deleteTitle', { title })}
-          message={t('collection.deleteMessage')}
+          message={t(isPartial ? 'collection.deletePartialMessage' : 'collection.deleteMessage')}
           confirmLabel={t('common.delete')}
           onDelete={() => currentLibrary().collections.remove(id)}
           onDone={() => {

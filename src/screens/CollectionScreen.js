@@ -1,8 +1,10 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View } from 'react-native';
+import { SyncProgress } from '../components/account/SyncStatus.js';
 import { AppText } from '../components/AppText.js';
 import { Button, IconButton } from '../components/Button.js';
+import { CollectionGone } from '../components/collection/CollectionGone.js';
 import { CollectionTools } from '../components/collection/CollectionTools.js';
 import { ItemRow } from '../components/collection/ItemRow.js';
 import { MasteryPanel } from '../components/collection/MasteryPanel.js';
@@ -13,23 +15,26 @@ import { SearchField } from '../components/TextField.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { MODE_VIEWS } from '../modes/registry.js';
 import { missingTier } from '../rules/plans.js';
-import { Refusal } from '../rules/Refusal.js';
+import { awaitsItems } from '../rules/syncRows.js';
 import { useGuardedNavigate } from '../state/access.js';
-import { useCollection, useItemList } from '../state/collections.js';
+import { useCollection, useIsLibraryPartial, useItemList } from '../state/collections.js';
 import { usePlan } from '../state/plan.js';
 import { useWindowShape } from '../state/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Collection.styles.js';
 import { space } from '../styles/theme.js';
 
-function Overview({ collection, isLocked, hasMastery, onLayout, ...due }) {
+function Overview({ collection, isLocked, isPartial, hasMastery, onLayout, ...due }) {
   const { t } = useTranslation();
   const { description, source, figures } = collection;
   return (
     <View style={layout.stack} onLayout={onLayout}>
       {description !== '' && <AppText tone="muted">{description}</AppText>}
       {isLocked && <Notice message={t('collection.premiumLocked')} />}
-      {!isLocked && figures.itemCount === 0 && <Notice message={t(`collection.empty.${source}`)} />}
+      {isPartial && <SyncProgress />}
+      {!isLocked && !isPartial && figures.itemCount === 0 && (
+        <Notice message={t(`collection.empty.${source}`)} />
+      )}
       {hasMastery && <MasteryPanel figures={figures} />}
       <ModePicker collection={collection} modes={MODE_VIEWS} {...due} />
     </View>
@@ -39,6 +44,7 @@ function Overview({ collection, isLocked, hasMastery, onLayout, ...due }) {
 export function CollectionScreen({ route }) {
   const { t } = useTranslation();
   const { collectionId } = route.params;
+  const isPartial = useIsLibraryPartial();
   const { data: collection, error, refetch } = useCollection(collectionId);
   const list = useItemList(collectionId);
   const { isWide, height } = useWindowShape();
@@ -53,7 +59,7 @@ export function CollectionScreen({ route }) {
     [open, collectionId],
   );
 
-  if (collection === null) return <Unavailable error={new Refusal('collectionGone')} />;
+  if (collection === null) return <CollectionGone />;
   if (!collection) return <Unavailable error={error} onRetry={refetch} />;
 
   const isOwn = collection.source === 'own';
@@ -64,7 +70,8 @@ export function CollectionScreen({ route }) {
     <Overview
       collection={collection}
       isLocked={isLocked}
-      hasMastery={!isWide}
+      isPartial={isPartial}
+      hasMastery={!isWide && !awaitsItems(collection)}
       dueOnly={dueOnly}
       onDueOnly={setDueOnly}
       onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}
@@ -91,11 +98,13 @@ export function CollectionScreen({ route }) {
   );
   const listHeader = (
     <View style={styles.listHeader}>
-      {isWide && <MasteryPanel figures={collection.figures} />}
+      {isWide && !awaitsItems(collection) && <MasteryPanel figures={collection.figures} />}
       {isWide ? addButtons : overview}
       <View style={layout.tightStack}>
         <AppText variant="heading" level={2}>
-          {t('common.items', { count: itemCount })}
+          {awaitsItems(collection)
+            ? t('home.notDownloaded')
+            : t('common.items', { count: itemCount })}
         </AppText>
         <CollectionTools collection={collection} />
         {itemCount > 0 && !isLocked && (

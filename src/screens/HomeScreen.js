@@ -11,7 +11,7 @@ import { Screen } from '../components/Screen.js';
 import { SearchField } from '../components/TextField.js';
 import { withTitleMatching } from '../rules/text.js';
 import { useGuardedNavigate } from '../state/access.js';
-import { useCollections } from '../state/collections.js';
+import { useCollections, useIsLibraryPartial } from '../state/collections.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Home.styles.js';
 
@@ -25,6 +25,7 @@ const lastStudied = (collections) =>
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { data: collections, error, refetch } = useCollections();
+  const isPartial = useIsLibraryPartial();
   const open = useGuardedNavigate();
   const [search, setSearch] = useState('');
   // Left out during a search, so that the matches have room above the keyboard.
@@ -34,23 +35,24 @@ export function HomeScreen({ navigation }) {
     [navigation],
   );
 
-  const nothingListed = search ? (
-    <AppText role="status" tone="muted">
-      {t('home.noMatch')}
-    </AppText>
-  ) : (
-    <EmptyState icon="cards-outline" message={t('home.empty')}>
-      <Button
-        kind="secondary"
-        label={t('home.browse')}
-        onPress={() => navigation.navigate('Courses')}
-      />
-    </EmptyState>
-  );
+  const nothingListed =
+    search || isPartial ? (
+      <AppText role="status" tone="muted">
+        {t(search ? 'home.noMatch' : 'home.arriving')}
+      </AppText>
+    ) : (
+      <EmptyState icon="cards-outline" message={t('home.empty')}>
+        <Button
+          kind="secondary"
+          label={t('home.browse')}
+          onPress={() => navigation.navigate('Courses')}
+        />
+      </EmptyState>
+    );
   const list = {
     data: collections && withTitleMatching(collections, search),
     renderItem: ({ item }) => <CollectionTile collection={item} onOpen={openCollection} />,
-    ListEmptyComponent: collections && nothingListed,
+    ListEmptyComponent: collections && isPartial !== undefined ? nothingListed : null,
     // On a narrow screen each pair wraps into one column.
     numColumns: 2,
     columnWrapperStyle: [styles.grid, styles.gridRow],

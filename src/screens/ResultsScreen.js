@@ -56,8 +56,7 @@ function Missed({ missed }) {
 
 export function ResultsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { recordId } = route.params;
-  const { data: record, error } = useResults(recordId);
+  const { data: record, error } = useResults(route.params);
   const playAgain = useStartStudy({ replace: true });
   const { isShort } = useWindowShape();
   if (!record) return <Unavailable error={record === null ? new Refusal('resultsGone') : error} />;

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { MODES } from '../rules/modes.js';
 import { missingTier } from '../rules/plans.js';
 import { Refusal } from '../rules/Refusal.js';
+import { awaitsItems } from '../rules/syncRows.js';
+import { catchUp } from './connection.js';
 import { currentLibrary } from './library.js';
 import { currentPlan } from './plan.js';
-import { dismissGoodNews, showError } from './toast.js';
+import { dismissError, dismissGoodNews, showError } from './toast.js';
 import { useAction } from './useAction.js';
 
 /** Refuses with `needsPlan` unless the plan allows a request of rules/plans.js. */
@@ -19,6 +21,15 @@ export async function requireCollection(library, collectionId) {
   const collection = await library.collections.get(collectionId);
   if (!collection) throw new Refusal('collectionGone');
   return collection;
+}
+
+/** Refuses what the plan locks. Straight after a purchase, a course's items have still to be fetched. */
+export async function requireReadable(library, collection) {
+  requirePlan({ action: 'read', collection });
+  if (!awaitsItems(collection)) return;
+  await catchUp();
+  if (awaitsItems(await requireCollection(library, collection.id)))
+    throw new Refusal('notDownloaded');
 }
 
 /** What opening each of these screens amounts to, from its params. */
@@ -37,6 +48,7 @@ export async function requireAccess(screen, params = {}) {
   }
   const collection = await requireCollection(library, params.collectionId);
   if (action === 'edit' && collection.source !== 'own') throw new Refusal('readOnly');
+  if (action === 'read') return requireReadable(library, collection);
   if (action !== 'manage') requirePlan({ action, collection });
 }
 
@@ -61,7 +73,10 @@ export function offerPlan(open, error, carryOn) {
 export function usePlanAction(action, { onDone } = {}) {
   const navigation = useNavigation();
   const planAction = useAction(action, {
-    onDone,
+    onDone(...values) {
+      dismissError();
+      onDone?.(...values);
+    },
     onError(error, ...values) {
       const carryOn = () => planAction.run(...values);
       if (!offerPlan(navigation.navigate, error, carryOn)) showError(error);

@@ -2,6 +2,8 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { MINUTE } from '../rules/time.js';
 import { canFormOptions } from '../session/deal.js';
+import { GUEST } from '../storage/library.js';
+import { isDownloaded } from '../storage/syncQueue.js';
 import { useLibraryQuery } from './queries.js';
 
 const FIRST_ROWS = 30;
@@ -11,6 +13,14 @@ const FIGURES = { follows: 'progress', refetchInterval: MINUTE };
 
 export const useCollections = () =>
   useLibraryQuery(['collections'], (library) => library.collections.list(), FIGURES);
+
+/** Whether some of the account's rows have yet to reach this device; undefined until it is known. */
+export const useIsLibraryPartial = () =>
+  useLibraryQuery(
+    ['isPartial'],
+    async ({ ownerId, scope }) =>
+      ownerId !== GUEST && !(await scope.read((sql) => isDownloaded(sql, ownerId))),
+  ).data;
 
 /** The collection with its `figures`; null when it does not exist. */
 export const useCollection = (id) =>

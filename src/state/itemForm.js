@@ -1,8 +1,10 @@
+import { i18n } from '../locales/i18n.js';
 import { LIMITS } from '../rules/limits.js';
 import { Refusal } from '../rules/Refusal.js';
 import { itemContent } from '../rules/validation.js';
 import { requireAccess, usePlanAction } from './access.js';
 import { useLibrary } from './library.js';
+import { showToast } from './toast.js';
 import { useForm } from './useForm.js';
 
 const DEFAULT_LANGUAGE = 'en';
@@ -47,20 +49,33 @@ export async function loadItem(library, { collectionId, itemId }) {
   return item;
 }
 
+/** What was typed is kept even if another device has deleted its item or its collection meanwhile. */
+async function saveItem(library, { collectionId, itemId }, input, changes) {
+  try {
+    await requireAccess('ItemEditor', { collectionId });
+    if (itemId && (await library.items.get(itemId))) await library.items.update(itemId, changes);
+    else await library.items.add(collectionId, input);
+    return { isRecovered: false };
+  } catch (error) {
+    if (error.code !== 'collectionGone') throw error;
+    await library.items.addRecovered(i18n.t('sync.recoveredTitle'), input);
+    return { isRecovered: true };
+  }
+}
+
 export function useItemForm(collectionId, item, { onSaved }) {
   const library = useLibrary();
   const form = useForm(itemContent, toValues(item), toInput);
 
   const saving = usePlanAction(
-    async (content) => {
-      await requireAccess('ItemEditor', { collectionId });
+    (content) => {
       const input = { ...content, mediaType: form.values.mediaType, mediaId: form.values.mediaId };
-      return item.id
-        ? library.items.update(item.id, form.changesIn(input))
-        : library.items.add(collectionId, input);
+      return saveItem(library, { collectionId, itemId: item.id }, input, form.changesIn(input));
     },
     {
-      onDone(_, content, { addAnother }) {
+      onDone({ isRecovered }, content, options) {
+        const addAnother = options.addAnother && !isRecovered;
+        if (isRecovered) showToast(i18n.t('sync.recovered'));
         if (addAnother) {
           form.reset(toValues(blankAfter(content)));
           form.focus('prompt');

@@ -1,7 +1,14 @@
 import { newId } from '../platform/newId.js';
 import { tokenStore } from '../platform/tokenStore';
+import { Refusal } from '../rules/Refusal.js';
 import { GUEST, openLibrary } from '../storage/library.js';
-import { adoptLibrary, eraseOwner, hasCollections } from '../storage/owners.js';
+import {
+  adoptLibrary,
+  eraseOwner,
+  findEarlierAccounts,
+  hasCollections,
+  rememberAccount,
+} from '../storage/owners.js';
 import { NOBODY, useAccount } from './account.js';
 import { apiWith, currentApi } from './api.js';
 import { erasePurchasesOf } from './billing.js';
@@ -12,6 +19,7 @@ import { accountState } from './profile.js';
 import { refreshLibraryQueries } from './queries.js';
 import { useSettings } from './settings.js';
 import { forgetStudyChoices } from './studyChoices.js';
+import { showError } from './toast.js';
 
 // Every change of who is studying goes through this file.
 
@@ -40,14 +48,23 @@ export async function continueAsGuest() {
   become({ ...NOBODY, hasEntered: true }, await openLibraryOf(GUEST));
 }
 
+/** Under an unchanged epoch an account was deleted on purpose, and its library stays hidden. */
+async function findLostInRestore({ token, account }) {
+  const earlier = await findEarlierAccounts(database(), account);
+  if (earlier.length === 0) return [];
+  const server = await apiWith(token).sync({ epoch: null, cursor: 0 });
+  return earlier.filter(({ epoch }) => epoch !== server.epoch).map(({ id }) => id);
+}
+
 /**
  * The owner whose collections an account may take over, or null: the guest, or an earlier account
  * with its email, which a server restored from an older backup no longer knows.
  */
-export async function findAdoptable(account) {
+export async function findAdoptable(session) {
+  const { account } = session;
   const { user } = useAccount.getState();
-  const earlier = user?.email === account.email && user.id !== account.id ? [user.id] : [];
-  for (const ownerId of [...earlier, GUEST]) {
+  const open = user?.email === account.email && user.id !== account.id ? [user.id] : [];
+  for (const ownerId of [...open, ...(await findLostInRestore(session)), GUEST]) {
     if (await hasCollections(database(), ownerId)) return ownerId;
   }
   return null;
@@ -57,6 +74,7 @@ export async function findAdoptable(account) {
 export async function enterAccount({ token, account }, { isNew, adoptFrom }) {
   const previous = useAccount.getState().user;
   const [library, state] = await Promise.all([openLibraryOf(account.id), accountState(account)]);
+  await rememberAccount(database(), account, { isNew });
   await tokenStore.write({ userId: account.id, token });
   await disconnect();
   try {
@@ -70,6 +88,9 @@ export async function enterAccount({ token, account }, { isNew, adoptFrom }) {
   if (!previous) useSettings.setState({ guestSpeechRate: speechRate });
   const keepsRate = previous ? previous.id === account.id : isNew;
   if (!keepsRate) useSettings.setState({ speechRate: account.ttsRate });
+  if (previous && previous.id !== account.id) {
+    useLibraryStore.setState(({ accountSwitches }) => ({ accountSwitches: accountSwitches + 1 }));
+  }
   become({ ...state, hasEntered: true, token }, library);
 }
 
@@ -102,7 +123,13 @@ export async function eraseAccountFromDevice() {
 }
 
 export async function deleteAccount() {
-  await currentApi().deleteAccount();
+  try {
+    await currentApi().deleteAccount();
+  } catch (error) {
+    // An earlier try may have worked and lost its reply. The dialog closes with the sign-out.
+    if (error.code === 'unauthorized') showError(new Refusal('deletionUnconfirmed'));
+    throw error;
+  }
   // Should the erasing fail, Profile then offers to remove the account from this device.
   useAccount.setState({ token: null });
   await eraseAccountFromDevice();

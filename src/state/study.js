@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { sidesOf } from '../rules/sides.js';
 import { startSession } from '../session/session.js';
-import { offerPlan, requireCollection, requirePlan, usePlanAction } from './access.js';
+import {
+  offerPlan,
+  requireCollection,
+  requirePlan,
+  requireReadable,
+  usePlanAction,
+} from './access.js';
 import { currentLibrary } from './library.js';
 import { useLibraryQuery } from './queries.js';
 import { rememberStudyChoices } from './studyChoices.js';
@@ -13,6 +19,7 @@ import { dismissGoodNews } from './toast.js';
 async function openSession(request) {
   const library = currentLibrary();
   const collection = await requireCollection(library, request.collectionId);
+  await requireReadable(library, collection);
   // Dealt first, so that a mode which cannot start says so rather than asking for money.
   const session = await startSession(library, request, { courseId: collection.courseId });
   requirePlan({ action: 'study', collection, mode: request.mode });
@@ -82,12 +89,12 @@ export function undoFor(navigation, record) {
 }
 
 /** A finished session, with both sides of each missed item that still exists. */
-export const useResults = (recordId) =>
+export const useResults = ({ collectionId, recordId }) =>
   useLibraryQuery(
     ['results', recordId],
     async (library) => {
       const record = await library.sessions.get(recordId);
-      if (!record) return null;
+      if (!record) return requireCollection(library, collectionId).then(() => null);
       const { missed, request } = record.report;
       const items = await library.items.getMany(missed);
       return { ...record, missed: items.map((item) => sidesOf(item, request.reverse)) };

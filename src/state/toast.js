@@ -17,6 +17,10 @@ export function dismissGoodNews() {
   if (useToast.getState().toast?.kind === 'success') dismissToast();
 }
 
+export function dismissError() {
+  if (useToast.getState().toast?.kind === 'error') dismissToast();
+}
+
 export function showToast(message) {
   clearTimeout(timer);
   useToast.setState({ toast: { kind: 'success', message } });
@@ -24,7 +28,7 @@ export function showToast(message) {
   timer = setTimeout(dismissToast, GOOD_NEWS_MS);
 }
 
-/** Stays until it is dismissed. */
+/** Stays until it is dismissed, or the user tries again or moves on. */
 export function showError(error) {
   clearTimeout(timer);
   useToast.setState({ toast: { kind: 'error', message: errorMessage(error) } });

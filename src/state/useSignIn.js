@@ -33,8 +33,8 @@ export function useSignIn({ isNew }) {
 
   const submission = useAction(async (credentials) => {
     const session = await apiWith(null)[isNew ? 'signUp' : 'signIn'](credentials);
-    const ownerId = await findAdoptable(session.account);
-    if (!ownerId) return finish(session, null);
+    const ownerId = await findAdoptable(session);
+    if (!ownerId || !navigation.isFocused()) return finish(session, null);
     unanswered.current = session;
     setOffer({ session, ownerId });
   });

@@ -4,6 +4,7 @@ import { searchKey } from '../rules/text.js';
 import { itemContent, languageTag, requireValid } from '../rules/validation.js';
 import { insertCollection, requireEditable } from './collections.js';
 import { BATCH_ROWS, EMPTY_ITEM_CONTENT, selectItems, upsertItems } from './itemRows.js';
+import { findHome } from './recoverItems.js';
 
 const IN_COLLECTION = `INDEXED BY items_in_order
   WHERE owner_id = ? AND collection_id = ? AND deleted_at IS NULL`;
@@ -98,6 +99,12 @@ export function itemRepository(scope) {
 
     add: (collectionId, input) =>
       write(async (sql) => (await append(sql, collectionId, [withMedia(input)]))[0]),
+
+    /** Adds an item whose own collection is gone to the one called `title`. */
+    addRecovered: (title, input) =>
+      write(async (sql) =>
+        append(sql, (await findHome(sql, scope, title, 1)).id, [withMedia(input)]),
+      ),
 
     /**
      * Adds already validated items, all or none, to `{ collectionId }` or to a new

@@ -8,7 +8,7 @@ import {
   setCourseVersion,
 } from './courseRows.js';
 import { GUEST } from './library.js';
-import { requeueSynced } from './syncQueue.js';
+import { requeueSynced, savePosition } from './syncQueue.js';
 
 /** Asks the schema, so that a table added later cannot be forgotten. */
 async function tablesWith(sql, column) {
@@ -35,6 +35,23 @@ export const hasCollections = (database, ownerId) =>
     const text = 'SELECT 1 FROM collections WHERE owner_id = ? AND deleted_at IS NULL';
     return (await sql.first(text, [ownerId])) !== null;
   });
+
+/** Notes whose library this is, and that a new account has nothing to download. */
+export const rememberAccount = (database, { id, email }, { isNew }) =>
+  database.write(async (sql) => {
+    await sql.run('INSERT OR IGNORE INTO accounts (owner_id, email) VALUES (?, ?)', [id, email]);
+    if (isNew) await savePosition(sql, id, { epoch: null, cursor: 0, latest: 0, clockOffset: 0 });
+  });
+
+/** The other accounts that have had this one's email, latest first, with the epoch they last saw. */
+export const findEarlierAccounts = (database, { id, email }) =>
+  database.read((sql) =>
+    sql.all(
+      `SELECT owner_id AS id, epoch FROM accounts JOIN sync_positions USING (owner_id)
+      WHERE email = ? AND owner_id != ? AND epoch IS NOT NULL ORDER BY accounts.rowid DESC`,
+      [email, id],
+    ),
+  );
 
 /** Adds another owner's course to the account, in the later of their two versions. */
 async function mergeCourse(sql, scope, course, fromId) {

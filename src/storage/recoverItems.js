@@ -2,7 +2,8 @@ import { LIMITS } from '../rules/limits.js';
 import { insertCollection } from './collections.js';
 import { selectItems, upsertItems } from './itemRows.js';
 
-async function findHome(sql, scope, title, room) {
+/** The collection called `title` that has `room` for more items, made if need be. */
+export async function findHome(sql, scope, title, room) {
   const existing = await sql.first(
     `SELECT c.id, coalesce(max(position), 0) AS last FROM collections c
     LEFT JOIN items ON items.owner_id = c.owner_id AND collection_id = c.id

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { DAY } from '../rules/time.js';
 import { openDatabase } from './database.js';
 import { GUEST, openLibrary } from './library.js';
-import { countPending, readPosition } from './syncQueue.js';
+import { countPending, isDownloaded, readPosition } from './syncQueue.js';
 import { nodeConnection } from './testing/nodeConnection.js';
 
 const STORED_AT = Date.UTC(2027, 0, 1);
@@ -46,6 +46,7 @@ test('a database of release 1.0 opens whole, and takes new answers', async () =>
     cursor: 7,
   });
   assert.equal(await database.read((sql) => countPending(sql, 'ada')), 6);
+  assert.ok(await database.read((sql) => isDownloaded(sql, 'ada')));
 
   await ada.progress.recordAnswer(andare.id, true);
   assert.equal((await ada.items.get(andare.id)).box, 4);

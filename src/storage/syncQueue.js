@@ -135,9 +135,15 @@ export async function readPosition(sql, ownerId) {
   return (await sql.first(text, [ownerId])) ?? { epoch: null, cursor: 0 };
 }
 
-export const savePosition = (sql, ownerId, { epoch, cursor, clockOffset }) =>
+export const savePosition = (sql, ownerId, { epoch, cursor, latest, clockOffset }) =>
   sql.run(
-    `INSERT OR REPLACE INTO sync_positions (owner_id, epoch, cursor, clock_offset)
-    VALUES (?, ?, ?, ?)`,
-    [ownerId, epoch, cursor, clockOffset],
+    `INSERT OR REPLACE INTO sync_positions (owner_id, epoch, cursor, latest, clock_offset)
+    VALUES (?, ?, ?, ?, ?)`,
+    [ownerId, epoch, cursor, latest, clockOffset],
   );
+
+/** Whether the server has answered at least once, and its last answer left no rows to fetch. */
+export async function isDownloaded(sql, ownerId) {
+  const text = 'SELECT 1 FROM sync_positions WHERE owner_id = ? AND cursor >= latest';
+  return (await sql.first(text, [ownerId])) !== null;
+}

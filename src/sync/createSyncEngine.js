@@ -131,7 +131,7 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
   /** Asks what other devices have done, unless it has just heard. */
   function freshen() {
     const isFresh = Math.abs(library.clock.device() - lastRoundAt) < delays.untilStale;
-    if (isFresh || running || !mayContinue()) return;
+    if (ownerId === GUEST || isFresh || running || !mayContinue()) return;
     isBehind = true;
     start();
   }

@@ -48,7 +48,7 @@ function send({ library: { clock }, api, signal }, request) {
 /** Saves a reply's rows and cursor in one transaction, unless it brought nothing new. */
 async function save({ library, recoveredTitle }, { request, reply, sentAt, receivedAt }) {
   const { scope, ownerId, clock } = library;
-  const { epoch, cursor, now } = reply;
+  const { epoch, cursor, latest, now } = reply;
   // The server read its clock during the request. Moving the offset only as far as that proves it
   // wrong keeps a slow reply from spoiling a good estimate.
   const clockOffset = Math.max(now - receivedAt, Math.min(clock.offset, now - sentAt));
@@ -63,7 +63,7 @@ async function save({ library, recoveredTitle }, { request, reply, sentAt, recei
       await settlePage(sql, ownerId, request, reply);
       await applyRows(sql, ownerId, reply);
     }
-    await savePosition(sql, ownerId, { epoch, cursor, clockOffset });
+    await savePosition(sql, ownerId, { epoch, cursor, latest, clockOffset });
   }, FROM_SYNC);
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsSignedIn, useUser } from '../../state/account.js';
+import { useIsLibraryPartial } from '../../state/collections.js';
 import { catchUp, useSync } from '../../state/connection.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
@@ -41,13 +42,16 @@ export function SyncIndicator() {
 export function SyncProgress() {
   const { t } = useTranslation();
   const progress = useSync((sync) => sync.progress);
-  if (progress === null) return null;
+  const isSyncing = useSync((sync) => sync.status === 'syncing' && !sync.error);
+  const isPartial = useIsLibraryPartial();
+  if (isPartial && !isSyncing && progress === null) return <Notice message={t('sync.partial')} />;
+  if (!isPartial && progress === null) return null;
   return (
     <View style={layout.tightStack}>
       <AppText variant="caption">{t('sync.long')}</AppText>
       <MeterBar
         label={t('sync.progress')}
-        percent={Math.round(progress * 100)}
+        percent={Math.round((progress ?? 0) * 100)}
         tone="sky"
         height={6}
       />

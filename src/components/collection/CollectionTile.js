@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { awaitsItems } from '../../rules/syncRows.js';
 import { layout } from '../../styles/layout.js';
 import { styles } from '../../styles/screens/Home.styles.js';
 import { AppText } from '../AppText.js';
@@ -25,16 +26,21 @@ export function MasteryLine({ collection: { title, figures } }) {
 export const CollectionTile = memo(function CollectionTile({ collection, onOpen }) {
   const { t } = useTranslation();
   const { title, source, figures } = collection;
+  const isWaiting = awaitsItems(collection);
   const facts = [
     source === 'course' && t('home.course'),
-    t('common.items', { count: figures.itemCount }),
+    isWaiting ? t('home.notDownloaded') : t('common.items', { count: figures.itemCount }),
     figures.dueCount > 0 && t('home.due', { count: figures.dueCount }),
   ]
     .filter(Boolean)
     .join(' · ');
   return (
     <Touchable
-      aria-label={t('home.tileLabel', { title, facts, mastery: figures.mastery })}
+      aria-label={t(isWaiting ? 'home.waitingLabel' : 'home.tileLabel', {
+        title,
+        facts,
+        mastery: figures.mastery,
+      })}
       onPress={() => onOpen(collection.id)}
       style={styles.tile}
     >
@@ -46,7 +52,7 @@ export const CollectionTile = memo(function CollectionTile({ collection, onOpen 
           </View>
           <Icon name="chevron-right" tone="muted" />
         </View>
-        <MasteryLine collection={collection} />
+        {!isWaiting && <MasteryLine collection={collection} />}
       </View>
     </Touchable>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { MODES, needsOptions, SESSION_LENGTHS } from '../../rules/modes.js';
 import { OPTION_COUNT } from '../../rules/options.js';
 import { missingTier } from '../../rules/plans.js';
+import { awaitsItems } from '../../rules/syncRows.js';
 import { useGuardedNavigate } from '../../state/access.js';
 import { useCanFormOptions } from '../../state/collections.js';
 import { usePlan } from '../../state/plan.js';
@@ -64,6 +65,9 @@ export function ModePicker({ collection, modes, dueOnly, onDueOnly }) {
   const open = useGuardedNavigate();
 
   function obstacleTo({ choices, drawsAll }) {
+    // Only the plan keeps these items away, so the lock is what to show.
+    if (awaitsItems(collection) && missingTier(plan, { action: 'read', collection })) return null;
+    if (awaitsItems(collection)) return 'notDownloaded';
     if (choices && (figures.itemCount < OPTION_COUNT || !canFormOptions)) return 'tooFewItems';
     if (figures.itemCount === 0) return 'noItems';
     return dueOnly && !drawsAll && figures.dueCount === 0 ? 'nothingDue' : null;

@@ -54,9 +54,15 @@ export default {
     pending_other: '{{count, number}} changes are waiting',
     now: 'Sync now',
     long: 'Syncing your library. You can study meanwhile.',
+    partial: 'Some of your library has not reached this device yet. It comes with the next sync.',
+    exportPartialTitle: 'Export before sync has finished?',
+    exportPartialMessage: 'The file will hold only the items that have reached this device.',
+    exportPartial: 'Export these',
     progress: 'Sync progress',
     signInToSync: 'Sign in to sync',
     recoveredTitle: 'Recovered items',
+    recovered: 'That collection was deleted, so the item is in “Recovered items”.',
+    openRecovered: 'Open “Recovered items”',
     refusal: {
       invalid:
         '“{{label}}” is on this device only: the server did not accept it. Edit it to try again.',
@@ -67,6 +73,8 @@ export default {
     offline: 'The server cannot be reached. Check your connection and try again.',
     serverError: 'The server ran into a problem. Try again in a moment.',
     unauthorized: 'You have been signed out. Sign in and try again.',
+    deletionUnconfirmed:
+      'You have been signed out, so the account may be deleted already. If you cannot sign in, it is: choose “Remove from this device”.',
     notFound: 'This is no longer available.',
     tooLarge: 'That is too large to send.',
     throttled: 'Too many attempts. Wait a few minutes and try again.',

@@ -15,6 +15,7 @@ export default {
     invalid: 'Something in that is not valid, so nothing was saved.',
     tooFewItems: 'Add at least 4 items',
     noItems: 'Add an item to start',
+    notDownloaded: 'Waiting for the course’s items',
     nothingDue: 'Nothing is due right now',
     needsPlan: 'Your plan does not include this.',
   },

@@ -5,15 +5,18 @@ export default {
     empty: 'No collections yet – create one or browse courses',
     search: 'Search collections',
     noMatch: 'No collection has that in its title.',
+    arriving: 'Your collections appear here as they arrive.',
     create: 'Create collection',
     import: 'Import',
     browse: 'Browse courses',
     resume: 'Study now',
     reviewDue: 'Review due ({{count, number}})',
     course: 'Course',
+    notDownloaded: 'Not on this device yet',
     due: '{{count, number}} due',
     masteryOf: 'Mastery of {{title}}',
     tileLabel: '{{title}}, {{facts}}, {{mastery}}% mastered',
+    waitingLabel: '{{title}}, {{facts}}',
   },
   collection: {
     newTitle: 'New collection',
@@ -26,10 +29,12 @@ export default {
     delete: 'Delete collection',
     deleteTitle: 'Delete “{{title}}”?',
     deleteMessage: 'Its items and your progress on them are deleted too. This cannot be undone.',
+    deletePartialMessage:
+      'Sync has not finished, so it may have more items than you see here. All of them are deleted, with your progress, on every device. This cannot be undone.',
     removeCourse: 'Remove from my library',
     removeCourseTitle: 'Remove “{{title}}”?',
     removeCourseMessage:
-      'Your progress on it is deleted. You can add the course again and start afresh.',
+      'Your progress on it is deleted. You can add it again and start afresh, if it is still listed in Courses.',
     remove: 'Remove',
     empty: {
       own: 'Nothing here yet. Add items one by one, or bring in a whole list at once.',
