@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { missingTier } from '../../src/rules/plans.js';
 import { Refusal } from '../../src/rules/Refusal.js';
 import { slug } from '../../src/rules/submissions.js';
+import { courseCollectionId } from '../../src/rules/syncRows.js';
 import { readPlanStatus } from '../plans/entitlements.js';
 import { listCourses, requireCourse } from './catalog.js';
 
@@ -43,7 +44,7 @@ export async function courseRoutes(app) {
       .selectFrom('collections')
       .select('id')
       .where('userId', '=', userId)
-      .where('courseId', '=', id)
+      .where('id', '=', courseCollectionId(id))
       .where('deletedAt', 'is', null)
       .executeTakeFirst();
 

@@ -40,6 +40,8 @@ function connect(file) {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
+  // A page of rows would otherwise spill its undo log to a temporary file.
+  database.pragma('temp_store = MEMORY');
   // The system caches the file too, so the default of 16 MB costs memory and gains no speed.
   database.pragma('cache_size = -4000');
   return reusingStatements(database);

@@ -1,11 +1,5 @@
-import { courseIdOf } from '../../src/rules/syncRows.js';
 import { withUser } from '../accounts/withUser.js';
-
-const QUERIED_COLUMNS = {
-  collections: ({ id, deletedAt }) => ({ courseId: courseIdOf(id), deletedAt }),
-  items: ({ collectionId, mediaId, deletedAt }) => ({ collectionId, mediaId, deletedAt }),
-  progress: ({ collectionId }) => ({ collectionId }),
-};
+import { saveRecords } from './saveRecords.js';
 
 /** One user's synced rows. A record is `{ id, seq, data }`, where `data` is the packed row's JSON. */
 export function rowStore(db, userId) {
@@ -47,24 +41,7 @@ export function rowStore(db, userId) {
       return count;
     },
 
-    /** Takes records that also have their unpacked `row`. */
-    save(kind, records) {
-      const values = records.map(({ id, seq, data, row }) => ({
-        userId,
-        id,
-        seq,
-        data,
-        ...QUERIED_COLUMNS[kind](row),
-      }));
-      const { userId: _user, id: _id, ...changing } = values[0];
-      const replacements = (eb) =>
-        Object.fromEntries(Object.keys(changing).map((name) => [name, eb.ref(`excluded.${name}`)]));
-      return db
-        .insertInto(kind)
-        .values(values)
-        .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(replacements))
-        .execute();
-    },
+    save: (kind, records) => saveRecords(db, userId, kind, records),
 
     async emptyCollections(ids) {
       for (const table of ['items', 'progress']) {

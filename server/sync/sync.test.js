@@ -83,6 +83,25 @@ onEachEngine('sync', (engine) => {
     assert.deepEqual([idsOf(stored.items), stored.latest], [['good'], 1]);
   });
 
+  test('text comes back exactly as it was sent, and its replay changes nothing', async (t) => {
+    const { send } = await setUp(t);
+    const texts = [
+      `"it's"`,
+      'a\\u0000\\',
+      'a\nb\tc',
+      '😀 水\u2028é',
+      '"],"9":["x',
+      '$1 ? --',
+      '007',
+    ];
+    const items = texts.map((prompt, index) => item(`${index}`, { prompt, distractors: [prompt] }));
+    const { cursor, refused } = await send({ items });
+    assert.equal(refused, undefined);
+    assert.deepEqual((await send()).items, items);
+    const replay = await send({ cursor, items });
+    assert.deepEqual([replay.cursor, replay.items], [cursor, undefined]);
+  });
+
   test('a deleted item keeps no content, and a deleted collection nothing', async (t) => {
     const { server, send } = await setUp(t);
     const picture = { mediaType: 'image', mediaId: 'picture' };
