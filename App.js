@@ -8,7 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Root } from './src/navigation/Root.js';
-import { queryClient } from './src/state/queries.js';
+import { queryClient } from './src/state/library/queries.js';
 import { paperTheme } from './src/styles/theme.js';
 
 export function App() {

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { LIMITS } from '../src/rules/limits.js';
-import { courseCollectionId } from '../src/rules/syncRows.js';
+import { courseCollectionId } from '../src/rules/sync/syncRows.js';
 import { unpublishCourse } from './courses/catalog.js';
 import {
   collectionRow,

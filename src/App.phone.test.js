@@ -4,8 +4,8 @@ import * as Haptics from 'expo-haptics';
 import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import { BackHandler, Platform } from 'react-native';
-import { useAccount } from './state/account.js';
-import { currentLibrary, useLibraryStore } from './state/library.js';
+import { useAccount } from './state/account/account.js';
+import { currentLibrary, useLibraryStore } from './state/library/library.js';
 import { addCollection, numberedItems } from './storage/testing/testLibrary.js';
 import { eventually, press, renderApp, see, type } from './testing/renderApp.js';
 

@@ -1,6 +1,6 @@
 import { extname } from 'node:path';
 import { OperatorError } from '../../server/OperatorError.js';
-import { languageNamed } from '../../src/rules/languages.js';
+import { languageNamed } from '../../src/rules/speech/languages.js';
 import { languageTag } from '../../src/rules/validation.js';
 import { checkCourse } from './checkCourse.js';
 import { printable } from './fileText.js';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../../src/rules/limits.js';
-import { slug } from '../../src/rules/submissions.js';
+import { slug } from '../../src/rules/study/submissions.js';
 import {
   collectionContent,
   itemContent,

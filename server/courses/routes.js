@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { missingTier } from '../../src/rules/plans.js';
 import { Refusal } from '../../src/rules/Refusal.js';
-import { slug } from '../../src/rules/submissions.js';
-import { courseCollectionId } from '../../src/rules/syncRows.js';
+import { slug } from '../../src/rules/study/submissions.js';
+import { courseCollectionId } from '../../src/rules/sync/syncRows.js';
 import { readPlanStatus } from '../plans/entitlements.js';
 import { listCourses, requireCourse } from './catalog.js';
 

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import pg from 'pg';
 import { DAY } from '../../src/rules/time.js';
-import { unpackRow } from '../../src/rules/syncRows.js';
+import { unpackRow } from '../../src/rules/sync/syncRows.js';
 import { databaseFile } from '../dataFolder.js';
 import { PICTURE_ID } from '../testing/fixtures.js';
 import { onEachEngine, PASSWORD, startTestServer } from '../testing/harness.js';

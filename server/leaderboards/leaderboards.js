@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { BOARD_SIZE, BOARD_WEEK } from '../../src/rules/submissions.js';
+import { BOARD_SIZE, BOARD_WEEK } from '../../src/rules/study/submissions.js';
 import { withUser } from '../accounts/withUser.js';
 
 // Each session records in beatenAt when the player's latest better session on that board ended. It

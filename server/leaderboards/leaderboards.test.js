@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { BOARD_WEEK } from '../../src/rules/submissions.js';
+import { BOARD_WEEK } from '../../src/rules/study/submissions.js';
 import { DAY } from '../../src/rules/time.js';
 import { addPlayers, FREE_COURSE, sessionOf } from '../testing/fixtures.js';
 import { onEachEngine } from '../testing/harness.js';

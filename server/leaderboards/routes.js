@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { boardAddress, requireRankable, sessionSubmission } from '../../src/rules/submissions.js';
+import {
+  boardAddress,
+  requireRankable,
+  sessionSubmission,
+} from '../../src/rules/study/submissions.js';
 import { requireCourse } from '../courses/catalog.js';
 import { readLeaderboard, readOwnEntry, recordSession } from './leaderboards.js';
 

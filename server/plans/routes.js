@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { purchaseReport } from '../../src/rules/submissions.js';
+import { purchaseReport } from '../../src/rules/study/submissions.js';
 import { accountView, viewAccount } from '../accounts/accountView.js';
 import { countAttempt } from '../accounts/throttle.js';
 import { planStatus, readPlanStatus, recordPurchase } from './entitlements.js';

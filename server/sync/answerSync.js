@@ -1,4 +1,4 @@
-import { countRows, SYNC_KINDS } from '../../src/rules/syncRows.js';
+import { countRows, SYNC_KINDS } from '../../src/rules/sync/syncRows.js';
 import { pullRows } from './pullRows.js';
 import { checkRows, pushRows } from './pushRows.js';
 

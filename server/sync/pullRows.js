@@ -1,5 +1,5 @@
 import { LIMITS } from '../../src/rules/limits.js';
-import { SYNC_KINDS } from '../../src/rules/syncRows.js';
+import { SYNC_KINDS } from '../../src/rules/sync/syncRows.js';
 
 /**
  * The next page of records with `after < seq <= upTo`, by kind, and the cursor that it reaches.

@@ -5,8 +5,8 @@ import {
   STAMP_TOLERANCE,
   SYNC_KINDS,
   unpackRow,
-} from '../../src/rules/syncRows.js';
-import { parseRow } from '../../src/rules/syncSchemas.js';
+} from '../../src/rules/sync/syncRows.js';
+import { parseRow } from '../../src/rules/sync/syncSchemas.js';
 
 /** Sorts a request's rows into those worth merging, by kind, and those refused outright. */
 export function checkRows(request, now) {

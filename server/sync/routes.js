@@ -1,4 +1,4 @@
-import { syncReply, syncRequest } from '../../src/rules/syncSchemas.js';
+import { syncReply, syncRequest } from '../../src/rules/sync/syncSchemas.js';
 import { readEpoch } from '../database/epoch.js';
 import { answerSync } from './answerSync.js';
 import { rowStore } from './rowStore.js';

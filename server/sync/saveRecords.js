@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { SYNC_FIELDS } from '../../src/rules/syncRows.js';
+import { SYNC_FIELDS } from '../../src/rules/sync/syncRows.js';
 
 /** The columns that repeat a part of the row for queries, as SQL over its `field`s. */
 const QUERIED_COLUMNS = {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS } from '../../src/rules/limits.js';
-import { EMPTY_ITEM_CONTENT, packRow, unpackRow } from '../../src/rules/syncRows.js';
+import { EMPTY_ITEM_CONTENT, packRow, unpackRow } from '../../src/rules/sync/syncRows.js';
 import { MINUTE } from '../../src/rules/time.js';
 import { addCollection, numberedItems } from '../../src/storage/testing/testLibrary.js';
 import { testDevice } from '../../src/sync/testing/testDevice.js';

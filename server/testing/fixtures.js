@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { packRow } from '../../src/rules/syncRows.js';
+import { packRow } from '../../src/rules/sync/syncRows.js';
 
 export const FREE_COURSE = 'italian-beginners';
 export const PREMIUM_COURSE = 'world-capitals';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAction } from '../state/useAction.js';
+import { useAction } from '../state/ui/useAction.js';
 import { Button } from './Button.js';
 import { ConfirmDialog } from './Dialog.js';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { useKeyboardShown } from '../state/useKeyboardShown.js';
-import { useWindowShape } from '../state/useWindowShape.js';
+import { useKeyboardShown } from '../state/ui/useKeyboardShown.js';
+import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { styles } from '../styles/components/Dialog.styles.js';
 import { layout } from '../styles/layout.js';
 import { AppText } from './AppText.js';

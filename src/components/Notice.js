@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { errorMessage } from '../state/errorMessage.js';
-import { useErrorAnnouncement } from '../state/useErrorAnnouncement.js';
+import { errorMessage } from '../state/ui/errorMessage.js';
+import { useErrorAnnouncement } from '../state/ui/useErrorAnnouncement.js';
 import { styles } from '../styles/components/Notice.styles.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';

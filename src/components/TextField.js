@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { useErrorAnnouncement } from '../state/useErrorAnnouncement.js';
+import { useErrorAnnouncement } from '../state/ui/useErrorAnnouncement.js';
 import { styles } from '../styles/components/TextField.styles.js';
 import { layout } from '../styles/layout.js';
 import { AppText } from './AppText.js';

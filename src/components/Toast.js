@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dismissToast, useToast } from '../state/toast.js';
+import { dismissToast, useToast } from '../state/ui/toast.js';
 import { styles } from '../styles/components/Notice.styles.js';
 import { space } from '../styles/theme.js';
 import { IconButton } from './Button.js';

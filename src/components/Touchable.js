@@ -1,6 +1,6 @@
 import { TouchableRipple } from 'react-native-paper';
 import { spaceKeyProps } from '../platform/keyboard';
-import { useTapGuard } from '../state/useTapGuard.js';
+import { useTapGuard } from '../state/ui/useTapGuard.js';
 import { styles } from '../styles/components/Button.styles.js';
 import { colors } from '../styles/theme.js';
 

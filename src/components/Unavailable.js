@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { errorMessage } from '../state/errorMessage.js';
+import { errorMessage } from '../state/ui/errorMessage.js';
 import { Button } from './Button.js';
 import { EmptyState } from './Notice.js';
 import { Screen } from './Screen.js';

@@ -3,7 +3,7 @@ import { initReactI18next } from 'react-i18next';
 import account from './en/account.js';
 import common from './en/common.js';
 import courses from './en/courses.js';
-import decks from './en/decks.js';
+import deck from './en/deck.js';
 import errors from './en/errors.js';
 import games from './en/games.js';
 import library from './en/library.js';
@@ -35,7 +35,7 @@ for (const area of [
   plans,
   courses,
   speech,
-  decks,
+  deck,
   games,
   media,
 ]) {

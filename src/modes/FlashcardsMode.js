@@ -6,9 +6,9 @@ import { CardDetails } from '../components/study/CardDetails.js';
 import { FlipCard } from '../components/study/FlipCard.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { hasKeyboard } from '../platform/keyboard';
-import { daysUntilDue, nextBox } from '../rules/leitner.js';
-import { useIsConcealed } from '../state/useIsConcealed.js';
-import { useKeys } from '../state/useKeys.js';
+import { daysUntilDue, nextBox } from '../rules/study/leitner.js';
+import { useIsConcealed } from '../state/speech/useIsConcealed.js';
+import { useKeys } from '../state/ui/useKeys.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/modes/Flashcards.styles.js';
 

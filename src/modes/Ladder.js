@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText.js';
-import { pointsForRung } from '../rules/scoring.js';
-import { useWindowShape } from '../state/useWindowShape.js';
+import { pointsForRung } from '../rules/study/scoring.js';
+import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/modes/Millionaire.styles.js';
 

@@ -7,8 +7,8 @@ import { OptionList } from '../components/study/OptionList.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { Verdict } from '../components/study/Verdict.js';
 import { useScreenAwake } from '../platform/keepAwake.js';
-import { useKeys } from '../state/useKeys.js';
-import { useWindowShape } from '../state/useWindowShape.js';
+import { useKeys } from '../state/ui/useKeys.js';
+import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 import { Ladder } from './Ladder.js';
 

@@ -4,7 +4,7 @@ import { CardFrame } from '../components/study/CardFrame.js';
 import { OptionList } from '../components/study/OptionList.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { Verdict } from '../components/study/Verdict.js';
-import { useIsConcealed } from '../state/useIsConcealed.js';
+import { useIsConcealed } from '../state/speech/useIsConcealed.js';
 
 export function MultipleChoiceMode({ session, state, narrator }) {
   const { t } = useTranslation();

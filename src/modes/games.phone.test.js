@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
-import { useAccount } from '../state/account.js';
-import { currentLibrary } from '../state/library.js';
-import { queryClient } from '../state/queries.js';
+import { useAccount } from '../state/account/account.js';
+import { currentLibrary } from '../state/library/library.js';
+import { queryClient } from '../state/library/queries.js';
 import { testItem } from '../storage/testing/testLibrary.js';
 import { eventually, press, renderApp, see } from '../testing/renderApp.js';
 

@@ -12,9 +12,9 @@ import { SignInScreen } from '../screens/SignInScreen.js';
 import { FaultScreen } from '../screens/StartUpScreen.js';
 import { StudyScreen } from '../screens/StudyScreen.js';
 import { WelcomeScreen } from '../screens/WelcomeScreen.js';
-import { useLibrary } from '../state/library.js';
-import { useLoadedOnce } from '../state/useLoadedOnce.js';
-import { useReducedMotion } from '../state/useReducedMotion.js';
+import { useLibrary } from '../state/library/library.js';
+import { useLoadedOnce } from '../state/library/useLoadedOnce.js';
+import { useReducedMotion } from '../state/ui/useReducedMotion.js';
 import { guarded } from './guarded.js';
 import { Tabs } from './Tabs.js';
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, View } from 'react-native';
-import { useLibraryStore } from '../state/library.js';
+import { useLibraryStore } from '../state/library/library.js';
 import { layout } from '../styles/layout.js';
 
 /** A browser keeps the other tabs in the page, where the Tab key would reach their controls. */

@@ -6,7 +6,7 @@ import { CoursesScreen } from '../screens/CoursesScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { LeaderboardsScreen } from '../screens/LeaderboardsScreen.js';
 import { ProfileScreen } from '../screens/ProfileScreen.js';
-import { useWindowShape } from '../state/useWindowShape.js';
+import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { colors, fonts } from '../styles/theme.js';
 import { TabScene } from './TabScene.js';
 

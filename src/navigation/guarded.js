@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Unavailable } from '../components/Unavailable.js';
-import { offerPlan, requireAccess } from '../state/access.js';
-import { useLoadedOnce } from '../state/useLoadedOnce.js';
+import { offerPlan, requireAccess } from '../state/plans/access.js';
+import { useLoadedOnce } from '../state/library/useLoadedOnce.js';
 
 /** Holds a link or a reload to the same plan rule as the button that opens this screen. */
 export function guarded(ScreenComponent) {

@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { currentLibrary } from '../state/library.js';
+import { currentLibrary } from '../state/library/library.js';
 
 const config = {
   initialRouteName: 'Tabs',

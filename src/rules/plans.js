@@ -1,4 +1,4 @@
-import { MODES, needsOptions } from './modes.js';
+import { MODES, needsOptions } from './study/modes.js';
 import { DAY } from './time.js';
 
 const PLANS = ['free', 'study', 'premium'];

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MODE_IDS } from './modes.js';
+import { MODE_IDS } from './study/modes.js';
 import { missingTier, planAt } from './plans.js';
-import { isPossibleResult, scoreFor } from './scoring.js';
+import { isPossibleResult, scoreFor } from './study/scoring.js';
 
 const own = (ageRank) => ({ source: 'own', premium: false, ageRank });
 const course = (premium) => ({ source: 'course', premium, ageRank: 9 });

@@ -9,12 +9,12 @@ import { Screen } from '../components/Screen.js';
 import { TextField } from '../components/TextField.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { collectionContent } from '../rules/validation.js';
-import { requireAccess, requireCollection, usePlanAction } from '../state/access.js';
-import { useIsLibraryPartial } from '../state/collections.js';
-import { currentLibrary } from '../state/library.js';
-import { useDiscardGuard } from '../state/useDiscardGuard.js';
-import { useForm } from '../state/useForm.js';
-import { useLoadedOnce } from '../state/useLoadedOnce.js';
+import { requireAccess, requireCollection, usePlanAction } from '../state/plans/access.js';
+import { useIsLibraryPartial } from '../state/library/collections.js';
+import { currentLibrary } from '../state/library/library.js';
+import { useDiscardGuard } from '../state/ui/useDiscardGuard.js';
+import { useForm } from '../state/ui/useForm.js';
+import { useLoadedOnce } from '../state/library/useLoadedOnce.js';
 import { styles } from '../styles/components/TextField.styles.js';
 import { layout } from '../styles/layout.js';
 

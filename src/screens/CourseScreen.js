@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText.js';
 import { Button } from '../components/Button.js';
-import { ItemRow } from '../components/collection/ItemRow.js';
-import { CourseFacts } from '../components/CourseFacts.js';
+import { ItemRow } from '../components/library/ItemRow.js';
+import { CourseFacts } from '../components/courses/CourseFacts.js';
 import { Loading } from '../components/Loading.js';
 import { Notice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { missingTier } from '../rules/plans.js';
-import { courseCollectionId } from '../rules/syncRows.js';
-import { useCollection } from '../state/collections.js';
-import { useAddCourse, useCourse } from '../state/courses.js';
-import { usePlan } from '../state/plan.js';
+import { courseCollectionId } from '../rules/sync/syncRows.js';
+import { useCollection } from '../state/library/collections.js';
+import { useAddCourse, useCourse } from '../state/courses/courses.js';
+import { usePlan } from '../state/plans/plan.js';
 import { layout } from '../styles/layout.js';
 
 export function CourseScreen({ navigation, route }) {

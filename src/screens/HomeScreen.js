@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { SignInBanner, SyncIndicator, SyncProgress } from '../components/account/SyncStatus.js';
 import { AppText } from '../components/AppText.js';
 import { Button } from '../components/Button.js';
-import { CollectionTile } from '../components/collection/CollectionTile.js';
-import { ResumePanel } from '../components/collection/ResumePanel.js';
+import { CollectionTile } from '../components/library/CollectionTile.js';
+import { ResumePanel } from '../components/library/ResumePanel.js';
 import { EmptyState, ErrorNotice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
 import { SearchField } from '../components/TextField.js';
 import { withTitleMatching } from '../rules/text.js';
-import { useGuardedNavigate } from '../state/access.js';
-import { useCollections, useIsLibraryPartial } from '../state/collections.js';
+import { useGuardedNavigate } from '../state/plans/access.js';
+import { useCollections, useIsLibraryPartial } from '../state/library/collections.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Home.styles.js';
 

@@ -3,20 +3,20 @@ import { View } from 'react-native';
 import { AppText } from '../components/AppText.js';
 import { Button } from '../components/Button.js';
 import { DiscardDialog } from '../components/DiscardDialog.js';
-import { DeckPreview } from '../components/import/DeckPreview.js';
-import { DeckReport } from '../components/import/DeckReport.js';
-import { DeckSettings } from '../components/import/DeckSettings.js';
-import { DeckSource } from '../components/import/DeckSource.js';
-import { ImportStatus } from '../components/import/ImportStatus.js';
-import { SourceTips } from '../components/import/SourceTips.js';
+import { DeckPreview } from '../components/deck/DeckPreview.js';
+import { DeckReport } from '../components/deck/DeckReport.js';
+import { DeckSettings } from '../components/deck/DeckSettings.js';
+import { DeckSource } from '../components/deck/DeckSource.js';
+import { ImportStatus } from '../components/deck/ImportStatus.js';
+import { SourceTips } from '../components/deck/SourceTips.js';
 import { MeterBar } from '../components/MeterBar.js';
 import { ErrorNotice, Notice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
 import { TextField } from '../components/TextField.js';
-import { showToast } from '../state/toast.js';
-import { useDiscardGuard } from '../state/useDiscardGuard.js';
-import { useImport } from '../state/useImport.js';
-import { styles } from '../styles/components/Import.styles.js';
+import { showToast } from '../state/ui/toast.js';
+import { useDiscardGuard } from '../state/ui/useDiscardGuard.js';
+import { useImport } from '../state/deck/useImport.js';
+import { styles } from '../styles/components/deck/Import.styles.js';
 
 function ImportForm({ importing, needsTitle }) {
   const { t } = useTranslation();
@@ -27,13 +27,13 @@ function ImportForm({ importing, needsTitle }) {
       <DeckSource source={source} />
       <ErrorNotice error={readError} />
       {readError && resetSettings && (
-        <Button kind="outline" label={t('decks.settings.reset')} onPress={resetSettings} />
+        <Button kind="outline" label={t('deck.settings.reset')} onPress={resetSettings} />
       )}
-      {importing.isFileEmpty && <Notice kind="error" message={t('decks.source.emptyFile')} />}
+      {importing.isFileEmpty && <Notice kind="error" message={t('deck.source.emptyFile')} />}
       {deck ? (
         <>
           {needsTitle && <TextField label={t('collection.title')} {...importing.titleField} />}
-          {importing.foundNoPairs && <Notice message={t('decks.preview.noPairs')} />}
+          {importing.foundNoPairs && <Notice message={t('deck.preview.noPairs')} />}
           <DeckPreview {...editing} />
           <DeckReport deck={deck} />
           <DeckSettings source={source} {...editing} />
@@ -50,9 +50,9 @@ export function ImportScreen({ navigation, route }) {
   const collectionId = route.params?.collectionId;
   const importing = useImport({
     collectionId,
-    defaultTitle: t('decks.defaultTitle'),
+    defaultTitle: t('deck.defaultTitle'),
     onAdded(id, count) {
-      showToast(t('decks.added', { count }));
+      showToast(t('deck.added', { count }));
       guard.release();
       if (!navigation.isFocused()) return;
       if (collectionId) navigation.goBack();
@@ -66,7 +66,7 @@ export function ImportScreen({ navigation, route }) {
     <>
       <ImportStatus deck={deck} isReading={importing.isReading} />
       <Button
-        label={t('decks.add')}
+        label={t('deck.add')}
         disabled={!importing.canAdd}
         busy={adding.busy}
         onPress={adding.run}
@@ -75,11 +75,11 @@ export function ImportScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen title={t('decks.title')} footer={footer}>
+    <Screen title={t('deck.title')} footer={footer}>
       {adding.busy ? (
         <View style={styles.progress}>
-          <AppText variant="heading">{t('decks.adding', { count: deck.items.length })}</AppText>
-          <MeterBar label={t('decks.progress')} percent={Math.round(progress * 100)} />
+          <AppText variant="heading">{t('deck.adding', { count: deck.items.length })}</AppText>
+          <MeterBar label={t('deck.progress')} percent={Math.round(progress * 100)} />
         </View>
       ) : (
         <ImportForm importing={importing} needsTitle={!collectionId} />

@@ -10,8 +10,8 @@ import { ListenControls } from '../components/speech/ListenControls.js';
 import { CardFrame } from '../components/study/CardFrame.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { Unavailable } from '../components/Unavailable.js';
-import { useListeningRound, useListenPlayer } from '../state/listen.js';
-import { useWindowShape } from '../state/useWindowShape.js';
+import { useListeningRound, useListenPlayer } from '../state/speech/listen.js';
+import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 
 function Standing({ state: { position, length, step, playing } }) {

@@ -7,8 +7,8 @@ import { ErrorNotice, Notice } from '../components/Notice.js';
 import { TierPanel } from '../components/plans/TierPanel.js';
 import { Screen } from '../components/Screen.js';
 import { FREE_COLLECTIONS, planCovers } from '../rules/plans.js';
-import { useProducts } from '../state/purchases.js';
-import { usePaywall } from '../state/usePaywall.js';
+import { useProducts } from '../state/plans/purchases.js';
+import { usePaywall } from '../state/plans/usePaywall.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Paywall.styles.js';
 

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { AppText } from '../components/AppText.js';
 import { Button } from '../components/Button.js';
 import { Icon } from '../components/Icon.js';
-import { RankLine } from '../components/leaderboards/RankLine.js';
+import { RankLine } from '../components/courses/RankLine.js';
 import { Panel } from '../components/Panel.js';
 import { Screen } from '../components/Screen.js';
-import { SpeakButton } from '../components/SpeakButton.js';
+import { SpeakButton } from '../components/speech/SpeakButton.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { Refusal } from '../rules/Refusal.js';
-import { undoFor, useResults, useStartStudy } from '../state/study.js';
-import { useWindowShape } from '../state/useWindowShape.js';
+import { undoFor, useResults, useStartStudy } from '../state/study/study.js';
+import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Results.styles.js';
 

@@ -7,9 +7,9 @@ import { ErrorNotice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
 import { TextField } from '../components/TextField.js';
 import { signInForm, signUpForm } from '../rules/account.js';
-import { useUser } from '../state/account.js';
-import { useForm } from '../state/useForm.js';
-import { useSignIn } from '../state/useSignIn.js';
+import { useUser } from '../state/account/account.js';
+import { useForm } from '../state/ui/useForm.js';
+import { useSignIn } from '../state/account/useSignIn.js';
 import { layout } from '../styles/layout.js';
 
 /** Serves the routes SignIn and SignUp. */

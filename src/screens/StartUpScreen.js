@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../components/Button.js';
 import { EmptyState } from '../components/Notice.js';
-import { errorMessage } from '../state/errorMessage.js';
+import { errorMessage } from '../state/ui/errorMessage.js';
 import { styles } from '../styles/components/Screen.styles.js';
 import { layout } from '../styles/layout.js';
 

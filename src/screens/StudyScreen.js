@@ -8,11 +8,11 @@ import { ErrorNotice } from '../components/Notice.js';
 import { SessionBar } from '../components/study/SessionBar.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { MODE_VIEWS } from '../modes/registry.js';
-import { useNarrator } from '../state/speech.js';
-import { useRouteSession } from '../state/study.js';
-import { useLeaveQuestion } from '../state/useLeaveQuestion.js';
-import { useRunningSession } from '../state/useRunningSession.js';
-import { styles } from '../styles/components/StudyLayout.styles.js';
+import { useNarrator } from '../state/speech/speech.js';
+import { useRouteSession } from '../state/study/study.js';
+import { useLeaveQuestion } from '../state/study/useLeaveQuestion.js';
+import { useRunningSession } from '../state/study/useRunningSession.js';
+import { styles } from '../styles/components/study/StudyLayout.styles.js';
 
 function RunningSession({ session }) {
   const state = useStore(session.store);

@@ -4,10 +4,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText.js';
 import { Button } from '../components/Button.js';
 import { ErrorNotice } from '../components/Notice.js';
-import { continueAsGuest } from '../state/owner.js';
-import { useAction } from '../state/useAction.js';
-import { useScreenTitle } from '../state/useScreenTitle.js';
-import { useWindowShape } from '../state/useWindowShape.js';
+import { continueAsGuest } from '../state/account/owner.js';
+import { useAction } from '../state/ui/useAction.js';
+import { useScreenTitle } from '../state/ui/useScreenTitle.js';
+import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Welcome.styles.js';
 

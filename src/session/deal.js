@@ -1,10 +1,10 @@
-import { weightedDraw } from '../rules/draw.js';
-import { summarise } from '../rules/mastery.js';
-import { MODES, needsOptions } from '../rules/modes.js';
-import { createOptionPool, OPTION_COUNT } from '../rules/options.js';
+import { weightedDraw } from '../rules/study/draw.js';
+import { summarise } from '../rules/study/mastery.js';
+import { MODES, needsOptions } from '../rules/study/modes.js';
+import { createOptionPool, OPTION_COUNT } from '../rules/study/options.js';
 import { inRandomOrder, randomIndex, shuffled, take } from '../rules/random.js';
 import { Refusal } from '../rules/Refusal.js';
-import { sidesOf } from '../rules/sides.js';
+import { sidesOf } from '../rules/study/sides.js';
 
 const FILLER_SAMPLE = 120;
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { seededRandom } from '../rules/random.js';
-import { sidesOf } from '../rules/sides.js';
+import { sidesOf } from '../rules/study/sides.js';
 import { comparisonKey } from '../rules/text.js';
 import {
   addCollection,

@@ -1,6 +1,6 @@
-import { MODES } from '../rules/modes.js';
+import { MODES } from '../rules/study/modes.js';
 import { inRandomOrder, take } from '../rules/random.js';
-import { scoreFor } from '../rules/scoring.js';
+import { scoreFor } from '../rules/study/scoring.js';
 
 // Each move takes a session's state and gives the next one, or the same one if it does not apply.
 

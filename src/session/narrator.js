@@ -1,4 +1,4 @@
-import { MODES } from '../rules/modes.js';
+import { MODES } from '../rules/study/modes.js';
 
 const optionKey = (index) => `option-${index}`;
 const sideOf = ({ question }, key) => ({ key, ...question[key] });

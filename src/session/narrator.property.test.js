@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { MODE_IDS, MODES } from '../rules/modes.js';
+import { MODE_IDS, MODES } from '../rules/study/modes.js';
 import { seededRandom } from '../rules/random.js';
 import { PLATFORMS } from '../speech/testing/platforms.js';
 import { testSpeaker } from '../speech/testing/testSpeaker.js';

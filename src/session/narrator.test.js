@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
-import { MODE_IDS } from '../rules/modes.js';
+import { MODE_IDS } from '../rules/study/modes.js';
 import { seededRandom } from '../rules/random.js';
 import { testSpeaker } from '../speech/testing/testSpeaker.js';
 import { virtualTime } from '../speech/testing/virtualTime.js';

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { TOP_BOX } from '../rules/leitner.js';
+import { TOP_BOX } from '../rules/study/leitner.js';
 import { deal } from './deal.js';
 import * as moves from './moves.js';
 import { createSaveQueue } from './saveQueue.js';

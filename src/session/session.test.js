@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 import * as fc from 'fast-check';
-import { NEVER_SEEN } from '../rules/leitner.js';
-import { MODE_IDS } from '../rules/modes.js';
+import { NEVER_SEEN } from '../rules/study/leitner.js';
+import { MODE_IDS } from '../rules/study/modes.js';
 import { seededRandom } from '../rules/random.js';
-import { isPossibleResult } from '../rules/scoring.js';
+import { isPossibleResult } from '../rules/study/scoring.js';
 import { addCollection, numberedItems, testLibrary } from '../storage/testing/testLibrary.js';
 import { RIGHT_ANSWER_PAUSE_MS, startSession } from './session.js';
 

@@ -1,4 +1,4 @@
-import { readTag } from '../rules/voices.js';
+import { readTag } from '../rules/speech/voices.js';
 
 const ignore = () => {};
 

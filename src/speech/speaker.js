@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { speechPieces } from '../rules/speechPieces.js';
-import { spokenText } from '../rules/spokenText.js';
-import { chooseVoice } from '../rules/voices.js';
+import { speechPieces } from '../rules/speech/speechPieces.js';
+import { spokenText } from '../rules/speech/spokenText.js';
+import { chooseVoice } from '../rules/speech/voices.js';
 import { createNotices } from './notices.js';
 import { utter } from './utter.js';
 import { createVoiceList, UNASKED } from './voiceList.js';

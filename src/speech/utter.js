@@ -1,4 +1,4 @@
-import { readingMs } from '../rules/speechPieces.js';
+import { readingMs } from '../rules/speech/speechPieces.js';
 
 const START_WAIT_MS = 4000;
 

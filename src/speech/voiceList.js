@@ -1,4 +1,4 @@
-import { groupVoices, rankVoices } from '../rules/voices.js';
+import { groupVoices, rankVoices } from '../rules/speech/voices.js';
 
 const NO_VOICES = new Map();
 

@@ -1,4 +1,4 @@
-import { summarise } from '../rules/mastery.js';
+import { summarise } from '../rules/study/mastery.js';
 import { Refusal } from '../rules/Refusal.js';
 import { collectionContent, requireValid } from '../rules/validation.js';
 import { emptyCollection } from './syncTables.js';

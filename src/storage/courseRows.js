@@ -1,4 +1,4 @@
-import { courseCollectionId, generationToAdd } from '../rules/syncRows.js';
+import { courseCollectionId, generationToAdd } from '../rules/sync/syncRows.js';
 import { BATCH_ROWS, upsertItems } from './itemRows.js';
 import { findCollections } from './syncTables.js';
 

@@ -1,6 +1,6 @@
 import { comparisonKey, searchKey } from '../rules/text.js';
 
-export { EMPTY_ITEM_CONTENT } from '../rules/syncRows.js';
+export { EMPTY_ITEM_CONTENT } from '../rules/sync/syncRows.js';
 
 // Rows cross to and from SQLite as one JSON value, which is many times quicker than one by one.
 

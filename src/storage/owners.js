@@ -1,4 +1,4 @@
-import { courseCollectionId } from '../rules/syncRows.js';
+import { courseCollectionId } from '../rules/sync/syncRows.js';
 import {
   dropCourseItems,
   findCourseCollection,

@@ -1,4 +1,4 @@
-import { NEVER_SEEN, progressAfterAnswer } from '../rules/leitner.js';
+import { NEVER_SEEN, progressAfterAnswer } from '../rules/study/leitner.js';
 
 export function progressRepository(scope) {
   const { ownerId, clock, editedState, read } = scope;

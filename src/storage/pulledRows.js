@@ -1,4 +1,4 @@
-import { courseIdOf, generationToAdd, stageOf, unpackRow } from '../rules/syncRows.js';
+import { courseIdOf, generationToAdd, stageOf, unpackRow } from '../rules/sync/syncRows.js';
 import { upsertItems } from './itemRows.js';
 import { recoverItems } from './recoverItems.js';
 import { readPosition } from './syncQueue.js';

@@ -1,4 +1,4 @@
-import { RANKED_MINIMUM_QUESTIONS } from '../rules/scoring.js';
+import { RANKED_MINIMUM_QUESTIONS } from '../rules/study/scoring.js';
 
 const SELECT = `
   SELECT id, collection_id AS collectionId, course_id AS courseId, mode, started_at AS startedAt,

@@ -1,4 +1,4 @@
-import { TOP_BOX } from '../rules/leitner.js';
+import { TOP_BOX } from '../rules/study/leitner.js';
 import { comparisonKey } from '../rules/text.js';
 import { selectItems } from './itemRows.js';
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '../rules/limits.js';
-import { COURSE_PREFIX, STAMP_TOLERANCE, SYNC_FIELDS, SYNC_KINDS } from '../rules/syncRows.js';
+import { COURSE_PREFIX, STAMP_TOLERANCE, SYNC_FIELDS, SYNC_KINDS } from '../rules/sync/syncRows.js';
 
 // The queue is the rows whose sync_state is 'pending'. One that the server refused is 'local'.
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '../rules/limits.js';
-import { countRows } from '../rules/syncRows.js';
+import { countRows } from '../rules/sync/syncRows.js';
 import { applyDeletions, applyRows } from '../storage/pulledRows.js';
 import {
   readPendingPage,

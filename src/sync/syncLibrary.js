@@ -1,5 +1,5 @@
 import { LIMITS } from '../rules/limits.js';
-import { countRows } from '../rules/syncRows.js';
+import { countRows } from '../rules/sync/syncRows.js';
 import { countPending } from '../storage/syncQueue.js';
 import { exchanges } from './exchanges.js';
 

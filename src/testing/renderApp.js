@@ -1,13 +1,13 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App.js';
 import { createFakeBackend } from '../api/testing/fakeBackend.js';
-import { NOBODY, useAccount } from '../state/account.js';
-import { disconnect } from '../state/connection.js';
-import { useLibraryStore } from '../state/library.js';
-import { queryClient } from '../state/queries.js';
-import { useSettings } from '../state/settings.js';
-import { startUp } from '../state/startUp.js';
-import { dismissToast } from '../state/toast.js';
+import { NOBODY, useAccount } from '../state/account/account.js';
+import { disconnect } from '../state/account/connection.js';
+import { useLibraryStore } from '../state/library/library.js';
+import { queryClient } from '../state/library/queries.js';
+import { useSettings } from '../state/ui/settings.js';
+import { startUp } from '../state/ui/startUp.js';
+import { dismissToast } from '../state/ui/toast.js';
 import { phoneBackend } from './phoneBackend.js';
 
 const PATIENCE = { timeout: 15_000 };

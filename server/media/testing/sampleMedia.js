@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { packRow } from '../../../src/rules/syncRows.js';
+import { packRow } from '../../../src/rules/sync/syncRows.js';
 import { collectionRow, push } from '../../testing/fixtures.js';
 
 export const MB = 1024 * 1024;

@@ -1,7 +1,7 @@
 import { accountChanges, passwordForm, signInForm, signUpForm } from '../../rules/account.js';
 import { planAt, PRODUCT_TIERS, purchaseExpiry, REFERRAL_DAYS } from '../../rules/plans.js';
 import { Refusal } from '../../rules/Refusal.js';
-import { purchaseReport } from '../../rules/submissions.js';
+import { purchaseReport } from '../../rules/study/submissions.js';
 import { DAY } from '../../rules/time.js';
 import { requireValid } from '../../rules/validation.js';
 

@@ -6,7 +6,7 @@ import {
   boardAddress,
   requireRankable,
   sessionSubmission,
-} from '../../rules/submissions.js';
+} from '../../rules/study/submissions.js';
 import { requireValid } from '../../rules/validation.js';
 
 const summaryOf = ({ items, ...course }) => ({ ...course, itemCount: items.length });

@@ -1,6 +1,6 @@
 import { answerSync } from '../../../server/sync/answerSync.js';
-import { courseCollectionId } from '../../rules/syncRows.js';
-import { syncRequest } from '../../rules/syncSchemas.js';
+import { courseCollectionId } from '../../rules/sync/syncRows.js';
+import { syncRequest } from '../../rules/sync/syncSchemas.js';
 import { requireValid } from '../../rules/validation.js';
 
 /** The server's rowStore, in memory. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { passwordForm } from '../../rules/account.js';
-import { currentApi } from '../../state/api.js';
-import { showToast } from '../../state/toast.js';
-import { useAction } from '../../state/useAction.js';
-import { useForm } from '../../state/useForm.js';
+import { currentApi } from '../../state/account/api.js';
+import { showToast } from '../../state/ui/toast.js';
+import { useAction } from '../../state/ui/useAction.js';
+import { useForm } from '../../state/ui/useForm.js';
 import { ConfirmDialog } from '../Dialog.js';
 import { PasswordField } from './PasswordField.js';
 

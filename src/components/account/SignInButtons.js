@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUser } from '../../state/account.js';
+import { useUser } from '../../state/account/account.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';

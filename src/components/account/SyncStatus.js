@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsSignedIn, useUser } from '../../state/account.js';
-import { useIsLibraryPartial } from '../../state/collections.js';
-import { catchUp, useSync } from '../../state/connection.js';
+import { useIsSignedIn, useUser } from '../../state/account/account.js';
+import { useIsLibraryPartial } from '../../state/library/collections.js';
+import { catchUp, useSync } from '../../state/account/connection.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Button, IconButton } from '../Button.js';

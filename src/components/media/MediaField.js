@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { hasCamera } from '../../platform/pickMedia';
-import { errorMessage } from '../../state/errorMessage.js';
-import { styles } from '../../styles/components/Media.styles.js';
+import { errorMessage } from '../../state/ui/errorMessage.js';
+import { styles } from '../../styles/components/media/Media.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';

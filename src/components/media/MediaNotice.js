@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useMediaStatus } from '../../state/mediaStore.js';
+import { useMediaStatus } from '../../state/media/mediaStore.js';
 import { Notice } from '../Notice.js';
 
 /** Says why files stay on this device: the one with this `id`, or else all of them. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
-import { useMediaFile } from '../../state/mediaFile.js';
-import { styles } from '../../styles/components/Media.styles.js';
+import { useMediaFile } from '../../state/media/mediaFile.js';
+import { styles } from '../../styles/components/media/Media.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Icon } from '../Icon.js';

@@ -1,7 +1,7 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useImperativeHandle } from 'react';
-import { styles } from '../../styles/components/Media.styles.js';
+import { styles } from '../../styles/components/media/Media.styles.js';
 
 function rewind(player) {
   player.pause();

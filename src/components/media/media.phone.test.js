@@ -4,8 +4,8 @@ import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { createMediaApi } from '../../api/createMediaApi.js';
 import { mediaFiles } from '../../platform/mediaFiles';
-import { currentLibrary } from '../../state/library.js';
-import { speaker } from '../../state/speech.js';
+import { currentLibrary } from '../../state/library/library.js';
+import { speaker } from '../../state/speech/speech.js';
 import { eventually, press, renderApp, see, type } from '../../testing/renderApp.js';
 
 jest.mock('expo-image-picker', () => ({

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REFERRAL_DAYS } from '../../rules/plans.js';
-import { useIsSignedIn, useUser } from '../../state/account.js';
-import { errorMessage } from '../../state/errorMessage.js';
-import { redeem } from '../../state/profile.js';
-import { showToast } from '../../state/toast.js';
-import { useAction } from '../../state/useAction.js';
+import { useIsSignedIn, useUser } from '../../state/account/account.js';
+import { errorMessage } from '../../state/ui/errorMessage.js';
+import { redeem } from '../../state/account/profile.js';
+import { showToast } from '../../state/ui/toast.js';
+import { useAction } from '../../state/ui/useAction.js';
 import { SignInDialog } from '../account/SignInButtons.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';

@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { View } from 'react-native';
-import { styles } from '../../styles/components/Speech.styles.js';
+import { styles } from '../../styles/components/speech/Speech.styles.js';
 import { colors } from '../../styles/theme.js';
 
 const STEPS = { increment: 1, decrement: -1 };

@@ -1,4 +1,4 @@
-import { rangeInputStyle } from '../../styles/components/Speech.styles.js';
+import { rangeInputStyle } from '../../styles/components/speech/Speech.styles.js';
 
 const MOVING_KEYS = /^(Arrow|Page|Home|End)/;
 

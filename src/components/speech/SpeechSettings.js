@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SPEECH_RATES } from '../../speech/speaker.js';
-import { useSettings } from '../../state/settings.js';
-import { speaker } from '../../state/speech.js';
+import { useSettings } from '../../state/ui/settings.js';
+import { speaker } from '../../state/speech/speech.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Segments, SwitchRow } from '../Choice.js';
 import { Panel } from '../Panel.js';
-import { SpeakButton } from '../SpeakButton.js';
+import { SpeakButton } from './SpeakButton.js';
 import { SliderField } from './SliderField.js';
 import { VoiceSettings } from './VoiceSettings.js';
 

@@ -1,16 +1,16 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { describeLanguage } from '../../rules/languages.js';
+import { describeLanguage } from '../../rules/speech/languages.js';
 import { searchKey } from '../../rules/text.js';
-import { useSettings } from '../../state/settings.js';
-import { speaker, useSpeech } from '../../state/speech.js';
-import { pickVoice, sampleIn } from '../../state/voices.js';
+import { useSettings } from '../../state/ui/settings.js';
+import { speaker, useSpeech } from '../../state/speech/speech.js';
+import { pickVoice, sampleIn } from '../../state/speech/voices.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { ChoiceRow } from '../Choice.js';
 import { Dialog } from '../Dialog.js';
-import { SpeakButton } from '../SpeakButton.js';
+import { SpeakButton } from './SpeakButton.js';
 import { SearchField } from '../TextField.js';
 import { noticeMessage } from './noticeMessage.js';
 

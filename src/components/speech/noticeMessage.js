@@ -1,6 +1,6 @@
 import { i18n } from '../../locales/i18n.js';
 import { systemName } from '../../platform/systemName';
-import { describeLanguage } from '../../rules/languages.js';
+import { describeLanguage } from '../../rules/speech/languages.js';
 
 /** Words one of the speaker's notices, with what to do about it on this system. */
 export function noticeMessage({ kind, lang }) {

@@ -8,10 +8,10 @@ import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStore } from 'zustand/vanilla';
 import { begin } from '../../session/moves.js';
-import { queryClient } from '../../state/queries.js';
-import { useSettings } from '../../state/settings.js';
-import { speaker, useNarrator } from '../../state/speech.js';
-import { SpeakButton } from '../SpeakButton.js';
+import { queryClient } from '../../state/library/queries.js';
+import { useSettings } from '../../state/ui/settings.js';
+import { speaker, useNarrator } from '../../state/speech/speech.js';
+import { SpeakButton } from './SpeakButton.js';
 import { SpeechNotice } from './SpeechNotice.js';
 import { SpeechSettings } from './SpeechSettings.js';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { nextBox, TOP_BOX } from '../../rules/leitner.js';
-import { styles } from '../../styles/components/StudyLayout.styles.js';
+import { nextBox, TOP_BOX } from '../../rules/study/leitner.js';
+import { styles } from '../../styles/components/study/StudyLayout.styles.js';
 import { boxColors } from '../../styles/theme.js';
 import { AppText } from '../AppText.js';
 import { SpeechTools } from './SpeechTools.js';

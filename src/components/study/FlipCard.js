@@ -1,8 +1,8 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, PanResponder, Platform } from 'react-native';
-import { useReducedMotion } from '../../state/useReducedMotion.js';
-import { styles } from '../../styles/components/CardFrame.styles.js';
+import { useReducedMotion } from '../../state/ui/useReducedMotion.js';
+import { styles } from '../../styles/components/study/CardFrame.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Icon } from '../Icon.js';

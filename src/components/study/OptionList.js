@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSpeech } from '../../state/speech.js';
-import { useKeys } from '../../state/useKeys.js';
-import { useWindowShape } from '../../state/useWindowShape.js';
-import { styles } from '../../styles/components/OptionList.styles.js';
+import { useSpeech } from '../../state/speech/speech.js';
+import { useKeys } from '../../state/ui/useKeys.js';
+import { useWindowShape } from '../../state/ui/useWindowShape.js';
+import { styles } from '../../styles/components/study/OptionList.styles.js';
 import { Icon } from '../Icon.js';
 import { Touchable } from '../Touchable.js';
 import { SpokenText } from './SpokenText.js';

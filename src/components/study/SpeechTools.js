@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSpeech } from '../../state/speech.js';
-import { useKeys } from '../../state/useKeys.js';
+import { useSpeech } from '../../state/speech/speech.js';
+import { useKeys } from '../../state/ui/useKeys.js';
 import { layout } from '../../styles/layout.js';
 import { IconButton } from '../Button.js';
 

@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
-import { useSpeech } from '../../state/speech.js';
-import { styles } from '../../styles/components/CardFrame.styles.js';
+import { useSpeech } from '../../state/speech/speech.js';
+import { styles } from '../../styles/components/study/CardFrame.styles.js';
 import { AppText } from '../AppText.js';
 
 /** A side's text in its own language and direction, with the word being spoken marked. */

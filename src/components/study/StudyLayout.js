@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useWindowShape } from '../../state/useWindowShape.js';
-import { styles } from '../../styles/components/StudyLayout.styles.js';
+import { useWindowShape } from '../../state/ui/useWindowShape.js';
+import { styles } from '../../styles/components/study/StudyLayout.styles.js';
 import { layout } from '../../styles/layout.js';
 import { size } from '../../styles/theme.js';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasKeyboard } from '../../platform/keyboard';
-import { useKeys } from '../../state/useKeys.js';
-import { styles } from '../../styles/components/OptionList.styles.js';
+import { useKeys } from '../../state/ui/useKeys.js';
+import { styles } from '../../styles/components/study/OptionList.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';

@@ -4,8 +4,8 @@ import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
 import { SpokenText } from '../../components/study/SpokenText.js';
 import { Touchable } from '../../components/Touchable.js';
-import { useSpeech } from '../../state/speech.js';
-import { styles as optionStyles } from '../../styles/components/OptionList.styles.js';
+import { useSpeech } from '../../state/speech/speech.js';
+import { styles as optionStyles } from '../../styles/components/study/OptionList.styles.js';
 import { styles } from '../../styles/modes/Arcade.styles.js';
 import { verdictOn } from './verdictOn.js';
 

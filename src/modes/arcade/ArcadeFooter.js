@@ -5,7 +5,7 @@ import { IconButton } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { Verdict } from '../../components/study/Verdict.js';
 import { hasKeyboard } from '../../platform/keyboard';
-import { MODES } from '../../rules/modes.js';
+import { MODES } from '../../rules/study/modes.js';
 import { layout } from '../../styles/layout.js';
 import { styles } from '../../styles/modes/Arcade.styles.js';
 

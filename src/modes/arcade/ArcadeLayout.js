@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { CardDetails } from '../../components/study/CardDetails.js';
 import { CardFrame } from '../../components/study/CardFrame.js';
-import { useWindowShape } from '../../state/useWindowShape.js';
+import { useWindowShape } from '../../state/ui/useWindowShape.js';
 import { layout } from '../../styles/layout.js';
 import { styles } from '../../styles/modes/Arcade.styles.js';
 import { MissNote } from '../MissNote.js';

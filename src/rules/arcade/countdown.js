@@ -1,4 +1,4 @@
-import { MODES } from '../modes.js';
+import { MODES } from '../study/modes.js';
 import { readingTime } from './readingTime.js';
 import { TICK } from './round.js';
 

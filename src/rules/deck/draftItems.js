@@ -1,4 +1,4 @@
-import { languageNamed } from '../languages.js';
+import { languageNamed } from '../speech/languages.js';
 import { ankiFieldText, clozeSides, mentionsMedia } from './anki.js';
 import { isExport, withoutFormulaGuard } from './exportFormat.js';
 import { isFilled } from './splitRows.js';

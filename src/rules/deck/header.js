@@ -1,4 +1,4 @@
-import { languageNamed } from '../languages.js';
+import { languageNamed } from '../speech/languages.js';
 import { searchKey } from '../text.js';
 import { isFilled } from './splitRows.js';
 

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { ENCODINGS } from '../../rules/deck/decodeDeck.js';
+import { OptionField } from '../OptionField.js';
+
+export function EncodingField({ source, style }) {
+  const { t } = useTranslation();
+  return (
+    <OptionField
+      label={t('deck.settings.encoding')}
+      options={ENCODINGS.map((value) => ({ value, label: t(`deck.encodings.${value}`) }))}
+      value={source.file.encoding}
+      onChange={source.setEncoding}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { sidesOf } from '../../rules/study/sides.js';
+import { styles } from '../../styles/components/library/ItemRow.styles.js';
+import { styles as panelStyles } from '../../styles/components/Panel.styles.js';
+import { layout } from '../../styles/layout.js';
+import { AppText } from '../AppText.js';
+import { Icon } from '../Icon.js';
+import { SpeakButton } from '../speech/SpeakButton.js';
+import { Touchable } from '../Touchable.js';
+
+const MEDIA_ICONS = { image: 'image-outline', video: 'video-outline' };
+
+/** A numbered row that plays its prompt. With `onEdit` it opens the item; without, it shows it whole. */
+export const ItemRow = memo(function ItemRow({ item, number, onEdit }) {
+  const { t } = useTranslation();
+  const { prompt, answer } = item;
+  const text = { numberOfLines: onEdit ? 2 : undefined, dir: 'auto', style: layout.startText };
+  const content = (
+    <View style={styles.content}>
+      <AppText variant="figure" style={styles.number}>
+        {number}
+      </AppText>
+      <View style={layout.fill}>
+        <AppText variant="strong" lang={item.promptLang} {...text}>
+          {prompt}
+        </AppText>
+        <AppText tone="muted" lang={item.answerLang} {...text}>
+          {answer}
+        </AppText>
+      </View>
+      {item.mediaId && <Icon name={MEDIA_ICONS[item.mediaType]} tone="muted" />}
+      {item.dueAt && <AppText variant="figure">{t('collection.box', { box: item.box })}</AppText>}
+    </View>
+  );
+  return (
+    <View style={[panelStyles.row, styles.row]}>
+      {onEdit ? (
+        <Touchable
+          aria-label={t('collection.editItem', { prompt, answer })}
+          onPress={() => onEdit(item.id)}
+          style={styles.main}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      <SpeakButton
+        speechKey={`row-${item.id ?? number}`}
+        side={sidesOf(item).prompt}
+        label={t('collection.playItem', { prompt })}
+      />
+    </View>
+  );
+});

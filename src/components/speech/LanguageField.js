@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { hasKeyboard } from '../../platform/keyboard';
+import { describeLanguage, searchLanguages } from '../../rules/speech/languages.js';
+import { speaker, useSpeech } from '../../state/speech/speech.js';
+import { layout } from '../../styles/layout.js';
+import { AppText } from '../AppText.js';
+import { ChoiceRow } from '../Choice.js';
+import { Dialog } from '../Dialog.js';
+import { Icon } from '../Icon.js';
+import { PickerField, SearchField } from '../TextField.js';
+
+function VoiceMark({ tag }) {
+  const { t } = useTranslation();
+  const hasVoice = useSpeech(() => speaker.hasVoiceFor(tag));
+  if (!hasVoice) return null;
+  return (
+    <View style={layout.row}>
+      <Icon name="volume-high" size={18} tone="figure" />
+      <AppText variant="figure">{t('languages.hasVoice')}</AppText>
+    </View>
+  );
+}
+
+export function LanguageDialog({ title, value, onChoose, onClose }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const languages = searchLanguages(query);
+  return (
+    <Dialog tall title={title} onClose={onClose}>
+      <SearchField
+        label={t('languages.search')}
+        autoFocus={hasKeyboard()}
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={() => query && languages.length > 0 && onChoose(languages[0].tag)}
+      />
+      <FlatList
+        data={languages}
+        keyExtractor={({ tag }) => tag}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={12}
+        ListEmptyComponent={<AppText tone="muted">{t('languages.noMatch')}</AppText>}
+        renderItem={({ item: { tag, name, nativeName } }) => (
+          <ChoiceRow
+            label={name}
+            hint={nativeName === name ? undefined : nativeName}
+            selected={tag === value}
+            onPress={() => onChoose(tag)}
+          >
+            <VoiceMark tag={tag} />
+          </ChoiceRow>
+        )}
+      />
+    </Dialog>
+  );
+}
+
+export function LanguageField({ label, value, onChange, style }) {
+  const [isOpen, setOpen] = useState(false);
+  const choose = (tag) => {
+    setOpen(false);
+    onChange(tag);
+  };
+  return (
+    <>
+      <PickerField
+        label={label}
+        value={describeLanguage(value).name}
+        style={style}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <LanguageDialog
+          title={label}
+          value={value}
+          onChoose={choose}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

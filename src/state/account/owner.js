@@ -1,0 +1,136 @@
+import { newId } from '../../platform/newId.js';
+import { tokenStore } from '../../platform/tokenStore';
+import { Refusal } from '../../rules/Refusal.js';
+import { GUEST, openLibrary } from '../../storage/library.js';
+import {
+  adoptLibrary,
+  eraseOwner,
+  findEarlierAccounts,
+  hasCollections,
+  rememberAccount,
+} from '../../storage/owners.js';
+import { NOBODY, useAccount } from './account.js';
+import { apiWith, currentApi } from './api.js';
+import { erasePurchasesOf } from '../plans/billing.js';
+import { disconnect, reconnect } from './connection.js';
+import { currentLibrary, useLibraryStore } from '../library/library.js';
+import { eraseMediaOf } from '../media/media.js';
+import { accountState } from './profile.js';
+import { refreshLibraryQueries } from '../library/queries.js';
+import { useSettings } from '../ui/settings.js';
+import { forgetStudyChoices } from '../study/studyChoices.js';
+import { showError } from '../ui/toast.js';
+
+// Every change of who is studying goes through this file.
+
+const database = () => useLibraryStore.getState().database;
+
+async function openLibraryOf(ownerId) {
+  const library = await openLibrary(database(), ownerId, { now: () => Date.now(), newId });
+  library.subscribe(refreshLibraryQueries);
+  return library;
+}
+
+function become(account, library) {
+  useAccount.setState(account);
+  useLibraryStore.setState({ library });
+  reconnect();
+}
+
+/** Opens the library of whoever used the app last. */
+export async function resumeOwner(grant) {
+  const { hasEntered, user } = useAccount.getState();
+  const token = user && grant?.userId === user.id ? grant.token : null;
+  if (hasEntered) become({ token }, await openLibraryOf(user?.id ?? GUEST));
+}
+
+export async function continueAsGuest() {
+  become({ ...NOBODY, hasEntered: true }, await openLibraryOf(GUEST));
+}
+
+/** Under an unchanged epoch an account was deleted on purpose, and its library stays hidden. */
+async function findLostInRestore({ token, account }) {
+  const earlier = await findEarlierAccounts(database(), account);
+  if (earlier.length === 0) return [];
+  const server = await apiWith(token).sync({ epoch: null, cursor: 0 });
+  return earlier.filter(({ epoch }) => epoch !== server.epoch).map(({ id }) => id);
+}
+
+/**
+ * The owner whose collections an account may take over, or null: the guest, or an earlier account
+ * with its email, which a server restored from an older backup no longer knows.
+ */
+export async function findAdoptable(session) {
+  const { account } = session;
+  const { user } = useAccount.getState();
+  const open = user?.email === account.email && user.id !== account.id ? [user.id] : [];
+  for (const ownerId of [...open, ...(await findLostInRestore(session)), GUEST]) {
+    if (await hasCollections(database(), ownerId)) return ownerId;
+  }
+  return null;
+}
+
+/** Takes up a session that the server has granted. A new account keeps the guest's speech rate. */
+export async function enterAccount({ token, account }, { isNew, adoptFrom }) {
+  const previous = useAccount.getState().user;
+  const [library, state] = await Promise.all([openLibraryOf(account.id), accountState(account)]);
+  await rememberAccount(database(), account, { isNew });
+  await tokenStore.write({ userId: account.id, token });
+  await disconnect();
+  try {
+    if (adoptFrom) await adoptLibrary(library, adoptFrom);
+  } catch (error) {
+    await tokenStore.clear();
+    reconnect();
+    throw error;
+  }
+  const { speechRate } = useSettings.getState();
+  if (!previous) useSettings.setState({ guestSpeechRate: speechRate });
+  const keepsRate = previous ? previous.id === account.id : isNew;
+  if (!keepsRate) useSettings.setState({ speechRate: account.ttsRate });
+  if (previous && previous.id !== account.id) {
+    useLibraryStore.setState(({ accountSwitches }) => ({ accountSwitches: accountSwitches + 1 }));
+  }
+  become({ ...state, hasEntered: true, token }, library);
+}
+
+async function returnToWelcome() {
+  await tokenStore.clear();
+  become(NOBODY, null);
+  useSettings.setState(({ guestSpeechRate }) => ({ speechRate: guestSpeechRate }));
+}
+
+/** Unsynced work stays on the device for the account's next sign-in. */
+export async function signOut() {
+  const { token } = useAccount.getState();
+  await returnToWelcome();
+  // Offline the server cannot be told, but no copy of the token is left to use.
+  if (token)
+    apiWith(token)
+      .signOut()
+      .catch(() => {});
+}
+
+export async function eraseAccountFromDevice() {
+  const { user } = useAccount.getState();
+  const collections = await currentLibrary().collections.list();
+  await disconnect();
+  await eraseMediaOf(database(), user.id);
+  await eraseOwner(database(), user.id);
+  await erasePurchasesOf(user);
+  forgetStudyChoices(collections.map(({ id }) => id));
+  await returnToWelcome();
+}
+
+export async function deleteAccount() {
+  try {
+    await currentApi().deleteAccount();
+  } catch (error) {
+    // An earlier try may have worked and lost its reply. The dialog closes with the sign-out.
+    if (error.code === 'unauthorized') showError(new Refusal('deletionUnconfirmed'));
+    throw error;
+  }
+  // Should the erasing fail, Profile then offers to remove the account from this device.
+  useAccount.setState({ token: null });
+  await eraseAccountFromDevice();
+}

@@ -1,0 +1,69 @@
+import { referralCode } from '../../rules/account.js';
+import { Refusal } from '../../rules/Refusal.js';
+import { useAccount } from './account.js';
+import { apiWith, currentApi } from './api.js';
+import { billingFor } from '../plans/billing.js';
+import { useSettings } from '../ui/settings.js';
+
+const missingFrom = (known, purchases) =>
+  purchases.filter((purchase) => !known.some(({ id }) => id === purchase.id));
+
+let tail = Promise.resolve();
+
+/** Runs calls one after another, so that a slow reply never overwrites a later one. */
+const inTurn =
+  (call) =>
+  (...values) => {
+    const result = tail.then(() => call(...values));
+    tail = result.catch(() => {});
+    return result;
+  };
+
+/** The store's fields for an account as the server sent it. Its record of a purchase wins. */
+export async function accountState({ entitlements, plan, trialEndsAt, ...user }) {
+  const purchases = await billingFor(user).getEntitlements();
+  return { user, entitlements: [...entitlements, ...missingFrom(entitlements, purchases)] };
+}
+
+/** Takes in the server's word on the account, unless somebody else is signed in by now. */
+async function accept(account) {
+  const state = await accountState(account);
+  const { user } = useAccount.getState();
+  if (user?.id !== account.id) return;
+  // A rate that differs from the last one the server knew was set here, and is still to be sent.
+  const isRateUnsent = useSettings.getState().speechRate !== user.ttsRate;
+  useAccount.setState(state);
+  if (!isRateUnsent) useSettings.setState({ speechRate: account.ttsRate });
+}
+
+/** Sends this device's speech rate and purchases, and fetches the name, rate and plan. */
+export const refreshProfile = inTurn(async () => {
+  const { user, token } = useAccount.getState();
+  if (!token) return;
+  const api = apiWith(token);
+  const { speechRate } = useSettings.getState();
+  let account = await (speechRate === user.ttsRate
+    ? api.getAccount()
+    : api.updateAccount({ ttsRate: speechRate }));
+  const purchases = await billingFor(user).getEntitlements();
+  for (const { id, productId, purchasedAt } of missingFrom(account.entitlements, purchases)) {
+    account = { ...account, ...(await api.reportPurchase({ id, productId, purchasedAt })) };
+  }
+  await accept(account);
+});
+
+export const rename = inTurn(async ({ displayName }) =>
+  accept(await currentApi().updateAccount({ displayName })),
+);
+
+export const redeem = inTurn(async (code) => {
+  // Whatever was typed, an account that has redeemed a code hears that first.
+  if (useAccount.getState().user.referralRedeemed) throw new Refusal('referralUsed');
+  if (!referralCode.safeParse(code).success) throw new Refusal('referralInvalid');
+  await accept(await currentApi().redeemReferral(code));
+});
+
+export function takeInPurchases(purchases) {
+  const { entitlements } = useAccount.getState();
+  useAccount.setState({ entitlements: [...entitlements, ...missingFrom(entitlements, purchases)] });
+}

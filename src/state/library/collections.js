@@ -1,0 +1,59 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { MINUTE } from '../../rules/time.js';
+import { canFormOptions } from '../../session/deal.js';
+import { GUEST } from '../../storage/library.js';
+import { isDownloaded } from '../../storage/syncQueue.js';
+import { useLibraryQuery } from './queries.js';
+
+const FIRST_ROWS = 30;
+
+// Items fall due as time passes, with no write to tell of it.
+const FIGURES = { follows: 'progress', refetchInterval: MINUTE };
+
+export const useCollections = () =>
+  useLibraryQuery(['collections'], (library) => library.collections.list(), FIGURES);
+
+/** Whether some of the account's rows have yet to reach this device; undefined until it is known. */
+export const useIsLibraryPartial = () =>
+  useLibraryQuery(
+    ['isPartial'],
+    async ({ ownerId, scope }) =>
+      ownerId !== GUEST && !(await scope.read((sql) => isDownloaded(sql, ownerId))),
+  ).data;
+
+/** The collection with its `figures`; null when it does not exist. */
+export const useCollection = (id) =>
+  useLibraryQuery(
+    ['collection', id],
+    async (library) => {
+      const collection = id ? await library.collections.get(id) : null;
+      return collection && { ...collection, figures: await library.collections.figures(id) };
+    },
+    FIGURES,
+  );
+
+/** Whether the choice modes can start. Until that is known, the count of items decides. */
+export function useCanFormOptions(collectionId, reverse) {
+  const read = (library) => canFormOptions(library, collectionId, { reverse });
+  return useLibraryQuery(['canFormOptions', collectionId, reverse], read).data ?? true;
+}
+
+/** The rows in view of a collection's item list, which grows as it is scrolled. */
+export function useItemList(collectionId) {
+  const [{ search, limit }, setView] = useState({ search: '', limit: FIRST_ROWS });
+  const { data: items, error } = useLibraryQuery(
+    ['items', collectionId, search, limit],
+    (library) => library.items.list(collectionId, { search, limit }),
+    { follows: 'progress', placeholderData: keepPreviousData },
+  );
+  return {
+    items,
+    error,
+    search,
+    setSearch: (text) => setView({ search: text, limit: FIRST_ROWS }),
+    showMore() {
+      if (items?.length === limit) setView({ search, limit: Math.ceil(limit * 1.5) });
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { announce } from '../../platform/announce';
+import { mediaFiles } from '../../platform/mediaFiles';
+import { newId } from '../../platform/newId.js';
+import { pickMedia } from '../../platform/pickMedia';
+import { checkPickedMedia } from '../../rules/media.js';
+import { useLibrary } from '../library/library.js';
+import { mediaStoreOf } from './mediaStore.js';
+import { useAction } from '../ui/useAction.js';
+
+/** Gives `hold(id)`, which keeps a file from being tidied away until the component is gone. */
+function useHolds() {
+  const releases = useRef(null);
+  useEffect(() => {
+    const own = (releases.current = []);
+    return () => {
+      releases.current = null;
+      own.forEach((release) => release());
+    };
+  }, []);
+  return (id) => releases.current?.push(mediaStoreOf().hold(id));
+}
+
+/** The image or video of an item form. A refused file leaves the form as it was. */
+export function useMediaAttachment(form) {
+  const { t } = useTranslation();
+  const { ownerId } = useLibrary();
+  const hold = useHolds();
+
+  function setMedia(type, id) {
+    form.set('mediaType', type);
+    form.set('mediaId', id);
+  }
+
+  async function attach(origin) {
+    const picked = await pickMedia(origin);
+    if (!picked) return;
+    try {
+      const type = checkPickedMedia(picked);
+      const id = newId();
+      hold(id);
+      await mediaStoreOf()
+        .openFor(ownerId)
+        .add({ ...picked, id }, (name) => mediaFiles.keep(name, picked.source));
+      setMedia(type, id);
+      announce(t(`media.attached.${type}`));
+    } finally {
+      picked.discard();
+    }
+  }
+
+  // Clearing goes through the same action, so that the last error goes too.
+  const { run, busy, error } = useAction((origin) =>
+    origin ? attach(origin) : setMedia('none', null),
+  );
+  return { busy, error, attach: run, clear: () => run(null) };
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AppState, Platform } from 'react-native';
+import { i18n } from '../../locales/i18n.js';
+import { announce } from '../../platform/announce';
+import { feelAnswer, feelFlip } from '../../platform/haptics.js';
+import { MODES } from '../../rules/study/modes.js';
+import { useSyncHold } from '../account/connection.js';
+import { showResults } from './study.js';
+import { showError } from '../ui/toast.js';
+import { useAction } from '../ui/useAction.js';
+
+const PAUSES = {
+  change: (status) => status !== 'active',
+  // Android's notification shade takes the focus and leaves the app active.
+  ...(Platform.OS === 'android' && { blur: () => true, focus: () => false }),
+};
+
+function announcementOf({ kind, correct, question }) {
+  if (kind === 'rated') return i18n.t(correct ? 'study.heard.knewIt' : 'study.heard.didNot');
+  if (correct) return i18n.t('study.heard.right');
+  return i18n.t('study.heard.wrong', { answer: question.answer.text });
+}
+
+function giveFeedback(state, before, { byEar }) {
+  if (state.answers.length > before.answers.length) {
+    feelAnswer(state.answers.at(-1).correct);
+    announce(announcementOf(state.answers.at(-1)));
+  }
+  if (state.turn !== before.turn) {
+    const { prompt, options } = state.question;
+    if (MODES[state.mode].pairs)
+      announce(i18n.t('study.heard.pair', { prompt, shown: options[0] }));
+    else if (!byEar) announce(prompt.text);
+  } else if (state.face !== before.face) {
+    feelFlip();
+    announce(state.question[state.face].text);
+  }
+}
+
+/** Ties a session to its screen: haptics, announcements, pausing in the background, and Results. */
+export function useRunningSession(session) {
+  const navigation = useNavigation();
+  useSyncHold();
+
+  useEffect(() => {
+    session.setPaused(false);
+    const watchers = Object.entries(PAUSES).map(([event, isPause]) =>
+      AppState.addEventListener(event, (status) => session.setPaused(isPause(status))),
+    );
+    const unsubscribe = session.store.subscribe((state, before) => {
+      giveFeedback(state, before, session.request);
+      if (state.recordId && !before.recordId) showResults(navigation, session);
+    });
+    return () => {
+      watchers.forEach((watcher) => watcher.remove());
+      unsubscribe();
+      session.setPaused(true);
+      session.save().then(() => {
+        const { saveError } = session.store.getState();
+        if (saveError) showError(saveError);
+      });
+    };
+  }, [navigation, session]);
+
+  // Waits for the last answer, so that the screen below never shows the figures from before it.
+  const onDone = () => navigation.isFocused() && navigation.goBack();
+  return { leave: useAction(session.save, { onDone }).run };
+}
