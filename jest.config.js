@@ -5,7 +5,7 @@ const project = (platform) => ({
   testMatch: ['**/*.phone.test.js'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/phoneSetup.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|bcp-47|is-|uuid|entities|@exodus|react-error-boundary))',
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|bcp-47|is-|uuid|entities|@exodus|react-error-boundary|p-limit|yocto-queue))',
   ],
 });
 
