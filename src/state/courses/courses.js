@@ -1,24 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
 import { Refusal } from '../../rules/Refusal.js';
 import { slug } from '../../rules/study/submissions.js';
 import { addCourse } from '../../sync/courses.js';
 import { offerPlan, requirePlan, usePlanAction } from '../plans/access.js';
 import { currentApi } from '../account/api.js';
-import { jsonStorage } from '../ui/jsonStorage.js';
+import { persistedStore } from '../ui/persistedStore.js';
 import { currentLibrary } from '../library/library.js';
 import { refreshProfile } from '../account/profile.js';
 import { useServerQuery } from '../account/serverQuery.js';
 
 /** The course list as last fetched, or null if it never was. */
-export const useCourseCache = create(
-  persist(() => ({ courses: null }), {
-    name: 'courses',
-    storage: jsonStorage,
-    skipHydration: true,
-  }),
-);
+export const useCourseCache = persistedStore('courses');
 
 export function useCourses() {
   const { error, refetch } = useServerQuery(['courses'], async (api) =>
