@@ -17,6 +17,11 @@ const LAYERS = [
 const LEAVES = ['styles', 'locales', 'config.js'];
 const WITHOUT_REACT = ['rules', 'session', 'speech', 'sync', 'billing', 'api', 'storage'];
 const TESTS = ['**/*.test.js', '**/testing/**'];
+// Screens lay out. Writing data and checking plans are for state/.
+const BEHIND_STATE = [
+  { regex: '^(\\.\\./)+(storage|api|sync|billing)/' },
+  { regex: '/(state|rules)/', importNamePattern: '^(current|require|useLibrary|missingTier)' },
+];
 
 const inSource = (names) => names.map((name) => `./src/${name}`);
 const zones = [
@@ -26,6 +31,7 @@ const zones = [
   })),
   { target: inSource(LEAVES), from: inSource(LAYERS.flat()) },
   { target: './src/rules', from: inSource(LEAVES) },
+  { target: './src/sync', from: './src/storage', except: ['./library.js'] },
   { target: './src', from: ['./server', './bin', './scripts'] },
   { target: ['./server', './bin'], from: './src', except: ['./rules'] },
 ];
@@ -52,6 +58,14 @@ export default [
         'error',
         { patterns: ['react', 'react-*', 'expo', 'expo-*', '@react-*'] },
       ],
+    },
+  },
+  {
+    files: ['src/screens/**', 'src/modes/**', 'src/components/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: BEHIND_STATE }],
+      'no-restricted-properties': ['error', { property: 'setState' }],
     },
   },
   {

@@ -1,26 +1,17 @@
+import { parseJson } from '../rules/json.js';
 import { Refusal } from '../rules/Refusal.js';
 import { MINUTE } from '../rules/time.js';
-import { createTransport } from './createTransport.js';
+import { createTransport, toRefusal } from './createTransport.js';
 
 const LONGEST_TRANSFER = 15 * MINUTE;
 
-function toRefusal({ status, body }) {
-  try {
-    const { code, details } = JSON.parse(body);
-    if (typeof code === 'string') return new Refusal(code, details);
-  } catch {
-    // The answer came from something in between, such as a proxy.
-  }
-  return new Refusal(status === 413 ? 'tooLarge' : 'offline');
-}
-
 /** The server's media calls. `files` moves the bytes, so that on a phone they never enter JavaScript. */
 export function createMediaApi({ baseUrl, getToken, files }) {
-  const { send } = createTransport({ baseUrl, getToken });
+  const { send, root } = createTransport({ baseUrl, getToken });
 
   /** Calls `work(url, { headers, signal })`, and gives up on a transfer that has stalled. */
   async function transfer(id, signal, work) {
-    const url = `${baseUrl.replace(/\/+$/, '')}/api/media/files/${encodeURIComponent(id)}`;
+    const url = `${root}/media/files/${encodeURIComponent(id)}`;
     const headers = { Authorization: `Bearer ${await getToken()}` };
     const ending = new AbortController();
     const end = () => ending.abort();
@@ -44,7 +35,7 @@ export function createMediaApi({ baseUrl, getToken, files }) {
       transfer(id, signal, async (url, request) => {
         const headers = { ...request.headers, 'Content-Type': 'application/octet-stream' };
         const reply = await files.upload(name, url, { ...request, headers });
-        if (reply.status !== 204) throw toRefusal(reply);
+        if (reply.status !== 204) throw toRefusal(reply.status, parseJson(reply.body));
       }),
 
     download: ({ id, name, bytes }, { signal }) =>

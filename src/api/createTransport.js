@@ -18,25 +18,19 @@ function encode(body, platformCompresses) {
 
 const isObject = (data) => typeof data === 'object' && data !== null;
 
-function toRefusal({ response }) {
-  const { code, details } = isObject(response?.data) ? response.data : {};
+export function toRefusal(status, data) {
+  const { code, details } = isObject(data) ? data : {};
   if (typeof code === 'string' && isObject(details)) return new Refusal(code, details);
   // No answer, or one from something in between, such as a proxy whose server is down.
-  return new Refusal(response?.status === 413 ? 'tooLarge' : 'offline');
+  return new Refusal(status === 413 ? 'tooLarge' : 'offline');
 }
 
 /**
  * Gives `send(request, options)`, which resolves to the reply's JSON or rejects with a Refusal, and
  * `prepare(body)`, which encodes a body early. A prepared body must not change before it is sent.
  */
-export function createTransport(settings) {
-  const {
-    baseUrl,
-    getToken,
-    onUnauthorized,
-    platformCompresses,
-    timeoutMs = TIMEOUT_MS,
-  } = settings;
+export function createTransport({ timeoutMs = TIMEOUT_MS, ...settings }) {
+  const { baseUrl, getToken, onUnauthorized, platformCompresses } = settings;
   const http = create({
     baseURL: `${baseUrl.replace(/\/+$/, '')}/api`,
     transformRequest: [],
@@ -58,7 +52,7 @@ export function createTransport(settings) {
       response = await http.request({ method, url: path, data, headers, timeout, signal });
     } catch (error) {
       if (!isAxiosError(error)) throw error;
-      const refusal = toRefusal(error);
+      const refusal = toRefusal(error.response?.status, error.response?.data);
       if (refusal.code === 'unauthorized' && token) onUnauthorized?.(token);
       throw refusal;
     }
@@ -68,5 +62,5 @@ export function createTransport(settings) {
     return response.data;
   }
 
-  return { send, prepare };
+  return { send, prepare, root: http.defaults.baseURL };
 }

@@ -8,45 +8,28 @@ import { Icon } from '../components/Icon.js';
 import { Screen } from '../components/Screen.js';
 import { TextField } from '../components/TextField.js';
 import { Unavailable } from '../components/Unavailable.js';
-import { collectionContent } from '../rules/validation.js';
-import { requireAccess, requireCollection, usePlanAction } from '../state/plans/access.js';
-import { useIsLibraryPartial } from '../state/library/collections.js';
-import { currentLibrary } from '../state/library/library.js';
+import { useCollectionForm, useEditedCollection } from '../state/library/collectionForm.js';
+import { removeCollection, useIsLibraryPartial } from '../state/library/collections.js';
 import { useDiscardGuard } from '../state/ui/useDiscardGuard.js';
-import { useForm } from '../state/ui/useForm.js';
-import { useLoadedOnce } from '../state/library/useLoadedOnce.js';
 import { styles } from '../styles/components/TextField.styles.js';
 import { layout } from '../styles/layout.js';
 
-const BLANK = { title: '', description: '' };
-
-function CollectionForm({ navigation, collection: { id, title, description } }) {
+function CollectionForm({ navigation, collection }) {
   const { t } = useTranslation();
-  const form = useForm(collectionContent, { title, description });
+  const { id, title } = collection;
+  const { form, save, busy } = useCollectionForm(collection, (newId) => leave(newId));
   const guard = useDiscardGuard(form.isDirty);
   const isPartial = useIsLibraryPartial();
-  const saving = usePlanAction(
-    async (content) => {
-      if (id) return currentLibrary().collections.update(id, form.changesIn(content));
-      await requireAccess('CollectionEditor');
-      return currentLibrary().collections.create(content);
-    },
-    {
-      onDone(newId) {
-        guard.release();
-        if (id) navigation.goBack();
-        else navigation.replace('Collection', { collectionId: newId });
-      },
-    },
-  );
-  const save = () => form.submit(saving.run);
+  function leave(newId) {
+    guard.release();
+    if (id) navigation.goBack();
+    else navigation.replace('Collection', { collectionId: newId });
+  }
 
   return (
     <Screen
       title={t(id ? 'collection.editTitle' : 'collection.newTitle')}
-      footer={
-        <Button label={t('common.save')} busy={saving.busy} onPress={save} style={layout.grow} />
-      }
+      footer={<Button label={t('common.save')} busy={busy} onPress={save} style={layout.grow} />}
     >
       <TextField
         label={t('collection.title')}
@@ -74,7 +57,7 @@ function CollectionForm({ navigation, collection: { id, title, description } }) 
           title={t('collection.deleteTitle', { title })}
           message={t(isPartial ? 'collection.deletePartialMessage' : 'collection.deleteMessage')}
           confirmLabel={t('common.delete')}
-          onDelete={() => currentLibrary().collections.remove(id)}
+          onDelete={() => removeCollection(id)}
           onDone={() => {
             guard.release();
             navigation.popToTop();
@@ -87,10 +70,7 @@ function CollectionForm({ navigation, collection: { id, title, description } }) 
 }
 
 export function CollectionEditorScreen({ navigation, route }) {
-  const id = route.params?.collectionId;
-  const { data, error } = useLoadedOnce(async (library) =>
-    id ? requireCollection(library, id) : BLANK,
-  );
+  const { data, error } = useEditedCollection(route.params?.collectionId);
   if (!data) return <Unavailable error={error} />;
   return <CollectionForm navigation={navigation} collection={data} />;
 }

@@ -14,11 +14,10 @@ import { Screen } from '../components/Screen.js';
 import { SearchField } from '../components/TextField.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { MODE_VIEWS } from '../modes/registry.js';
-import { missingTier } from '../rules/plans.js';
 import { awaitsItems } from '../rules/sync/syncRows.js';
 import { useGuardedNavigate } from '../state/plans/access.js';
 import { useCollection, useIsLibraryPartial, useItemList } from '../state/library/collections.js';
-import { usePlan } from '../state/plans/plan.js';
+import { useLocks } from '../state/plans/plan.js';
 import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Collection.styles.js';
@@ -48,7 +47,7 @@ export function CollectionScreen({ route }) {
   const { data: collection, error, refetch } = useCollection(collectionId);
   const list = useItemList(collectionId);
   const { isWide, height } = useWindowShape();
-  const plan = usePlan();
+  const lockOn = useLocks();
   const open = useGuardedNavigate();
   // Kept here, because turning the screen moves the picker to another column.
   const [dueOnly, setDueOnly] = useState(false);
@@ -63,7 +62,7 @@ export function CollectionScreen({ route }) {
   if (!collection) return <Unavailable error={error} onRetry={refetch} />;
 
   const isOwn = collection.source === 'own';
-  const isLocked = Boolean(missingTier(plan, { action: 'read', collection }));
+  const isLocked = Boolean(lockOn({ action: 'read', collection }));
   const items = isLocked ? [] : list.items;
   const { itemCount } = collection.figures;
   const overview = (

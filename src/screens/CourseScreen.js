@@ -8,11 +8,10 @@ import { Loading } from '../components/Loading.js';
 import { Notice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
 import { Unavailable } from '../components/Unavailable.js';
-import { missingTier } from '../rules/plans.js';
 import { courseCollectionId } from '../rules/sync/syncRows.js';
 import { useCollection } from '../state/library/collections.js';
 import { useAddCourse, useCourse } from '../state/courses/courses.js';
-import { usePlan } from '../state/plans/plan.js';
+import { useLocks } from '../state/plans/plan.js';
 import { layout } from '../styles/layout.js';
 
 export function CourseScreen({ navigation, route }) {
@@ -21,7 +20,7 @@ export function CourseScreen({ navigation, route }) {
   const { course, error, refetch } = useCourse(courseId);
   const { data: added } = useCollection(courseCollectionId(courseId));
   const adding = useAddCourse(course);
-  const plan = usePlan();
+  const lockOn = useLocks();
   if (!course) return <Unavailable error={error} onRetry={refetch} />;
 
   const footer = added ? (
@@ -33,7 +32,7 @@ export function CourseScreen({ navigation, route }) {
     />
   ) : (
     <Button
-      icon={missingTier(plan, { action: 'addCourse', course }) ? 'lock' : 'plus'}
+      icon={lockOn({ action: 'addCourse', course }) ? 'lock' : 'plus'}
       label={t('courses.add')}
       busy={adding.busy}
       onPress={adding.run}

@@ -13,12 +13,11 @@ import { SpeakButton } from '../components/speech/SpeakButton.js';
 import { TextField } from '../components/TextField.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { sidesOf } from '../rules/study/sides.js';
-import { DISTRACTOR_FIELDS, loadItem, useItemForm } from '../state/library/itemForm.js';
-import { currentLibrary } from '../state/library/library.js';
+import { removeItem } from '../state/library/collections.js';
+import { DISTRACTOR_FIELDS, useEditedItem, useItemForm } from '../state/library/itemForm.js';
 import { useMediaAttachment } from '../state/media/mediaAttachment.js';
 import { showToast } from '../state/ui/toast.js';
 import { useDiscardGuard } from '../state/ui/useDiscardGuard.js';
-import { useLoadedOnce } from '../state/library/useLoadedOnce.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/ItemEditor.styles.js';
 
@@ -133,7 +132,7 @@ function ItemForm({ navigation, collectionId, item }) {
           title={t('item.deleteTitle')}
           message={t('item.deleteMessage')}
           confirmLabel={t('common.delete')}
-          onDelete={() => currentLibrary().items.remove(item.id)}
+          onDelete={() => removeItem(item.id)}
           onDone={leave}
         />
       )}
@@ -143,7 +142,7 @@ function ItemForm({ navigation, collectionId, item }) {
 }
 
 export function ItemEditorScreen({ navigation, route: { params } }) {
-  const { data: item, error } = useLoadedOnce((library) => loadItem(library, params));
+  const { data: item, error } = useEditedItem(params);
   if (!item) return <Unavailable error={error} />;
   return <ItemForm navigation={navigation} collectionId={params.collectionId} item={item} />;
 }

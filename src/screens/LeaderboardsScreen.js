@@ -12,9 +12,8 @@ import { MODE_IDS } from '../rules/study/modes.js';
 import { RANKED_MINIMUM_QUESTIONS } from '../rules/study/scoring.js';
 import { useIsSignedIn } from '../state/account/account.js';
 import { useCourses } from '../state/courses/courses.js';
-import { useLeaderboard } from '../state/courses/leaderboards.js';
-import { useLibraryQuery } from '../state/library/queries.js';
-import { useSettings } from '../state/ui/settings.js';
+import { useLeaderboard, useWaitingScores } from '../state/courses/leaderboards.js';
+import { changeSettings, useSettings } from '../state/ui/settings.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Leaderboards.styles.js';
 
@@ -36,12 +35,7 @@ function Entry({ entry: { rank, displayName, score, isOwn } }) {
 
 function Board({ board }) {
   const { t } = useTranslation();
-  const { data: waiting } = useLibraryQuery(
-    ['toSubmit'],
-    (library) => library.sessions.toSubmit(),
-    { follows: 'sessions' },
-  );
-  const { data, error, refetch } = useLeaderboard(board, { version: waiting?.length });
+  const { data, error, refetch } = useLeaderboard(board, { version: useWaitingScores() });
   if (error) return <ErrorNotice error={error} onRetry={refetch} />;
   if (!data) return <Loading />;
   if (data.entries.length === 0) {
@@ -68,7 +62,7 @@ function Boards() {
   if (courses.length === 0) return <EmptyState icon="trophy-outline" message={t('courses.none')} />;
 
   const { id: courseId } = courses.find(({ id }) => id === chosen.courseId) ?? courses[0];
-  const choose = (change) => useSettings.setState({ board: { ...chosen, courseId, ...change } });
+  const choose = (change) => changeSettings({ board: { ...chosen, courseId, ...change } });
   return (
     <>
       <View style={layout.wrap}>

@@ -1,7 +1,7 @@
 import { summarise } from '../rules/study/mastery.js';
 import { Refusal } from '../rules/Refusal.js';
 import { collectionContent, requireValid } from '../rules/validation.js';
-import { emptyCollection } from './syncTables.js';
+import { emptyCollection, findCollection } from './syncTables.js';
 
 const LIVE = `
   SELECT id, title, description, source, course_id AS courseId, course_version AS courseVersion,
@@ -28,7 +28,7 @@ const toCollection = (row) => row && { ...row, premium: Boolean(row.premium) };
 /** Refuses unless the collection exists and is the owner's own, since courses are read-only. */
 export async function requireEditable(sql, ownerId, id) {
   const row = await sql.first(
-    `SELECT source, title, description FROM collections
+    `SELECT source, title, description, updated_at AS updatedAt FROM collections
     WHERE owner_id = ? AND id = ? AND deleted_at IS NULL`,
     [ownerId, id],
   );
@@ -103,20 +103,19 @@ export function collectionRepository(scope) {
         if (Object.keys(changes).length === 0) return;
         const { title, description } = requireValid(collectionContent, { ...current, ...changes });
         await sql.run(
-          `UPDATE collections SET title = ?, description = ?,
-            updated_at = max(?, updated_at + 1), sync_state = ?
+          `UPDATE collections SET title = ?, description = ?, updated_at = ?, sync_state = ?
           WHERE owner_id = ? AND id = ?`,
-          [title, description, clock.corrected(), editedState, ownerId, id],
+          [title, description, clock.stampAfter(current.updatedAt), editedState, ownerId, id],
         );
       }),
 
     /** Leaves one empty row, which tells other devices to drop the items and progress too. */
     remove: (id) =>
       write(async (sql) => {
-        const stamp = clock.corrected();
+        const stamp = clock.stampAfter((await findCollection(sql, ownerId, id))?.updatedAt);
         await sql.run(
           `UPDATE collections SET title = '', description = '', course_version = NULL,
-            deleted_at = ?, updated_at = max(?, updated_at + 1), sync_state = ?
+            deleted_at = ?, updated_at = ?, sync_state = ?
           WHERE owner_id = ? AND id = ?`,
           [stamp, stamp, editedState, ownerId, id],
         );

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { Refusal } from '../rules/Refusal.js';
 import { MIGRATIONS } from './migrations/index.js';
 
@@ -16,13 +17,8 @@ function statementsOn(connection) {
  */
 export async function openDatabase(connection, migrations = MIGRATIONS) {
   const sql = statementsOn(connection);
-  let tail = Promise.resolve();
-
-  function read(work) {
-    const result = tail.then(() => work(sql));
-    tail = result.catch(() => {});
-    return result;
-  }
+  const queue = pLimit(1);
+  const read = (work) => queue(work, sql);
 
   const write = (work) =>
     read(async () => {

@@ -51,7 +51,7 @@ export function itemRepository(scope) {
     const item = await find(sql, id);
     if (!item) throw new Refusal('itemGone');
     await requireEditable(sql, ownerId, item.collectionId);
-    const updatedAt = Math.max(clock.corrected(), item.updatedAt + 1);
+    const updatedAt = clock.stampAfter(item.updatedAt);
     await upsertItems(sql, ownerId, [{ ...item, ...change(item), updatedAt }], editedState);
   }
 
@@ -97,6 +97,14 @@ export function itemRepository(scope) {
         return JSON.parse(json);
       }),
 
+    /** The language tags in use, the most used first. It reads every item. */
+    languages: () =>
+      read(async (sql) => {
+        const text = `SELECT prompt_lang, answer_lang FROM items
+          WHERE owner_id = ? AND deleted_at IS NULL GROUP BY 1, 2 ORDER BY count(*) DESC`;
+        return [...new Set((await sql.all(text, [ownerId])).flatMap(Object.values))];
+      }),
+
     add: (collectionId, input) =>
       write(async (sql) => (await append(sql, collectionId, [withMedia(input)]))[0]),
 
@@ -133,12 +141,13 @@ export function itemRepository(scope) {
       write(async (sql) => {
         const tags = [promptLang, answerLang].map((tag) => requireValid(languageTag, tag));
         await requireEditable(sql, ownerId, collectionId);
+        const text = `SELECT max(updated_at) AS latest FROM items ${IN_COLLECTION}`;
+        const { latest } = await sql.first(text, [ownerId, collectionId]);
         await sql.run(
-          `UPDATE items SET (prompt_lang, answer_lang) = (?, ?),
-            updated_at = max(?, updated_at + 1), sync_state = ?
+          `UPDATE items SET (prompt_lang, answer_lang, updated_at, sync_state) = (?, ?, ?, ?)
           WHERE owner_id = ? AND collection_id = ? AND deleted_at IS NULL
             AND (prompt_lang, answer_lang) != (?, ?)`,
-          [...tags, clock.corrected(), editedState, ownerId, collectionId, ...tags],
+          [...tags, clock.stampAfter(latest), editedState, ownerId, collectionId, ...tags],
         );
       }),
   };

@@ -1,8 +1,11 @@
 import { collectionRepository } from './collections.js';
+import { courseRepository } from './courses.js';
 import { itemRepository } from './items.js';
+import { adoptLibrary } from './owners.js';
 import { progressRepository } from './progress.js';
 import { sessionRepository } from './sessions.js';
 import { studyRepository } from './study.js';
+import { syncRepository } from './sync.js';
 
 export const GUEST = 'guest';
 
@@ -17,6 +20,8 @@ export async function openLibrary(database, ownerId, { now, newId }) {
     offset: position?.clock_offset ?? 0,
     device: now,
     corrected: () => now() + clock.offset,
+    /** The stamp of a change to something that was last stamped `previous`. */
+    stampAfter: (previous) => Math.max(clock.corrected(), (previous ?? 0) + 1),
   };
   const scope = {
     ownerId,
@@ -35,12 +40,14 @@ export async function openLibrary(database, ownerId, { now, newId }) {
   return {
     ownerId,
     clock,
-    scope,
+    adopt: (fromId = GUEST) => adoptLibrary(scope, fromId),
     collections: collectionRepository(scope),
+    courses: courseRepository(scope),
     items: itemRepository(scope),
     progress: progressRepository(scope),
     sessions: sessionRepository(scope),
     study: studyRepository(scope),
+    sync: syncRepository(scope),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

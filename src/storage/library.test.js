@@ -106,10 +106,10 @@ test('text that looks like a number or like JSON comes back unchanged', async ()
 });
 
 test('overlapping writes each keep their own transaction', async () => {
-  const { library } = await testLibrary();
+  const { library, database } = await testLibrary();
   const id = await addCollection(library, numberedItems(1));
   const [item] = await library.items.list(id);
-  const failing = library.scope.write(async (sql) => {
+  const failing = database.write(async (sql) => {
     await sql.run('DELETE FROM items');
     throw new Error('stop');
   });

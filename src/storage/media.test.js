@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { memoryFiles } from '../sync/testing/mediaDevice.js';
 import { GUEST } from './library.js';
 import { createMediaStore } from './media.js';
-import { adoptLibrary, eraseOwner } from './owners.js';
+import { eraseOwner } from './owners.js';
 import { addCollection, testItem, testLibrary } from './testing/testLibrary.js';
 
 const fileCalled = (id) => ({ id, mimeType: 'image/png', bytes: 1 });
@@ -39,7 +39,7 @@ test("the guest's files follow its library into an account", async () => {
   const { library, open, store, add, useInItem, contents } = await setUp();
   await add(GUEST, 'photo');
   await useInItem(library, 'photo');
-  await adoptLibrary(await open('account'));
+  await (await open('account')).adopt();
   for (const owner of [GUEST, 'account']) await store.openFor(owner).removeUnused();
   await store.sweep();
 

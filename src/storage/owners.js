@@ -6,8 +6,7 @@ import {
   markCourseAdded,
   saveCourseDetails,
   setCourseVersion,
-} from './courseRows.js';
-import { GUEST } from './library.js';
+} from './courses.js';
 import { requeueSynced, savePosition } from './syncQueue.js';
 
 /** Asks the schema, so that a table added later cannot be forgotten. */
@@ -76,7 +75,7 @@ async function mergeCourse(sql, scope, course, fromId) {
  * Moves all that the guest or an earlier account has into an account's library, as pending, in one
  * transaction. Where both have a row, the account's stays.
  */
-export const adoptLibrary = ({ scope }, fromId = GUEST) =>
+export const adoptLibrary = (scope, fromId) =>
   scope.write(async (sql) => {
     const { ownerId } = scope;
     // The server never had what was deleted, and a removed course is not the account's.

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cannedCourses } from '../api/testing/cannedCourses.js';
-import { markCourseAdded, saveCourseVersion } from './courseRows.js';
-import { adoptLibrary, eraseOwner, hasCollections } from './owners.js';
+import { eraseOwner, hasCollections } from './owners.js';
 import { readPendingPage } from './syncQueue.js';
 import { addCollection, numberedItems, testLibrary } from './testing/testLibrary.js';
 
@@ -18,11 +17,7 @@ async function setUp() {
   return { guest, account: await open('ada'), database, raw, pendingOf };
 }
 
-const addVersion = ({ scope, ownerId }, changes) =>
-  scope.write(async (sql) => {
-    await markCourseAdded(sql, scope, course);
-    await saveCourseVersion(sql, ownerId, { ...course, ...changes });
-  });
+const addVersion = (library, changes) => library.courses.add({ ...course, ...changes });
 
 const answer = (library, item, correct) =>
   library.progress.recordAnswer(`${COURSE}~${item}`, correct);
@@ -38,7 +33,7 @@ test('adoption moves all that the guest has, as pending, and no deleted rows', a
   raw.exec("INSERT INTO later VALUES ('guest', 'local')");
   assert.equal(await hasCollections(database, 'guest'), true);
 
-  await adoptLibrary(account);
+  await account.adopt();
   const { collections, items, progress } = await pendingOf(account);
   assert.deepEqual([collections.length, items.length, progress.length], [1, 2, 1]);
   assert.equal((await account.items.get(first.id)).box, 1);
@@ -51,7 +46,7 @@ test('an adoption that fails moves nothing', async () => {
   const id = await addCollection(guest, numberedItems(3));
   raw.exec(`INSERT INTO later VALUES ('guest', 'local');
     CREATE TRIGGER full BEFORE UPDATE ON later BEGIN SELECT raise(ABORT, 'disk full'); END`);
-  await assert.rejects(adoptLibrary(account), /disk full/);
+  await assert.rejects(account.adopt(), /disk full/);
   assert.equal((await guest.items.list(id)).length, 3);
   assert.deepEqual(await account.collections.list(), []);
 });
@@ -70,7 +65,7 @@ for (const newer of ['guest', 'account']) {
     await answer(guest, 'four', true);
     await answer(account, 'four', false);
 
-    await adoptLibrary(account);
+    await account.adopt();
     const [{ courseVersion }, ...others] = await account.collections.list();
     assert.deepEqual([courseVersion, others], [2, []]);
     const boxes = (await account.items.list(COURSE)).map(({ box }) => box);
@@ -84,7 +79,7 @@ test('the guest’s removals of a course do not restart it for the account', asy
   await addVersion(guest);
   await guest.collections.remove(COURSE);
   await addVersion(guest);
-  await adoptLibrary(account);
+  await account.adopt();
   assert.equal(raw.prepare('SELECT generation FROM collections').pluck().get(), 0);
   assert.equal((await account.items.list(COURSE)).length, course.items.length);
 });

@@ -4,7 +4,6 @@ import { test } from 'node:test';
 import { DAY } from '../rules/time.js';
 import { openDatabase } from './database.js';
 import { GUEST, openLibrary } from './library.js';
-import { countPending, isDownloaded, readPosition } from './syncQueue.js';
 import { nodeConnection } from './testing/nodeConnection.js';
 
 const STORED_AT = Date.UTC(2027, 0, 1);
@@ -41,12 +40,12 @@ test('a database of release 1.0 opens whole, and takes new answers', async () =>
 
   const [{ score, report }] = await ada.sessions.toSubmit();
   assert.deepEqual([score, (await ada.items.getMany(report.missed)).length], [900, 1]);
-  assert.deepEqual(await database.read((sql) => readPosition(sql, 'ada')), {
+  assert.deepEqual(await ada.sync.position(), {
     epoch: 'first',
     cursor: 7,
   });
-  assert.equal(await database.read((sql) => countPending(sql, 'ada')), 6);
-  assert.ok(await database.read((sql) => isDownloaded(sql, 'ada')));
+  assert.equal((await ada.sync.standing()).pending, 6);
+  assert.ok(!(await ada.sync.isPartial()));
 
   await ada.progress.recordAnswer(andare.id, true);
   assert.equal((await ada.items.get(andare.id)).box, 4);

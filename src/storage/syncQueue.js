@@ -64,12 +64,14 @@ async function countWhere(sql, ownerId, condition) {
   return (await sql.first(`SELECT ${counts.join(' + ')} AS count`, { $owner: ownerId })).count;
 }
 
-export const countPending = (sql, ownerId) => countWhere(sql, ownerId, PENDING);
-
-export const countRefused = (sql, ownerId) => countWhere(sql, ownerId, REFUSED);
+export const readStanding = async (sql, ownerId) => ({
+  pending: await countWhere(sql, ownerId, PENDING),
+  refused: await listRefused(sql, ownerId),
+  refusedCount: await countWhere(sql, ownerId, REFUSED),
+});
 
 /** The first refused rows, as `{ kind, id, collectionId, label, code }`. */
-export const listRefused = (sql, ownerId) =>
+const listRefused = (sql, ownerId) =>
   sql.all(
     `SELECT 'collections' AS kind, id, id AS collectionId, title AS label, refusal AS code
       FROM collections WHERE ${REFUSED}

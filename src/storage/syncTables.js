@@ -1,3 +1,5 @@
+export const FROM_SYNC = { origin: 'sync' };
+
 /** Drops what goes with a deleted collection: all but the sessions that await a leaderboard. */
 export async function emptyCollection(sql, ownerId, id) {
   for (const table of ['items', 'progress']) {
@@ -19,3 +21,6 @@ export async function findCollections(sql, ownerId, ids) {
   );
   return new Map(rows.map((row) => [row.id, row]));
 }
+
+export const findCollection = async (sql, ownerId, id) =>
+  (await findCollections(sql, ownerId, [id])).get(id);

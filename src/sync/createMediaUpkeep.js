@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { MINUTE } from '../rules/time.js';
 import { createRetriedTask } from './createRetriedTask.js';
 import { downloadAbsent, uploadMissing } from './mediaTransfers.js';
 
-const DELAYS = { afterChange: 300, firstRetry: 2000, longestRetry: 5 * MINUTE };
+const DELAYS = { afterChange: 300 };
 
 /**
  * Removes a library's unused files and, given an `api`, sends and fetches the rest, from now until
@@ -25,7 +24,6 @@ export function createMediaUpkeep({ library, store, api, syncStore, delays = DEL
   let hasSwept = false;
   let mayHaveUnused = true;
   let isWoken = false;
-  let timer = null;
 
   // Runs after every answer while studying, so unless media changed it reads one index and ends.
   const checks = task(async () => {
@@ -44,13 +42,6 @@ export function createMediaUpkeep({ library, store, api, syncStore, delays = DEL
     });
   });
 
-  function checkSoon() {
-    timer ??= setTimeout(() => {
-      timer = null;
-      checks.run();
-    }, delays.afterChange);
-  }
-
   const settled = () => Promise.all([checks, uploads, downloads].map((each) => each.settled()));
 
   /** Tries at once whatever is waiting. Resolves when that try is over, however it went. */
@@ -61,11 +52,11 @@ export function createMediaUpkeep({ library, store, api, syncStore, delays = DEL
 
   let wasCutOff = false;
   const subscriptions = [
-    library.subscribe(checkSoon),
+    library.subscribe(checks.runSoon),
     store.subscribe(({ kind }) => {
       if (kind !== 'released') return;
       mayHaveUnused = true;
-      checkSoon();
+      checks.runSoon();
     }),
     syncStore?.subscribe(({ status: rows }) => {
       if (rows === 'idle' && wasCutOff) wake();
@@ -81,7 +72,6 @@ export function createMediaUpkeep({ library, store, api, syncStore, delays = DEL
     /** Ends any transfer. Resolves when the upkeep is done with the database and the files. */
     async stop() {
       stopping.abort();
-      clearTimeout(timer);
       subscriptions.forEach((unsubscribe) => unsubscribe?.());
       await settled();
     },

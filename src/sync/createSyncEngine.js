@@ -1,26 +1,18 @@
 import { createStore } from 'zustand/vanilla';
 import { Refusal } from '../rules/Refusal.js';
-import { MINUTE } from '../rules/time.js';
 import { GUEST } from '../storage/library.js';
-import { countPending, countRefused, listRefused, requeueRefused } from '../storage/syncQueue.js';
 import { fetchMissingCourses, refreshCourses } from './courses.js';
-import { FROM_SYNC } from './exchanges.js';
-import { retryDelay } from './retryDelay.js';
+import { createRetriedTask } from './createRetriedTask.js';
 import { submitSessions, syncLibrary } from './syncLibrary.js';
 
-const DELAYS = {
-  afterChange: 1000,
-  untilStale: 30_000,
-  firstRetry: 2000,
-  longestRetry: 5 * MINUTE,
-};
+const DELAYS = { afterChange: 1000, untilStale: 30_000 };
 
 /**
  * Keeps one library in step with the server, one round at a time, from now until `stop()`. A guest's
  * engine only keeps the courses up to date.
  */
 export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS }) {
-  const { scope, ownerId } = library;
+  const { ownerId } = library;
   const store = createStore(() => ({
     status: 'idle',
     error: null,
@@ -44,29 +36,17 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
   const context = { library, api, recoveredTitle, signal, mayContinue, onProgress, onReply };
   const courseOptions = { signal, mayWrite: mayContinue, withheld };
 
-  let wanted = false;
+  // Whether a round must follow once nothing holds it back.
+  let isOwed = false;
   // A thorough round also looks for new course versions, and tries refused things again.
   let thorough = false;
-  let running = null;
-  let timer = null;
-  let changeWaits = false;
-  let failures = 0;
   let lastRoundAt = 0;
 
-  const readQueue = () =>
-    scope.read(async (sql) => ({
-      pending: await countPending(sql, ownerId),
-      refused: await listRefused(sql, ownerId),
-      refusedCount: await countRefused(sql, ownerId),
-    }));
-
   async function transfer(isThorough) {
-    const queue = await readQueue();
+    const queue = await library.sync.standing();
     publish({ ...queue, status: 'syncing' });
     if (ownerId !== GUEST) {
-      if (isThorough && queue.refusedCount > 0 && mayContinue()) {
-        await scope.write((sql) => requeueRefused(sql, ownerId), FROM_SYNC);
-      }
+      if (isThorough && queue.refusedCount > 0 && mayContinue()) await library.sync.retryRefused();
       await syncLibrary({ ...context, mayContinue: mayExchange });
       await submitSessions(context);
     }
@@ -74,66 +54,43 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
     else await fetchMissingCourses(library, api, courseOptions);
   }
 
-  function retryLater({ code, details }) {
-    if (code === 'unauthorized' || signal.aborted || changeWaits) return;
-    const delay = retryDelay(delays, failures);
-    timer = setTimeout(start, Math.max(delay, (details?.retryAfterSeconds ?? 0) * 1000));
-  }
-
   async function round() {
+    isOwed = !mayExchange();
+    if (isOwed) return;
     const isThorough = thorough;
-    wanted = thorough = changeWaits = false;
-    clearTimeout(timer);
-    let error = null;
-    try {
-      await transfer(isThorough);
-      failures = 0;
-    } catch (failure) {
-      error = failure instanceof Refusal ? failure.code : 'unexpected';
-      retryLater(failure);
-      failures += 1;
-    }
+    thorough = false;
+    const failure = await transfer(isThorough).catch((thrown) => thrown);
+    const error = failure ? (failure instanceof Refusal ? failure.code : 'unexpected') : null;
     lastRoundAt = library.clock.device();
     if (error || !mayContinue()) thorough ||= isThorough;
-    if (!mayContinue()) wanted = true;
+    isOwed ||= !mayContinue();
     const status = error ? (error === 'offline' ? 'offline' : 'failed') : 'idle';
     // If the database is what failed, the last figures stand.
-    const queue = await readQueue().catch(() => {});
+    const queue = await library.sync.standing().catch(() => {});
     publish({ ...queue, status, error, progress: null });
+    if (failure) throw failure;
   }
 
-  async function runRounds() {
-    do await round();
-    while (wanted && mayContinue());
-    running = null;
-  }
-
-  function start() {
-    wanted = true;
-    if (mayExchange()) running ??= runRounds();
-    return running ?? Promise.resolve();
-  }
+  const rounds = createRetriedTask(round, { signal, delays });
 
   const unsubscribe = library.subscribe(({ origin }) => {
-    if (origin === FROM_SYNC.origin || ownerId === GUEST || changeWaits) return;
-    changeWaits = true;
-    clearTimeout(timer);
-    timer = setTimeout(start, delays.afterChange);
+    if (origin === 'sync' || ownerId === GUEST) return;
+    isOwed = true;
+    rounds.runSoon();
   });
 
-  /** Resolves once the round is over, or at once while held. A failure shows in the store. */
+  /** Resolves once the round is over. A failure shows in the store. */
   function syncNow() {
     thorough = isBehind = true;
-    failures = 0;
-    return start();
+    return rounds.run();
   }
 
   /** Asks what other devices have done, unless it has just heard. */
   function freshen() {
     const isFresh = Math.abs(library.clock.device() - lastRoundAt) < delays.untilStale;
-    if (ownerId === GUEST || isFresh || running || !mayContinue()) return;
+    if (ownerId === GUEST || isFresh || rounds.settled() || !mayContinue()) return;
     isBehind = true;
-    start();
+    rounds.run();
   }
 
   syncNow();
@@ -148,17 +105,14 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
       freshen();
       const token = {};
       holds.add(token);
-      return () => {
-        if (holds.delete(token) && (wanted || changeWaits)) start();
-      };
+      return () => void (holds.delete(token) && isOwed && rounds.run());
     },
 
     /** Drops any reply still on its way. Resolves when the engine is done with the database. */
     async stop() {
       stopping.abort();
-      clearTimeout(timer);
       unsubscribe();
-      await running;
+      await rounds.settled();
     },
   };
 }

@@ -1,27 +1,14 @@
 import { LIMITS } from '../rules/limits.js';
 import { countRows } from '../rules/sync/syncRows.js';
-import { applyDeletions, applyRows } from '../storage/pulledRows.js';
-import {
-  readPendingPage,
-  readPosition,
-  requeueSynced,
-  savePosition,
-  settlePage,
-} from '../storage/syncQueue.js';
 
-export const FROM_SYNC = { origin: 'sync' };
-
-const readRequest = ({ scope: { ownerId, read } }) =>
-  read(async (sql) => ({
-    ...(await readPosition(sql, ownerId)),
-    ...(await readPendingPage(sql, ownerId)),
-  }));
+const readRequest = async ({ sync }) => ({
+  ...(await sync.position()),
+  ...(await sync.pendingPage()),
+});
 
 /** The rows that follow a page which is still on its way. */
-const readAhead = ({ scope: { ownerId, read } }, request) =>
-  countRows(request) < LIMITS.syncPageRows
-    ? {}
-    : read((sql) => readPendingPage(sql, ownerId, { after: request }));
+const readAhead = ({ sync }, request) =>
+  countRows(request) < LIMITS.syncPageRows ? {} : sync.pendingPage(request);
 
 /**
  * The request that will follow if the server takes every row and has none to give, compressed while
@@ -45,26 +32,17 @@ function send({ library: { clock }, api, signal }, request) {
   return flight;
 }
 
-/** Saves a reply's rows and cursor in one transaction, unless it brought nothing new. */
+/** Saves a reply, unless it brought nothing new. */
 async function save({ library, recoveredTitle }, { request, reply, sentAt, receivedAt }) {
-  const { scope, ownerId, clock } = library;
-  const { epoch, cursor, latest, now } = reply;
+  const { clock } = library;
+  const { now } = reply;
   // The server read its clock during the request. Moving the offset only as far as that proves it
   // wrong keeps a slow reply from spoiling a good estimate.
   const clockOffset = Math.max(now - receivedAt, Math.min(clock.offset, now - sentAt));
   if (isAt(request, reply) && clockOffset === clock.offset && countRows(request) === 0) return;
 
   clock.offset = clockOffset;
-  await scope.write(async (sql) => {
-    if (reply.restart) {
-      await requeueSynced(sql, ownerId);
-    } else {
-      await applyDeletions(sql, scope, reply, recoveredTitle);
-      await settlePage(sql, ownerId, request, reply);
-      await applyRows(sql, ownerId, reply);
-    }
-    await savePosition(sql, ownerId, { epoch, cursor, latest, clockOffset });
-  }, FROM_SYNC);
+  await library.sync.saveReply(request, reply, recoveredTitle);
 }
 
 const leavesWork = (reply, page) => reply.cursor < reply.latest || countRows(page) > 0;

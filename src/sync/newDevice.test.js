@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import { startTestServer } from '../../server/testing/harness.js';
 import { DAY, HOUR } from '../rules/time.js';
 import { GUEST } from '../storage/library.js';
-import { adoptLibrary } from '../storage/owners.js';
 import { addCollection, numberedItems } from '../storage/testing/testLibrary.js';
 import { addCourse } from './courses.js';
 import { submitSessions, syncLibrary } from './syncLibrary.js';
@@ -44,7 +43,7 @@ test('a course tried as a guest adds to the account’s progress, and overwrites
   const guest = await fresh.open(GUEST);
   await addCourse(guest, fresh.api, COURSE);
   for (const item of [known, unseen]) await guest.progress.recordAnswer(item.id, true);
-  await adoptLibrary(fresh.library);
+  await fresh.library.adopt();
   await syncInTurn(fresh, old);
   for (const device of [old, fresh])
     assert.deepEqual((await boxCounts(device, id)).slice(1), [1, 0, 0, 0, 1]);
@@ -68,7 +67,7 @@ test('an earlier account’s synced library can be taken into a new account', as
 
   const elsewhere = await testDevice(server, await server.signUp());
   const library = await old.open(elsewhere.library.ownerId);
-  await adoptLibrary(library, old.library.ownerId);
+  await library.adopt(old.library.ownerId);
   await syncLibrary({ ...elsewhere.context, library });
   await elsewhere.sync();
   assert.deepEqual(await boxCounts(elsewhere, id), [1, 1, 0, 0, 0, 0]);

@@ -1,6 +1,5 @@
 import { LIMITS } from '../rules/limits.js';
 import { countRows } from '../rules/sync/syncRows.js';
-import { countPending } from '../storage/syncQueue.js';
 import { exchanges } from './exchanges.js';
 
 const SESSION_REFUSALS = [
@@ -13,14 +12,13 @@ const SESSION_REFUSALS = [
 
 /** Syncs the rows. When there is over a page of them, `onProgress` hears the share done, 0 to 1. */
 export async function syncLibrary(context) {
-  const { scope, ownerId } = context.library;
   let done = 0;
   let toPush = 0;
   for await (const { request, reply } of exchanges(context)) {
     const pushed = countRows(request);
     done += Math.max(pushed, reply.cursor - request.cursor);
     toPush -= pushed;
-    if (toPush <= 0) toPush = await scope.read((sql) => countPending(sql, ownerId));
+    if (toPush <= 0) toPush = (await context.library.sync.standing()).pending;
     const total = done + toPush + reply.latest - reply.cursor;
     if (total > LIMITS.syncPageRows) context.onProgress?.(done / total);
   }

@@ -6,7 +6,6 @@ import { NEVER_SEEN } from '../rules/study/leitner.js';
 import { LIMITS } from '../rules/limits.js';
 import { countRows } from '../rules/sync/syncRows.js';
 import { DAY, MINUTE } from '../rules/time.js';
-import { countPending, listRefused } from '../storage/syncQueue.js';
 import { addCollection, numberedItems, testItem } from '../storage/testing/testLibrary.js';
 import { syncLibrary } from './syncLibrary.js';
 import { backUpRows } from './testing/backUpRows.js';
@@ -23,7 +22,7 @@ async function twoDevices(t) {
   return { server, user, phone, tablet, collectionId, itemIds };
 }
 
-const ask = ({ library }, query) => library.scope.read((sql) => query(sql, library.ownerId));
+const ask = async ({ library }, name) => (await library.sync.standing())[name];
 
 test('every field of an item reaches the other device, and both call it synced', async (t) => {
   const { phone, tablet, collectionId } = await twoDevices(t);
@@ -128,14 +127,14 @@ test('a bad row is refused alone, listed, and sent again once it is edited', asy
   phone.connection.raw.prepare("UPDATE items SET prompt_lang = '?' WHERE id = ?").run(bad);
   await syncInTurn(phone, tablet);
   assert.equal((await tablet.library.items.get(good)).prompt, 'good');
-  assert.equal(await ask(phone, countPending), 0);
-  assert.deepEqual(await ask(phone, listRefused), [
+  assert.equal(await ask(phone, 'pending'), 0);
+  assert.deepEqual(await ask(phone, 'refused'), [
     { kind: 'items', id: bad, collectionId, label: 'bad', code: 'invalid' },
   ]);
 
   await phone.library.items.update(bad, testItem('mended', 'word'));
   await syncInTurn(phone, tablet);
-  assert.deepEqual(await ask(phone, listRefused), []);
+  assert.deepEqual(await ask(phone, 'refused'), []);
   assert.deepEqual(phone.rows(), tablet.rows());
 });
 
@@ -217,5 +216,5 @@ test('one device keeps a cursor and a queue for each account', async (t) => {
     (await library.collections.list()).map(({ title }) => title),
     ['Sibling'],
   );
-  assert.equal(await ask(phone, countPending), 1);
+  assert.equal(await ask(phone, 'pending'), 1);
 });

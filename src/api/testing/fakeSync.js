@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { answerSync } from '../../../server/sync/answerSync.js';
 import { courseCollectionId } from '../../rules/sync/syncRows.js';
 import { syncRequest } from '../../rules/sync/syncSchemas.js';
@@ -8,9 +9,9 @@ function memoryStore() {
   const tables = { collections: new Map(), items: new Map(), progress: new Map() };
   const all = (kind) => [...tables[kind].values()];
   let counter = 0;
-  let turn = Promise.resolve();
+  const queue = pLimit(1);
   const store = {
-    exclusively: (work) => (turn = turn.then(() => work(store))),
+    exclusively: (work) => queue(work, store),
     readCounter: () => counter,
     saveCounter: (value) => void (counter = value),
     find: (kind, ids) => ids.flatMap((id) => tables[kind].get(id) ?? []),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { passwordForm } from '../../rules/account.js';
-import { currentApi } from '../../state/account/api.js';
+import { changePassword } from '../../state/account/profile.js';
 import { showToast } from '../../state/ui/toast.js';
 import { useAction } from '../../state/ui/useAction.js';
 import { useForm } from '../../state/ui/useForm.js';
@@ -10,7 +10,7 @@ import { PasswordField } from './PasswordField.js';
 export function PasswordDialog({ onClose }) {
   const { t } = useTranslation();
   const form = useForm(passwordForm, { currentPassword: '', newPassword: '' });
-  const change = useAction((passwords) => currentApi().changePassword(passwords), {
+  const change = useAction(changePassword, {
     onDone() {
       onClose();
       showToast(t('account.passwordChanged'));

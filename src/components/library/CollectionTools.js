@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { requirePlan, usePlanAction } from '../../state/plans/access.js';
-import { currentLibrary } from '../../state/library/library.js';
+import { removeCollection, useLanguageSample } from '../../state/library/collections.js';
 import { layout } from '../../styles/layout.js';
 import { Button } from '../Button.js';
 import { DeleteButton } from '../DeleteButton.js';
@@ -16,13 +15,7 @@ export function CollectionTools({ collection }) {
   const navigation = useNavigation();
   const [sample, setSample] = useState(null);
   const { id, title, source, figures } = collection;
-  const chooseLanguages = usePlanAction(
-    () => {
-      requirePlan({ action: 'edit', collection });
-      return currentLibrary().items.last(id);
-    },
-    { onDone: setSample },
-  );
+  const chooseLanguages = useLanguageSample(collection, setSample);
 
   return (
     <View style={layout.wrap}>
@@ -41,7 +34,7 @@ export function CollectionTools({ collection }) {
           title={t('collection.removeCourseTitle', { title })}
           message={t('collection.removeCourseMessage')}
           confirmLabel={t('collection.remove')}
-          onDelete={() => currentLibrary().collections.remove(id)}
+          onDelete={() => removeCollection(id)}
           onDone={() => navigation.popToTop()}
         />
       )}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLibrary } from '../../state/library/library.js';
+import { setLanguages } from '../../state/library/collections.js';
 import { showToast } from '../../state/ui/toast.js';
 import { useAction } from '../../state/ui/useAction.js';
 import { ConfirmDialog } from '../Dialog.js';
@@ -9,18 +9,14 @@ import { LanguageField } from '../speech/LanguageField.js';
 /** Sets both languages on every item of a collection, starting from those of `sample`. */
 export function LanguagesDialog({ collection, sample, onClose }) {
   const { t } = useTranslation();
-  const library = useLibrary();
   const [promptLang, setPromptLang] = useState(sample.promptLang);
   const [answerLang, setAnswerLang] = useState(sample.answerLang);
-  const apply = useAction(
-    () => library.items.setLanguages(collection.id, { promptLang, answerLang }),
-    {
-      onDone() {
-        onClose();
-        showToast(t('languages.applied'));
-      },
+  const apply = useAction(() => setLanguages(collection.id, { promptLang, answerLang }), {
+    onDone() {
+      onClose();
+      showToast(t('languages.applied'));
     },
-  );
+  });
   return (
     <ConfirmDialog
       kind="primary"

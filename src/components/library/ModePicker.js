@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MODES, needsOptions, SESSION_LENGTHS } from '../../rules/study/modes.js';
 import { OPTION_COUNT } from '../../rules/study/options.js';
-import { missingTier } from '../../rules/plans.js';
 import { awaitsItems } from '../../rules/sync/syncRows.js';
 import { useGuardedNavigate } from '../../state/plans/access.js';
 import { useCanFormOptions } from '../../state/library/collections.js';
-import { usePlan } from '../../state/plans/plan.js';
-import { useSettings } from '../../state/ui/settings.js';
+import { useLocks } from '../../state/plans/plan.js';
+import { changeSettings, useSettings } from '../../state/ui/settings.js';
 import { useStartStudy } from '../../state/study/study.js';
 import { rememberStudyChoices, useStudyChoices } from '../../state/study/studyChoices.js';
 import { toStudyParams } from '../../state/study/studyRequest.js';
@@ -57,7 +56,7 @@ function ModePanel({ id, icon, obstacle, lockedBy, onPress }) {
 export function ModePicker({ collection, modes, dueOnly, onDueOnly }) {
   const { t } = useTranslation();
   const { id: collectionId, figures } = collection;
-  const plan = usePlan();
+  const lockOn = useLocks();
   const length = useSettings((settings) => settings.sessionLength);
   const { reverse, byEar } = useStudyChoices(collectionId);
   const canFormOptions = useCanFormOptions(collectionId, reverse);
@@ -66,7 +65,7 @@ export function ModePicker({ collection, modes, dueOnly, onDueOnly }) {
 
   function obstacleTo({ choices, drawsAll }) {
     // Only the plan keeps these items away, so the lock is what to show.
-    if (awaitsItems(collection) && missingTier(plan, { action: 'read', collection })) return null;
+    if (awaitsItems(collection) && lockOn({ action: 'read', collection })) return null;
     if (awaitsItems(collection)) return 'notDownloaded';
     if (choices && (figures.itemCount < OPTION_COUNT || !canFormOptions)) return 'tooFewItems';
     if (figures.itemCount === 0) return 'noItems';
@@ -79,7 +78,7 @@ export function ModePicker({ collection, modes, dueOnly, onDueOnly }) {
       id={mode}
       icon={icon}
       obstacle={obstacleTo({ choices: needsOptions(mode), drawsAll: MODES[mode].rungs })}
-      lockedBy={missingTier(plan, { action: 'study', collection, mode })}
+      lockedBy={lockOn({ action: 'study', collection, mode })}
       onPress={() => start({ collectionId, mode, length, dueOnly, reverse, byEar })}
     />
   ));
@@ -97,7 +96,7 @@ export function ModePicker({ collection, modes, dueOnly, onDueOnly }) {
             label={t('collection.sessionLength')}
             options={SESSION_LENGTHS.map((value) => ({ value, label: String(value) }))}
             value={length}
-            onChange={(sessionLength) => useSettings.setState({ sessionLength })}
+            onChange={(sessionLength) => changeSettings({ sessionLength })}
           />
         </View>
       </View>
@@ -127,7 +126,7 @@ export function ModePicker({ collection, modes, dueOnly, onDueOnly }) {
           id="listen"
           icon="headphones"
           obstacle={obstacleTo({})}
-          lockedBy={missingTier(plan, { action: 'read', collection })}
+          lockedBy={lockOn({ action: 'read', collection })}
           onPress={() => open('Listen', toStudyParams({ collectionId, dueOnly, reverse }))}
         />
         {panels.slice(freeCount)}

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MODES } from '../../rules/study/modes.js';
 import { OPTION_COUNT } from '../../rules/study/options.js';
-import { missingTier } from '../../rules/plans.js';
-import { usePlan } from '../../state/plans/plan.js';
+import { useLocks } from '../../state/plans/plan.js';
 import { useSettings } from '../../state/ui/settings.js';
 import { useStartStudy } from '../../state/study/study.js';
 import { useStudyChoices } from '../../state/study/studyChoices.js';
@@ -18,13 +17,13 @@ import { MasteryLine } from './CollectionTile.js';
 export function ResumePanel({ collection }) {
   const { t } = useTranslation();
   const { id: collectionId, title, figures } = collection;
-  const plan = usePlan();
+  const lockOn = useLocks();
   const length = useSettings((settings) => settings.sessionLength);
   const choices = useStudyChoices(collectionId);
   const start = useStartStudy();
   const isOpen =
     figures.itemCount >= OPTION_COUNT &&
-    !missingTier(plan, { action: 'study', collection, mode: choices.mode });
+    !lockOn({ action: 'study', collection, mode: choices.mode });
   const mode = isOpen ? choices.mode : 'flashcards';
   const request = { ...choices, collectionId, mode, length };
   // Millionaire cannot be narrowed to what is due.

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasKeyboard } from '../../platform/keyboard';
 import { THINKING_SECONDS } from '../../session/listenPlayer.js';
-import { useSettings } from '../../state/ui/settings.js';
+import { changeSettings, useSettings } from '../../state/ui/settings.js';
 import { useKeys } from '../../state/ui/useKeys.js';
 import { styles } from '../../styles/components/speech/Speech.styles.js';
 import { layout } from '../../styles/layout.js';
@@ -30,7 +30,7 @@ export function ListenControls({ player, state: { playing, repeating } }) {
           range={THINKING_SECONDS}
           value={seconds}
           valueText={t('listen.seconds', { value: seconds })}
-          onChange={(listenPauseSeconds) => useSettings.setState({ listenPauseSeconds })}
+          onChange={(listenPauseSeconds) => changeSettings({ listenPauseSeconds })}
         />
         <SwitchChip
           icon="repeat-once"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SPEECH_RATES } from '../../speech/speaker.js';
-import { useSettings } from '../../state/ui/settings.js';
+import { changeSettings, useSettings } from '../../state/ui/settings.js';
 import { speaker } from '../../state/speech/speech.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
@@ -14,7 +14,7 @@ import { VoiceSettings } from './VoiceSettings.js';
 const AUTO_READ = ['off', 'prompt', 'both'];
 const SAMPLE_KEY = 'rate-sample';
 
-const setting = (name) => (value) => useSettings.setState({ [name]: value });
+const setting = (name) => (value) => changeSettings({ [name]: value });
 
 export function SpeechSettings() {
   const { t, i18n } = useTranslation();

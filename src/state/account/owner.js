@@ -3,7 +3,6 @@ import { tokenStore } from '../../platform/tokenStore';
 import { Refusal } from '../../rules/Refusal.js';
 import { GUEST, openLibrary } from '../../storage/library.js';
 import {
-  adoptLibrary,
   eraseOwner,
   findEarlierAccounts,
   hasCollections,
@@ -78,7 +77,7 @@ export async function enterAccount({ token, account }, { isNew, adoptFrom }) {
   await tokenStore.write({ userId: account.id, token });
   await disconnect();
   try {
-    if (adoptFrom) await adoptLibrary(library, adoptFrom);
+    if (adoptFrom) await library.adopt(adoptFrom);
   } catch (error) {
     await tokenStore.clear();
     reconnect();

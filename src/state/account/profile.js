@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { referralCode } from '../../rules/account.js';
 import { Refusal } from '../../rules/Refusal.js';
 import { useAccount } from './account.js';
@@ -8,16 +9,9 @@ import { useSettings } from '../ui/settings.js';
 const missingFrom = (known, purchases) =>
   purchases.filter((purchase) => !known.some(({ id }) => id === purchase.id));
 
-let tail = Promise.resolve();
-
-/** Runs calls one after another, so that a slow reply never overwrites a later one. */
-const inTurn =
-  (call) =>
-  (...values) => {
-    const result = tail.then(() => call(...values));
-    tail = result.catch(() => {});
-    return result;
-  };
+// Calls run one after another, so that a slow reply never overwrites a later one.
+const queue = pLimit(1);
+const inTurn = (call) => (value) => queue(call, value);
 
 /** The store's fields for an account as the server sent it. Its record of a purchase wins. */
 export async function accountState({ entitlements, plan, trialEndsAt, ...user }) {
@@ -55,6 +49,8 @@ export const refreshProfile = inTurn(async () => {
 export const rename = inTurn(async ({ displayName }) =>
   accept(await currentApi().updateAccount({ displayName })),
 );
+
+export const changePassword = (passwords) => currentApi().changePassword(passwords);
 
 export const redeem = inTurn(async (code) => {
   // Whatever was typed, an account that has redeemed a code hears that first.

@@ -2,8 +2,8 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { MINUTE } from '../../rules/time.js';
 import { canFormOptions } from '../../session/deal.js';
-import { GUEST } from '../../storage/library.js';
-import { isDownloaded } from '../../storage/syncQueue.js';
+import { requirePlan, usePlanAction } from '../plans/access.js';
+import { currentLibrary } from './library.js';
 import { useLibraryQuery } from './queries.js';
 
 const FIRST_ROWS = 30;
@@ -16,11 +16,7 @@ export const useCollections = () =>
 
 /** Whether some of the account's rows have yet to reach this device; undefined until it is known. */
 export const useIsLibraryPartial = () =>
-  useLibraryQuery(
-    ['isPartial'],
-    async ({ ownerId, scope }) =>
-      ownerId !== GUEST && !(await scope.read((sql) => isDownloaded(sql, ownerId))),
-  ).data;
+  useLibraryQuery(['isPartial'], (library) => library.sync.isPartial()).data;
 
 /** The collection with its `figures`; null when it does not exist. */
 export const useCollection = (id) =>
@@ -56,4 +52,17 @@ export function useItemList(collectionId) {
       if (items?.length === limit) setView({ search, limit: Math.ceil(limit * 1.5) });
     },
   };
+}
+
+export const removeCollection = (id) => currentLibrary().collections.remove(id);
+export const removeItem = (id) => currentLibrary().items.remove(id);
+export const setLanguages = (id, tags) => currentLibrary().items.setLanguages(id, tags);
+
+/** Hands `onDone` the item whose languages the dialog starts from, if the plan allows the change. */
+export function useLanguageSample(collection, onDone) {
+  function read() {
+    requirePlan({ action: 'edit', collection });
+    return currentLibrary().items.last(collection.id);
+  }
+  return usePlanAction(read, { onDone });
 }

@@ -3,9 +3,10 @@ import { LIMITS } from '../../rules/limits.js';
 import { Refusal } from '../../rules/Refusal.js';
 import { itemContent } from '../../rules/validation.js';
 import { requireAccess, usePlanAction } from '../plans/access.js';
-import { useLibrary } from './library.js';
 import { showToast } from '../ui/toast.js';
 import { useForm } from '../ui/useForm.js';
+import { useLibrary } from './library.js';
+import { useLoadedOnce } from './useLoadedOnce.js';
 
 const DEFAULT_LANGUAGE = 'en';
 
@@ -42,12 +43,14 @@ const blankAfter = (item) => ({
 });
 
 /** The item to edit, or a blank one in the languages of the item added last. */
-export async function loadItem(library, { collectionId, itemId }) {
+async function loadItem(library, { collectionId, itemId }) {
   if (!itemId) return blankAfter(await library.items.last(collectionId));
   const item = await library.items.get(itemId);
   if (item?.collectionId !== collectionId) throw new Refusal('itemGone');
   return item;
 }
+
+export const useEditedItem = (params) => useLoadedOnce((library) => loadItem(library, params));
 
 /** What was typed is kept even if another device has deleted its item or its collection meanwhile. */
 async function saveItem(library, { collectionId, itemId }, input, changes) {

@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import { leadingEntitlement, planAt } from '../../rules/plans.js';
+import { leadingEntitlement, missingTier, planAt } from '../../rules/plans.js';
 import { MINUTE } from '../../rules/time.js';
 import { useAccount } from '../account/account.js';
 import { currentLibrary } from '../library/library.js';
@@ -25,3 +25,6 @@ export function useEntitlement() {
 }
 
 export const usePlan = () => useEntitlement()?.tier ?? 'free';
+
+/** Gives `lockOn(request)`: the tier that the plan lacks for a request of rules/plans.js, or null. */
+export const useLocks = () => missingTier.bind(null, usePlan());

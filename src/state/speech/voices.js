@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { describeLanguage } from '../../rules/speech/languages.js';
-import { languagesInUse } from '../../storage/languagesInUse.js';
 import { useLibraryQuery } from '../library/queries.js';
 import { useSettings } from '../ui/settings.js';
 
@@ -9,7 +8,8 @@ export function useVoiceLanguages() {
   const picks = useSettings((settings) => settings.voices);
   // Profile stays mounted behind a session, where every answer would run this again.
   const enabled = useIsFocused();
-  const { data: studied = [] } = useLibraryQuery(['languages'], languagesInUse, { enabled });
+  const read = (library) => library.items.languages();
+  const { data: studied = [] } = useLibraryQuery(['languages'], read, { enabled });
   return [...new Set([...studied, 'en', ...Object.keys(picks)])];
 }
 

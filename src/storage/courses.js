@@ -1,6 +1,6 @@
 import { courseCollectionId, generationToAdd } from '../rules/sync/syncRows.js';
 import { BATCH_ROWS, upsertItems } from './itemRows.js';
-import { findCollections } from './syncTables.js';
+import { findCollection, FROM_SYNC } from './syncTables.js';
 
 /** The courses in a library. `version` is null until this device has the items. */
 export const listAddedCourses = (sql, ownerId) =>
@@ -11,10 +11,8 @@ export const listAddedCourses = (sql, ownerId) =>
     [ownerId],
   );
 
-export async function findCourseCollection(sql, ownerId, courseId) {
-  const id = courseCollectionId(courseId);
-  return (await findCollections(sql, ownerId, [id])).get(id);
-}
+export const findCourseCollection = (sql, ownerId, courseId) =>
+  findCollection(sql, ownerId, courseCollectionId(courseId));
 
 /** Makes a course's collection live, in a new generation if it had been removed. */
 export async function markCourseAdded(sql, { ownerId, clock, editedState }, course) {
@@ -25,7 +23,7 @@ export async function markCourseAdded(sql, { ownerId, clock, editedState }, cour
     VALUES ($owner, $id, $title, $description, $premium, 'course', $course,
       $generation, $stamp, $stamp, $state)
     ON CONFLICT DO UPDATE SET generation = $generation, deleted_at = NULL, created_at = $stamp,
-      updated_at = max($stamp, updated_at + 1), sync_state = $state`,
+      updated_at = $stamp, sync_state = $state`,
     {
       $owner: ownerId,
       $id: courseCollectionId(course.id),
@@ -34,7 +32,7 @@ export async function markCourseAdded(sql, { ownerId, clock, editedState }, cour
       $premium: Number(course.premium),
       $course: course.id,
       $generation: generationToAdd(existing),
-      $stamp: clock.corrected(),
+      $stamp: clock.stampAfter(existing?.updatedAt),
       $state: editedState,
     },
   );
@@ -62,7 +60,7 @@ export const dropCourseItems = (sql, ownerId, courseId) =>
   ]);
 
 /** Replaces a course's items with those of this version, unless it was removed meanwhile. */
-export async function saveCourseVersion(sql, ownerId, course) {
+async function saveCourseVersion(sql, ownerId, course) {
   const collection = await findCourseCollection(sql, ownerId, course.id);
   if (collection?.deletedAt !== null) return;
   await saveCourseDetails(sql, ownerId, course);
@@ -78,4 +76,23 @@ export async function saveCourseVersion(sql, ownerId, course) {
   for (let start = 0; start < items.length; start += BATCH_ROWS) {
     await upsertItems(sql, ownerId, items.slice(start, start + BATCH_ROWS), 'synced');
   }
+}
+
+export function courseRepository(scope) {
+  const { ownerId, read, write } = scope;
+  const fromServer = (save) => (course) => write((sql) => save(sql, ownerId, course), FROM_SYNC);
+  return {
+    added: () => read((sql) => listAddedCourses(sql, ownerId)),
+    saveDetails: fromServer(saveCourseDetails),
+    saveVersion: fromServer(saveCourseVersion),
+
+    /** Puts a course in the library, unless it is there already, and gives its collection's id. */
+    add: (course) =>
+      write(async (sql) => {
+        const known = await findCourseCollection(sql, ownerId, course.id);
+        if (known?.deletedAt !== null) await markCourseAdded(sql, scope, course);
+        if (known?.courseVersion !== course.version) await saveCourseVersion(sql, ownerId, course);
+        return courseCollectionId(course.id);
+      }),
+  };
 }
