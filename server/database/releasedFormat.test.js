@@ -1,29 +1,15 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import Database from 'better-sqlite3';
-import pg from 'pg';
 import { DAY } from '../../src/rules/time.js';
 import { unpackRow } from '../../src/rules/sync/syncRows.js';
-import { databaseFile } from '../dataFolder.js';
+import { STORED_AT, STORED_VALUES } from '../../src/storage/testing/releases.js';
 import { PICTURE_ID } from '../testing/fixtures.js';
-import { onEachEngine, PASSWORD, startTestServer } from '../testing/harness.js';
+import { onEachEngine, PASSWORD } from '../testing/harness.js';
+import { serveRelease } from '../testing/releases.js';
 
-const DUMP = readFileSync(new URL('../testing/release-1.0.sql', import.meta.url), 'utf8');
-const DUMPED_AT = Date.UTC(2027, 0, 1);
-
-async function loadDump({ dataDir, databaseUrl }) {
-  if (!databaseUrl) return new Database(databaseFile(dataDir)).exec(DUMP).close();
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  await client.query(DUMP).finally(() => client.end());
-}
-
-onEachEngine('a database of release 1.0', (engine) => {
-  test('opens with its accounts, plans, libraries, courses and scores', async (t) => {
-    const storage = await engine.createStorage();
-    await loadDump(storage);
-    const { request } = await startTestServer(t, { ...storage, now: () => DUMPED_AT });
+onEachEngine('a released database', (engine) => {
+  test('of 1.0 opens with its accounts, plans, libraries, courses and scores', async (t) => {
+    const { request } = await serveRelease(t, engine, '1.0', STORED_AT['1.0']);
     const form = { email: 'ada@example.com', password: PASSWORD };
     const { token, account } = (await request('POST', '/api/auth/sign-in', { body: form })).body;
     const call = async (method, path, body) => (await request(method, path, { token, body })).body;
@@ -31,7 +17,7 @@ onEachEngine('a database of release 1.0', (engine) => {
     const { displayName, ttsRate, plan, trialEndsAt } = account;
     assert.deepEqual(
       [displayName, ttsRate, plan, trialEndsAt],
-      ['Ada', 1.25, 'study', DUMPED_AT + 7 * DAY],
+      ['Ada', 1.25, 'study', STORED_AT['1.0'] + 7 * DAY],
     );
     assert.equal((await call('POST', '/api/referrals', { code: 'ANYCODE1' })).code, 'referralUsed');
 
@@ -53,5 +39,47 @@ onEachEngine('a database of release 1.0', (engine) => {
     );
     const { own } = await call('GET', '/api/leaderboards/italian-beginners/multiple/week');
     assert.deepEqual([own.rank, own.score], [2, 1200]);
+  });
+
+  test('of 1.1 opens whole, with its tokens, its epoch and what was deleted', async (t) => {
+    const { request } = await serveRelease(t, engine, '1.1', STORED_AT['1.1']);
+    const { token } = STORED_VALUES.token;
+    const call = async (method, path, body) => (await request(method, path, { token, body })).body;
+
+    const { user, entitlements } = STORED_VALUES.account.state;
+    const account = await call('GET', '/api/account');
+    assert.deepEqual(account, { ...account, ...user, entitlements, plan: 'study' });
+    const form = { email: user.email, password: PASSWORD };
+    assert.equal((await request('POST', '/api/auth/sign-in', { body: form })).status, 200);
+
+    const library = await call('POST', '/api/sync', { epoch: null, cursor: 0 });
+    const rows = (kind, describe) =>
+      library[kind].map((row) => describe(unpackRow(kind, row))).sort();
+    const unlessDeleted = (describe) => (row) => (row.deletedAt ? `-${row.id}` : describe(row));
+    assert.deepEqual([library.epoch, library.cursor], ['e1c28ee7-735b', 28]);
+    assert.deepEqual(
+      rows(
+        'collections',
+        unlessDeleted(({ title, generation }) => `${title} ${generation}`),
+      ),
+      ['-course-birds', '-old', 'Colours 1', 'Numbers 0', 'Verbs 0'],
+    );
+    assert.deepEqual(
+      rows(
+        'items',
+        unlessDeleted(({ answer }) => answer),
+      ),
+      ['-dire', 'to be', 'to come', 'to give', 'to go', 'to own', 'why'],
+    );
+    assert.deepEqual(
+      rows('progress', ({ id, box }) => `${id.split('~').at(-1)} ${box}`),
+      ['andare 3', 'dire 1', 'essere 0', 'one 2', 'red 1', 'two 0', 'venire 1'],
+    );
+    const { files } = await call('POST', '/api/media/lookup', { ids: [PICTURE_ID] });
+    assert.deepEqual(files, [{ id: PICTURE_ID, mimeType: 'image/gif', bytes: 29 }]);
+
+    assert.equal((await call('GET', '/api/courses/numbers/items')).items[3].prompt, 'quattro');
+    const { own } = await call('GET', '/api/leaderboards/numbers/multiple/week');
+    assert.deepEqual([own.rank, own.score], [2, 800]);
   });
 });

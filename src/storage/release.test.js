@@ -1,25 +1,27 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { purchasesKey } from '../billing/localBilling.js';
+import { entitlementList, readStored } from '../rules/storedValues.js';
 import { DAY } from '../rules/time.js';
-import { openDatabase } from './database.js';
-import { GUEST, openLibrary } from './library.js';
-import { nodeConnection } from './testing/nodeConnection.js';
+import { GUEST } from './library.js';
+import { createMediaStore } from './media.js';
+import { openRelease, STORED_AT, STORED_VALUES } from './testing/releases.js';
 
-const STORED_AT = Date.UTC(2027, 0, 1);
+const ADA = STORED_VALUES.token.userId;
+
+const shelf = async (library) =>
+  (await library.collections.list()).map(({ title, figures }) => [
+    title,
+    figures.itemCount,
+    figures.mastery,
+  ]);
+
+const boxes = async (library, collectionId) =>
+  (await library.items.list(collectionId)).map(({ answer, box }) => `${answer} ${box}`);
 
 test('a database of release 1.0 opens whole, and takes new answers', async () => {
-  const connection = nodeConnection();
-  connection.raw.exec(readFileSync(new URL('testing/release-1.0.sql', import.meta.url), 'utf8'));
-  const database = await openDatabase(connection);
-  const open = (owner) => openLibrary(database, owner, { now: () => STORED_AT });
+  const { database, open } = await openRelease('1.0');
   const [guest, ada] = [await open(GUEST), await open('ada')];
-  const shelf = async (library) =>
-    (await library.collections.list()).map(({ title, figures }) => [
-      title,
-      figures.itemCount,
-      figures.mastery,
-    ]);
 
   assert.deepEqual(await shelf(guest), [['Animals', 1, 0]]);
   assert.deepEqual(await shelf(ada), [
@@ -30,7 +32,7 @@ test('a database of release 1.0 opens whole, and takes new answers', async () =>
   const [andare, perche] = await ada.items.list(verbs.id);
   assert.deepEqual(
     [andare.answer, andare.distractors, andare.promptLang, andare.promptSayAs, andare.dueAt],
-    ['to go', ['to come'], 'it', 'andàre', STORED_AT + 4 * DAY],
+    ['to go', ['to come'], 'it', 'andàre', STORED_AT['1.0'] + 4 * DAY],
   );
   assert.deepEqual(await ada.items.list(verbs.id, { search: 'perche' }), [perche]);
   const file = await database.read((sql) =>
@@ -49,4 +51,81 @@ test('a database of release 1.0 opens whole, and takes new answers', async () =>
 
   await ada.progress.recordAnswer(andare.id, true);
   assert.equal((await ada.items.get(andare.id)).box, 4);
+});
+
+test("the guest's library of release 1.1 opens whole", async () => {
+  const guest = await (await openRelease('1.1')).open(GUEST);
+
+  assert.deepEqual(await shelf(guest), [
+    ['Colours', 2, 10],
+    ['Animals', 1, 20],
+  ]);
+  assert.deepEqual(await boxes(guest, 'animals'), ['the cow 1']);
+  assert.deepEqual(await boxes(guest, 'course-colours'), ['red 0', 'green 1']);
+  assert.equal((await guest.sessions.get('guest-session')).score, 100);
+  assert.equal((await guest.sync.standing()).pending, 0);
+});
+
+test("an account's library of release 1.1 opens whole, and takes new answers", async () => {
+  const { database, open } = await openRelease('1.1');
+  const ada = await open(ADA);
+
+  assert.deepEqual(await shelf(ada), [
+    ['Food', 1, 0],
+    ['Colours', 2, 10],
+    ['Numbers', 4, 10],
+    ['Verbs', 5, 12],
+  ]);
+  assert.deepEqual(await boxes(ada, 'verbs'), [
+    'to go 3',
+    'why 0',
+    'to be 0',
+    'to have 0',
+    'to do 0',
+  ]);
+  assert.deepEqual(await boxes(ada, 'course-colours'), ['red 1', 'green 0']);
+  const [andare, missed, undone] = await ada.items.list('verbs');
+  assert.deepEqual(
+    [andare.distractors, andare.promptLang, andare.promptSayAs],
+    [['to come'], 'it', 'andàre'],
+  );
+  assert.deepEqual(
+    [andare.dueAt, missed.dueAt, undone.dueAt],
+    [STORED_AT['1.1'] + 4 * DAY, STORED_AT['1.1'], null],
+  );
+  const added = (await ada.courses.added()).map(({ id, version }) => `${id} ${version}`);
+  assert.deepEqual(added.sort(), ['colours 1', 'numbers 1']);
+
+  const mediaIds = [missed.mediaId, (await ada.items.get('pane')).mediaId];
+  const files = await createMediaStore({ database }).openFor(ADA).find(mediaIds);
+  assert.deepEqual(
+    files.map(({ name }) => name),
+    ['picture.gif', 'clip.mp4'],
+  );
+
+  assert.deepEqual(
+    (await ada.sessions.toSubmit()).map(({ id }) => id),
+    ['unsent-session'],
+  );
+  assert.deepEqual((await ada.sessions.get('sent-session')).report.missed, ['course-numbers~two']);
+  assert.deepEqual(await ada.sync.position(), { epoch: 'e1c28ee7-735b', cursor: 26 });
+  const { pending, refused } = await ada.sync.standing();
+  assert.equal(pending, 6);
+  assert.deepEqual(
+    refused.map(({ id, code }) => [id, code]),
+    [['fare', 'collectionFull']],
+  );
+
+  await ada.progress.recordAnswer(undone.id, true);
+  assert.equal((await ada.items.get(undone.id)).box, 1);
+});
+
+test('the settings, account, course list and purchases of release 1.1 are read whole', () => {
+  for (const name of ['settings', 'account', 'courses']) {
+    const { state } = STORED_VALUES[name];
+    const read = readStored(name, state);
+    assert.deepEqual(read, { ...read, ...state });
+  }
+  const purchases = STORED_VALUES[purchasesKey(ADA)];
+  assert.deepEqual(entitlementList.parse(purchases), purchases);
 });
