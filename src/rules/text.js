@@ -3,18 +3,24 @@ const CURLY_APOSTROPHES = /[‘’ʼ]/g;
 const SIMPLE = /^[\x21-\x7e]+(?: [\x21-\x7e]+)*$/;
 
 /**
- * Texts with the same key count as the same text. Letter case, spacing and Unicode form do not
- * matter; accents do.
+ * Texts with the same key count as the same text. Letter case, spacing, Unicode form and the shape
+ * of an apostrophe do not matter; accents do. Devices store these keys, so a change needs a migration.
  */
 export function comparisonKey(text) {
   const lower = text.toLowerCase();
   if (SIMPLE.test(lower)) return lower;
-  return lower.replace(/ß/g, 'ss').replace(/ς/g, 'σ').replace(/\s+/g, ' ').trim().normalize('NFC');
+  return lower
+    .replace(CURLY_APOSTROPHES, "'")
+    .replace(/ß/g, 'ss')
+    .replace(/ς/g, 'σ')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC');
 }
 
-/** Looser than comparisonKey, so that "citta" finds "città" and "l'acqua" finds "l’acqua". */
+/** Looser than comparisonKey, so that "citta" finds "città". */
 export function searchKey(text) {
-  const key = comparisonKey(text).replace(CURLY_APOSTROPHES, "'");
+  const key = comparisonKey(text);
   if (SIMPLE.test(key)) return key;
   return key.normalize('NFD').replace(LATIN_AND_GREEK_ACCENTS, '').normalize('NFC');
 }

@@ -47,12 +47,13 @@ test('a title takes 1 to 80 characters and a description 500', () => {
   assert.deepEqual(errors({ title: '' }), ['title']);
 });
 
-test('case, spacing and Unicode form do not tell texts apart, and accents do', () => {
+test('case, spacing, apostrophes and Unicode form do not tell texts apart, and accents do', () => {
   for (const [a, b] of [
     ['È', 'e\u0300'],
     ['Straße', 'STRASSE'],
     ['a  b', 'A\u00a0b'],
     ['ΟΔΟΣ', 'οδοσ'],
+    ["l'acqua", 'L’acqua'],
   ]) {
     assert.equal(comparisonKey(a), comparisonKey(b));
   }
