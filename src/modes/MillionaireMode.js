@@ -14,17 +14,18 @@ import { Ladder } from './Ladder.js';
 
 const LIFELINE_ICONS = { fiftyFifty: 'circle-half-full', skip: 'skip-next' };
 
-function Lifelines({ session, lifelines }) {
+function Lifelines({ session, state }) {
   const { t } = useTranslation();
+  const isLeft = (name) => state.lives > 0 && state.lifelines[name];
   return (
     <View style={layout.row}>
       {Object.entries(LIFELINE_ICONS).map(([name, icon]) => (
         <Button
           key={name}
-          kind={lifelines[name] ? 'secondary' : 'outline'}
+          kind={isLeft(name) ? 'secondary' : 'outline'}
           icon={icon}
           label={t(`games.millionaire.${name}`)}
-          disabled={!lifelines[name]}
+          disabled={!isLeft(name)}
           onPress={session[name]}
           style={layout.fill}
         />
@@ -39,7 +40,7 @@ export function MillionaireMode({ session, state, narrator }) {
   useScreenAwake(true);
   useKeys({ f: session.fiftyFifty, k: session.skip });
 
-  const lifelines = <Lifelines session={session} lifelines={state.lifelines} />;
+  const lifelines = <Lifelines session={session} state={state} />;
   return (
     <>
       <Ladder state={state} />

@@ -9,12 +9,14 @@ import { Screen } from '../components/Screen.js';
 import { SpeakButton } from '../components/speech/SpeakButton.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { Refusal } from '../rules/Refusal.js';
+import { MODES } from '../rules/study/modes.js';
 import { undoFor, useResults, useStartStudy } from '../state/study/study.js';
 import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Results.styles.js';
 
-function praiseFor({ correct, total }) {
+function praiseFor({ mode, correct, total }) {
+  if (total - correct === MODES[mode].lives) return 'lost';
   if (correct === total) return 'perfect';
   return correct * 2 >= total ? 'good' : 'start';
 }

@@ -4,18 +4,20 @@ import { nextBox, TOP_BOX } from '../../rules/study/leitner.js';
 import { styles } from '../../styles/components/study/StudyLayout.styles.js';
 import { boxColors } from '../../styles/theme.js';
 import { AppText } from '../AppText.js';
-import { SpeechTools } from './SpeechTools.js';
+import { SpeechTools } from '../speech/SpeechTools.js';
 
 /** The panel under the card: the item's box, which moves with the answer, and the speech buttons. */
-export function CardDetails({ state: { question, outcome }, narrator }) {
+export function CardDetails({ state, narrator }) {
   const { t } = useTranslation();
-  const hasMoved = Boolean(outcome?.movesBox);
-  const box = hasMoved ? nextBox(question.box, outcome.correct) : question.box;
+  const { question, answers } = state;
+  // Millionaire repeats items, so the answer that moved this one may be an earlier one.
+  const move = answers.find((one) => one.movesBox && one.question.itemId === question.itemId);
+  const box = move ? nextBox(question.box, move.correct) : question.box;
   return (
     <View style={styles.details}>
       <View style={styles.standing}>
         <AppText variant="figure">
-          {question.isNew && !hasMoved ? t('study.newItem') : t('study.box', { box, top: TOP_BOX })}
+          {question.isNew && !move ? t('study.newItem') : t('study.box', { box, top: TOP_BOX })}
         </AppText>
         <View style={styles.steps}>
           {boxColors.slice(1).map((color, step) => (
@@ -23,7 +25,7 @@ export function CardDetails({ state: { question, outcome }, narrator }) {
           ))}
         </View>
       </View>
-      <SpeechTools narrator={narrator} hasOptions={question.options?.length > 1} />
+      <SpeechTools narrator={narrator} state={state} />
     </View>
   );
 }

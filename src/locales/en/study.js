@@ -49,7 +49,12 @@ export default {
   },
   results: {
     title: 'Results',
-    praise: { perfect: 'Every one right!', good: 'Well done', start: 'Every round helps' },
+    praise: {
+      perfect: 'Every one right!',
+      good: 'Well done',
+      start: 'Every round helps',
+      lost: 'Game over',
+    },
     points: 'points in {{mode}}',
     fraction: '{{correct}}/{{total}}',
     correct: 'Correct',

@@ -6,8 +6,9 @@ import { layout } from '../../styles/layout.js';
 import { IconButton } from '../Button.js';
 
 /** A session's speech buttons and their keys: S speaks, D speaks slowly, O reads the options. */
-export function SpeechTools({ narrator, hasOptions }) {
+export function SpeechTools({ narrator, state }) {
   const { t } = useTranslation();
+  const hasOptions = state.question.options?.length > 1;
   const isSpeaking = useSpeech((speech) => speech.speakingKey !== null);
   useKeys({
     s: narrator.toggle,
