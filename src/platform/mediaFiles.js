@@ -9,10 +9,18 @@ function newFile(name) {
   return fileNamed(name);
 }
 
-/** Media files by name. The system copies, sends and fetches them: no byte enters JavaScript. */
+/** Media files by name. The system copies, sends and fetches them, outside JavaScript. */
 export const mediaFiles = {
   /** `source` is what the picker gave: its own copy, in the cache. */
   keep: (name, source) => new File(source).move(newFile(name)),
+
+  async write(name, bytes) {
+    const file = newFile(name);
+    file.create();
+    file.write(bytes);
+  },
+
+  read: (name) => fileNamed(name).bytes(),
 
   open: async (name) => ({ uri: fileNamed(name).uri, close() {} }),
 

@@ -3,7 +3,7 @@ import { Refusal } from '../rules/Refusal.js';
 
 const blobs = createStore('media', 'files');
 
-async function read(name) {
+async function blobNamed(name) {
   const blob = await get(name, blobs);
   if (!blob) throw new Refusal('mediaUnreadable');
   return blob;
@@ -14,8 +14,12 @@ export const mediaFiles = {
   keep: async (name, source) =>
     set(name, new Blob([await source.arrayBuffer()], { type: source.type }), blobs),
 
+  write: (name, bytes, type) => set(name, new Blob([bytes], { type }), blobs),
+
+  read: async (name) => new Uint8Array(await (await blobNamed(name)).arrayBuffer()),
+
   async open(name) {
-    const uri = URL.createObjectURL(await read(name));
+    const uri = URL.createObjectURL(await blobNamed(name));
     return { uri, close: () => URL.revokeObjectURL(uri) };
   },
 
@@ -24,7 +28,7 @@ export const mediaFiles = {
   remove: (names) => delMany(names, blobs),
 
   async upload(name, url, request) {
-    const response = await fetch(url, { ...request, method: 'PUT', body: await read(name) });
+    const response = await fetch(url, { ...request, method: 'PUT', body: await blobNamed(name) });
     return { status: response.status, body: await response.text() };
   },
 

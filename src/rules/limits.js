@@ -7,6 +7,8 @@ export const LIMITS = {
   distractors: 3,
   itemsPerCollection: 50_000,
   importBytes: 20 * MB,
+  archiveBytes: 2048 * MB,
+  unpackedBytes: 200 * MB,
   requestBytes: 4 * MB,
   syncPageRows: 500,
   imageBytes: 10 * MB,
