@@ -118,6 +118,13 @@ describe('shooting', () => {
     assert.deepEqual(play(invaders, fire(start)).result, { move: 'crash' });
   });
 
+  it('holds the targets for a replay, during which the ship still shoots', () => {
+    const falling = play(invaders, start, { seconds: 3 });
+    const read = (round) => play(invaders, round, { seconds: 30, isSpeaking: true });
+    assert.equal(read(falling).fallen, falling.fallen);
+    assert.deepEqual(read(fire(falling, 2)).result, { move: 'choose', index: 2 });
+  });
+
   it('keeps the first of two quick taps', () => {
     const round = play(invaders, fire(start, 0), { player: (now) => fire(steer(now, 1), 3) });
     assert.deepEqual(round.result, { move: 'choose', index: 0 });
@@ -153,10 +160,10 @@ describe("Quick Pick's clock", () => {
     });
   });
 
-  it('waits for the voice that reads the prompt, but not for a later replay', () => {
+  it('waits for the voice that reads the prompt, and for a later replay', () => {
     assert.equal(play(countdown, start, { seconds: 30, isSpeaking: true }).left, 5);
     const running = play(countdown, start, { seconds: 1 });
-    assert.deepEqual(play(countdown, running, { isSpeaking: true }).result, { move: 'timeUp' });
+    assert.equal(play(countdown, running, { seconds: 30, isSpeaking: true }).left, running.left);
   });
 
   it('leaves time to read a long pair', () => {

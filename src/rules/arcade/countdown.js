@@ -15,8 +15,8 @@ export const countdown = {
     left: FULL_TIME,
   }),
 
-  tick(round) {
-    if (round.wait > 0) return round;
+  tick(round, { isSpeaking }) {
+    if (round.wait > 0 || isSpeaking) return round;
     const left = Math.max(0, round.left - TICK);
     return { ...round, left, result: left === 0 ? { move: 'timeUp' } : null };
   },

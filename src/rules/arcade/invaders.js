@@ -81,7 +81,10 @@ export const invaders = {
     shot: null,
   }),
 
-  tick: (round) => moveTargets(moveShot(moveShip(round))),
+  tick(round, { isSpeaking }) {
+    const played = moveShot(moveShip(round));
+    return isSpeaking ? played : moveTargets(played);
+  },
 
   resume: (round) => ({ ...round, wait: WAIT_AFTER_PAUSE }),
 };

@@ -18,13 +18,13 @@ export const startRound = (game, question, seed) => ({
   ...game.start(question, seededRandom(seed)),
 });
 
-/** Plays `seconds` of a round. Its `wait` stands still while the question is being read aloud. */
+/** Plays `seconds` of a round. Its `wait` stands still while anything is being read aloud. */
 export function step(game, round, seconds, { isSpeaking = false } = {}) {
   let next = round;
   let unspent = round.unspent + Math.min(seconds, LONGEST_FRAME);
   for (; unspent >= TICK && !next.result; unspent -= TICK) {
     const wait = isSpeaking ? next.wait : Math.max(0, next.wait - TICK);
-    next = game.tick({ ...next, wait, elapsed: next.elapsed + TICK });
+    next = game.tick({ ...next, wait, elapsed: next.elapsed + TICK }, { isSpeaking });
   }
   return { ...next, unspent };
 }
