@@ -1,7 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SpeechNotice } from '../components/speech/SpeechNotice.js';
 import { Toast } from '../components/Toast.js';
 import { StartUpScreen } from '../screens/StartUpScreen.js';
@@ -18,7 +17,7 @@ const theme = { ...DarkTheme, colors: navigationColors };
 preventAutoHideAsync();
 
 function onNavigate() {
-  speaker.dismissNotice();
+  speaker.dismissSeenNotice();
   dismissError();
   freshenLibrary();
 }
@@ -33,9 +32,7 @@ export function Root() {
   if (status !== 'ready') return <StartUpScreen error={error} />;
   return (
     <>
-      <SpeechNotice />
-      {/* Measured apart, so that screens under a notice do not clear the notch a second time. */}
-      <SafeAreaProvider>
+      <SpeechNotice>
         <NavigationContainer
           theme={theme}
           linking={linking}
@@ -44,7 +41,7 @@ export function Root() {
         >
           <Stack />
         </NavigationContainer>
-      </SafeAreaProvider>
+      </SpeechNotice>
       <Toast />
     </>
   );

@@ -25,6 +25,8 @@ const STORES = {
     /** Kept aside while an account's rate is in use. */
     guestSpeechRate: ttsRate.catch(1),
     voices: recordOf(z.string()),
+    /** Whether a network voice may read; null until the learner has been asked. */
+    networkVoices: z.boolean().nullable().catch(null),
     autoRead: z.enum(['off', 'prompt', 'both']).catch('off'),
     readOptions: flag,
     readNotes: flag,

@@ -10,13 +10,15 @@ const PLATFORMS = {
     traits: { voiceListWaitMs: 12_000, needsVoiceList: true, hidesFallback: true },
   },
   ios: {
-    // With a session of its own, speech plays with the silent switch on.
-    optionsFor: (tag) => ({ language: tag, useApplicationAudioSession: false }),
+    // With a session of its own, speech plays with the silent switch on. Only the app's session
+    // goes on with the screen locked.
+    optionsFor: (tag, inPocket) => ({ language: tag, useApplicationAudioSession: inPocket }),
     traits: { voiceListWaitMs: 3000 },
   },
   web: {
     optionsFor: (tag) => ({ language: tag }),
-    traits: { voiceListWaitMs: 5000, cutsNetworkVoices: true },
+    // Only the list tells which voices are local, so it is worth a long wait.
+    traits: { voiceListWaitMs: 12_000, cutsNetworkVoices: true },
     // speak() looks up its voice asynchronously, so a stop() in the same tick misses it.
     handsOverLate: true,
   },
@@ -52,12 +54,12 @@ export function createEngine({ speech, os, ...device }) {
       heldSpeech = [text, options];
       return;
     }
-    const { tag, voiceId, ...rest } = options;
+    const { tag, voiceId, inPocket = false, ...rest } = options;
     if (handsOverLate && voiceId) {
       clearTimeout(handover);
       handover = setTimeout(finishHandover, 0);
     }
-    speech.speak(text, { ...rest, ...optionsFor(tag), voice: voiceId });
+    speech.speak(text, { ...rest, ...optionsFor(tag, inPocket), voice: voiceId });
   }
 
   return {

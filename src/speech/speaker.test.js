@@ -1,34 +1,20 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, describe, test } from 'node:test';
 import { PLATFORMS } from './testing/platforms.js';
-import { testSpeaker, VOICES } from './testing/testSpeaker.js';
+import { outcomeOf, startedSpeaker, VOICES } from './testing/testSpeaker.js';
 import { virtualTime } from './testing/virtualTime.js';
 
 const CIAO = { key: 'prompt', text: 'ciao a tutti', lang: 'it' };
 const HELLO = { key: 'answer', text: 'hello', lang: 'en' };
 const DONE = { status: 'done' };
 const CANCELLED = { status: 'cancelled' };
-const PENDING = { status: 'still pending' };
 
 let time;
 beforeEach(() => (time = virtualTime()));
 afterEach(() => time.restore());
 
-async function outcome(request) {
-  await time.pass(900_000);
-  return Promise.race([request, PENDING]);
-}
-
-async function started(os, options) {
-  const rig = testSpeaker(os, options);
-  await time.pass(1);
-  return {
-    ...rig,
-    say: (request) => outcome(rig.speaker.speak(request)),
-    state: rig.speaker.store.getState,
-    voicesHeard: () => rig.heard.map((utterance) => utterance.voice),
-  };
-}
+const outcome = (request) => outcomeOf(time, request);
+const started = (os, options) => startedSpeaker(time, os, options);
 
 for (const os of Object.keys(PLATFORMS)) {
   describe(`the speaker's contract on ${os}`, () => {
@@ -71,11 +57,33 @@ for (const os of Object.keys(PLATFORMS)) {
       assert.equal(state().notice.lang, 'ja');
     });
 
-    test('offline, a network voice is no voice', async () => {
-      const { speaker, device } = await started(os);
-      assert.equal(speaker.hasVoiceFor('de'), true);
-      device.isOnline = false;
-      assert.deepEqual([speaker.hasVoiceFor('de'), speaker.hasVoiceFor('it')], [false, true]);
+    test('a change of screen spares a notice until it can have been seen', async (t) => {
+      t.mock.timers.enable({ apis: ['Date'] });
+      const { say, state, speaker } = await started(os);
+      await say({ ...CIAO, lang: 'ja', automatic: true });
+      speaker.dismissSeenNotice();
+      assert.equal(state().notice.kind, 'missingVoice');
+      t.mock.timers.tick(2000);
+      speaker.dismissSeenNotice();
+      assert.equal(state().notice, null);
+    });
+
+    test('an engine that takes ten seconds to start is heard out', async () => {
+      const { say, faults, heard } = await started(os);
+      faults.startDelayMs = 10_000;
+      assert.deepEqual(await say({ ...CIAO, automatic: true }), DONE);
+      assert.deepEqual([heard.length, heard[0].voice, heard[0].whole], [1, 'alice', true]);
+    });
+
+    test('a mute engine soon stops holding up auto-read, and a tap gives it time again', async () => {
+      const { say, speaker, faults, state } = await started(os);
+      faults.silent = true;
+      await say(CIAO);
+      speaker.speak({ ...HELLO, automatic: true });
+      await time.pass(8100);
+      assert.equal(state().failedKey, 'answer');
+      Object.assign(faults, { silent: false, startDelayMs: 10_000 });
+      assert.deepEqual(await say(CIAO), DONE);
     });
 
     for (const startMs of [2500, 9000]) {
@@ -139,7 +147,9 @@ for (const os of Object.keys(PLATFORMS)) {
 
     for (const lang of ['it', 'de']) {
       test(`long text is read whole by a ${lang === 'de' ? 'network' : 'local'} voice`, async () => {
-        const { say, heard, texts } = await started(os, { settings: { speechRate: 0.5 } });
+        const { say, heard, texts } = await started(os, {
+          settings: { speechRate: 0.5, networkVoices: true },
+        });
         const text = 'Questa frase, che non è breve, va letta tutta. '.repeat(100).trim();
         assert.deepEqual(await say({ ...CIAO, text, lang }), DONE);
         assert.equal(texts().join(''), text);

@@ -1,36 +1,35 @@
 import { readingMs } from '../rules/speech/speechPieces.js';
-
-const START_WAIT_MS = 4000;
+import { setAlarm } from './alarms.js';
 
 const longestReadingMs = (text, rate) => 3000 + 2.5 * readingMs(text, rate);
 
 /**
  * Hands one utterance to the engine. `ended` always resolves, whatever the engine does, to `done`,
- * `cancelled` or `failed`, and from then on the engine's callbacks are ignored.
+ * `cancelled`, `failed`, or `mute` if it never started. From then on the engine's callbacks are ignored.
  */
-export function utter(engine, text, { onWord, ...options }) {
+export function utter(engine, text, { startWaitMs, onWord, ...options }) {
   let resolve;
   const ended = new Promise((settle) => (resolve = settle));
   let isOver = false;
-  let watchdog;
+  let cancelWatchdog = null;
 
   function end(status, { mayStillSound }) {
     if (isOver) return;
     isOver = true;
-    clearTimeout(watchdog);
+    cancelWatchdog();
     if (mayStillSound) engine.stop();
     resolve(status);
   }
 
   function giveUpAfter(ms, status) {
-    clearTimeout(watchdog);
-    if (!isOver) watchdog = setTimeout(() => end(status, { mayStillSound: true }), ms);
+    cancelWatchdog?.();
+    if (!isOver) cancelWatchdog = setAlarm(ms, () => end(status, { mayStillSound: true }));
   }
 
   // What started and never reported its end has been heard, so the reading goes on.
   const noteSound = () => giveUpAfter(longestReadingMs(text, options.rate), 'done');
 
-  giveUpAfter(START_WAIT_MS, 'failed');
+  giveUpAfter(startWaitMs, 'mute');
   engine.speak(text, {
     ...options,
     onStart: noteSound,

@@ -60,15 +60,8 @@ export function createVoiceList(engine, store) {
     /** Resolves when the status next leaves `loading`. */
     answered: () => new Promise((resume) => waiting.push(resume)),
 
-    usable(tag) {
-      const isOnline = engine.isOnline();
-      const reachable = ranked(tag).filter((voice) => isOnline || !voice.network);
-      const working = reachable.filter((voice) => !broken.has(voice.id));
-      // A voice that failed once is still a better bet than another language.
-      return working.length > 0 ? working : reachable;
-    },
-
-    /** Passes over a voice that is listed but does not work, until the list is read again. */
+    /** Notes a voice that is listed but does not work, until the list is read again. */
     markBroken: (voice) => broken.add(voice.id),
+    isBroken: (voice) => broken.has(voice.id),
   };
 }

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeLanguage } from '../../rules/speech/languages.js';
-import { useSettings } from '../../state/ui/settings.js';
+import { changeSettings, useSettings } from '../../state/ui/settings.js';
 import { speaker, useSpeech } from '../../state/speech/speech.js';
-import { sampleIn, useVoiceLanguages } from '../../state/speech/voices.js';
+import { sampleIn, useHasNetworkVoices, useVoiceLanguages } from '../../state/speech/voices.js';
 import { styles } from '../../styles/components/speech/Speech.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';
+import { SwitchRow } from '../Choice.js';
 import { LanguageDialog } from './LanguageField.js';
 import { Panel } from '../Panel.js';
 import { SpeakButton } from './SpeakButton.js';
@@ -24,7 +25,8 @@ function LanguageVoice({ tag, onOpen }) {
   const label = t('speech.voices.pickerTitle', { language: describeLanguage(tag).name });
 
   function voiceName() {
-    if (!voice) return t(isLoading ? 'speech.voices.loading' : 'speech.voices.none');
+    if (!voice && isLoading) return t('speech.voices.loading');
+    if (!voice) return t(`speech.voices.lack.${speaker.lackOf(tag)}`);
     return voice.id === pickedId
       ? voice.name
       : t('speech.voices.automaticAs', { name: voice.name });
@@ -48,6 +50,8 @@ export function VoiceSettings() {
   const [added, setAdded] = useState([]);
   const tags = [...new Set([...useVoiceLanguages(), ...added])];
   const hasNoEngine = useSpeech((speech) => speech.voiceStatus === 'empty');
+  const hasNetworkVoices = useHasNetworkVoices();
+  const isNetworkAllowed = useSettings((settings) => settings.networkVoices);
   // Null, or the open dialog: `{}` to add a language, or `{ tag }` to choose its voice.
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
@@ -70,6 +74,14 @@ export function VoiceSettings() {
         label={t('speech.voices.another')}
         onPress={() => setDialog({})}
       />
+      {hasNetworkVoices && (
+        <SwitchRow
+          label={t('speech.online.label')}
+          hint={t('speech.online.hint')}
+          value={isNetworkAllowed === true}
+          onChange={(networkVoices) => changeSettings({ networkVoices })}
+        />
+      )}
       {dialog?.tag && <VoiceDialog tag={dialog.tag} onClose={close} />}
       {dialog && !dialog.tag && (
         <LanguageDialog

@@ -24,14 +24,31 @@ export default {
       automatic: 'Automatic',
       automaticAs: 'Automatic: {{name}}',
       automaticHint: 'The best voice on this device',
-      none: 'No voice installed',
+      lack: {
+        missingVoice: 'No voice installed',
+        needsConnection: 'Needs a connection',
+        networkRefused: 'Online voices are off',
+      },
       loading: 'Looking for voices…',
       enhanced: 'Enhanced',
-      network: 'Needs a connection',
+      network: 'Online: sends the text to its maker',
       failed: 'This voice did not play',
       preview: 'Preview {{name}}',
     },
+    online: {
+      title: 'Use an online voice?',
+      question:
+        'No voice on this device can read {{language}}. An online voice can, but it sends the text of your cards to its maker. You can change your answer in Profile.',
+      allow: 'Allow',
+      refuse: 'Don’t allow',
+      label: 'Online voices',
+      hint: 'For languages with no voice on this device. They send the text to their maker.',
+    },
     notice: {
+      needsConnection:
+        'The {{language}} voice needs a connection. An installed voice works offline. {{advice}}',
+      networkRefused:
+        '{{language}} needs an installed voice while online voices are off in Profile. {{advice}}',
       missingVoice: 'This device has no {{language}} voice, so its default voice reads. {{advice}}',
       voiceFailed: 'The voice for {{language}} did not play. {{advice}}',
       noEngine: 'Speech is not available here, but you can keep studying. {{advice}}',

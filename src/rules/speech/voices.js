@@ -57,11 +57,11 @@ export function rankVoices(groups, tag, deviceTag = '') {
   const { language, region } = readTag(tag);
   const device = readTag(deviceTag);
   const merits = [
+    (voice) => !voice.network,
     (voice) => !voice.novelty,
     (voice) => voice.region === region,
     (voice) => region !== null && soundsLike(voice.region, { language, region }),
     (voice) => voice.enhanced,
-    (voice) => !voice.network,
     (voice) => device.language === language && voice.region === device.region,
     (voice) => voice.region === (USUAL_REGIONS[language] ?? language),
     (voice) => voice.isDefault,

@@ -40,15 +40,15 @@ test('no other language stands in, however close', () => {
   assert.deepEqual(order('ca', voices), []);
 });
 
-test('ranks the exact tag, then quality, then local voices, and novelties last', () => {
+test('ranks the exact tag, then quality, then novelties, and network voices last', () => {
   const best = [
     ['com.apple.voice.premium.en-GB.Serena', 'en-GB'],
     ['en-gb-x-a-local', 'en_GB'],
-    ['en-gb-x-a-network', 'en_GB'],
     ['enhanced', 'en-US', { quality: 'Enhanced' }],
     ['plain', 'en-US'],
     ['com.apple.eloquence.en-GB.Flo', 'en-GB'],
     ['com.apple.speech.synthesis.voice.Bubbles', 'en-US'],
+    ['en-gb-x-a-network', 'en_GB', { quality: 'Enhanced' }],
   ];
   assert.deepEqual(
     order('en-GB', [...best].reverse()),

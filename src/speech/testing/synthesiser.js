@@ -1,12 +1,17 @@
 const MS_PER_CHARACTER = 50;
-const START_DELAY_MS = 20;
 
 /**
  * What every platform has underneath: a queue that reads one utterance after another. `faults`
- * may be changed at any time: `silent`, `neverEnds`, `callbackDelayMs` and `brokenVoices`.
+ * may be changed at any time.
  */
 export function createSynthesiser({ cutAfterMs = () => Infinity, wordEvent }) {
-  const faults = { silent: false, neverEnds: false, callbackDelayMs: 0, brokenVoices: [] };
+  const faults = {
+    silent: false,
+    neverEnds: false,
+    startDelayMs: 20,
+    callbackDelayMs: 0,
+    brokenVoices: [],
+  };
   const heard = [];
   let queue = [];
   let timers = [];
@@ -44,7 +49,7 @@ export function createSynthesiser({ cutAfterMs = () => Infinity, wordEvent }) {
 
   function begin(utterance) {
     if (faults.silent || !utterance.text) return;
-    after(START_DELAY_MS, () => {
+    after(faults.startDelayMs, () => {
       const works = utterance.voice && !faults.brokenVoices.includes(utterance.voice.identifier);
       if (works) sound(utterance);
       else advance(utterance, utterance.failsWith);

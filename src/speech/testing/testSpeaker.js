@@ -26,6 +26,7 @@ export function testSpeaker(os, { settings: chosen, ...hardware } = {}) {
   const settings = {
     speechRate: 1,
     voices: {},
+    networkVoices: null,
     autoRead: 'off',
     readOptions: false,
     readNotes: false,
@@ -63,5 +64,23 @@ export function testSpeaker(os, { settings: chosen, ...hardware } = {}) {
       announceVoices?.();
       speaker.setInBackground(false);
     },
+  };
+}
+
+/** What a request has come to after a long while of virtual `time`. */
+export async function outcomeOf(time, request) {
+  await time.pass(900_000);
+  return Promise.race([request, { status: 'still pending' }]);
+}
+
+/** A test speaker whose engine has had its first moment. `say` gives a request's outcome. */
+export async function startedSpeaker(time, os, options) {
+  const rig = testSpeaker(os, options);
+  await time.pass(1);
+  return {
+    ...rig,
+    say: (request) => outcomeOf(time, rig.speaker.speak(request)),
+    state: rig.speaker.store.getState,
+    voicesHeard: () => rig.heard.map((utterance) => utterance.voice),
   };
 }

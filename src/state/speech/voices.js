@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { describeLanguage } from '../../rules/speech/languages.js';
 import { useLibraryQuery } from '../library/queries.js';
 import { useSettings } from '../ui/settings.js';
+import { useSpeech } from './speech.js';
 
 /** The languages that are studied or have a picked voice, and English, which samples are in. */
 export function useVoiceLanguages() {
@@ -11,6 +13,11 @@ export function useVoiceLanguages() {
   const read = (library) => library.items.languages();
   const { data: studied = [] } = useLibraryQuery(['languages'], read, { enabled });
   return [...new Set([...studied, 'en', ...Object.keys(picks)])];
+}
+
+export function useHasNetworkVoices() {
+  const voices = useSpeech((speech) => speech.voices);
+  return useMemo(() => [...voices.values()].flat().some((voice) => voice.network), [voices]);
 }
 
 /** A null `voiceId` goes back to the automatic choice. */
