@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { useMediaFile } from '../../state/media/mediaFile.js';
 import { styles } from '../../styles/components/media/Media.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Icon } from '../Icon.js';
+import { Picture } from './Picture.js';
 import { VideoClip } from './VideoClip.js';
 
 const ICONS = { absent: 'cloud-download-outline', broken: 'image-broken-variant' };
@@ -24,29 +25,18 @@ function Placeholder({ status, type }) {
 
 /** An item's `{ id, type }`, inside the box that `style` gives it. Nothing in it can resize that. */
 export function MediaView({ media: { id, type }, isInView = true, style }) {
-  const { t } = useTranslation();
   const file = useMediaFile(id);
   const [brokenUri, setBrokenUri] = useState(null);
   const status = file.uri === brokenUri ? 'broken' : file.status;
   const onError = () => setBrokenUri(file.uri);
   const kind = type === 'video' ? 'video' : 'image';
+  const Content = kind === 'video' ? VideoClip : Picture;
 
   return (
     <View testID="media" style={[styles.box, style]}>
       {status in ICONS && <Placeholder status={status} type={kind} />}
-      {status === 'ready' && kind === 'video' && (
-        <VideoClip key={file.uri} uri={file.uri} isInView={isInView} onError={onError} />
-      )}
-      {status === 'ready' && kind === 'image' && (
-        <Image
-          accessible
-          aria-label={t('media.image')}
-          source={{ uri: file.uri }}
-          resizeMode="contain"
-          fadeDuration={0}
-          onError={onError}
-          style={styles.content}
-        />
+      {status === 'ready' && (
+        <Content key={file.uri} uri={file.uri} isInView={isInView} onError={onError} />
       )}
     </View>
   );

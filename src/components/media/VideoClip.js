@@ -47,7 +47,7 @@ export function VideoClip({ uri, isInView, onError }) {
         onPress={isPlaying ? () => surface.current.pause() : play}
         style={[styles.content, isPlaying ? styles.corner : styles.middle]}
       >
-        <View style={isPlaying ? styles.pauseBadge : styles.playBadge}>
+        <View style={isPlaying ? styles.cornerBadge : styles.playBadge}>
           {isPlaying ? <Icon name="pause" size={18} /> : <Icon name="play" size={32} tone="ink" />}
         </View>
       </Touchable>

@@ -1,12 +1,12 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { cardFontSize } from '../../rules/study/cardFontSize.js';
 import { useTapGuard } from '../../state/ui/useTapGuard.js';
-import { useWindowShape } from '../../state/ui/useWindowShape.js';
 import { styles } from '../../styles/components/study/CardFrame.styles.js';
 import { layout } from '../../styles/layout.js';
-import { colors } from '../../styles/theme.js';
+import { colors, space } from '../../styles/theme.js';
 import { AppText } from '../AppText.js';
 import { Icon } from '../Icon.js';
 import { MediaView } from '../media/MediaView.js';
@@ -14,25 +14,19 @@ import { SpokenText } from './SpokenText.js';
 
 const USUAL_PHONE_WIDTH = 390;
 const LARGEST_SCALE = 1.35;
-const SMALLEST_SIZE = 15;
-const SIZES_BY_LENGTH = [
-  [6, 52],
-  [14, 38],
-  [40, 28],
-  [90, 22],
-  [170, 18],
-  [Infinity, SMALLEST_SIZE],
-];
+const SHORT_TEXT = 40;
+const SHORT_TEXT_GROWTH = 1.4;
 
-const LARGEST_WITH_MEDIA = 26;
-
-function textSize({ text, media }, { width, height }) {
-  const [, alone] = SIZES_BY_LENGTH.find(([length]) => text.length <= length);
-  const base = media ? Math.min(alone, LARGEST_WITH_MEDIA) : alone;
-  // In step with the screen, so that a word which fits one phone's card fits them all.
-  const scale = Math.min(Math.min(width, height) / USUAL_PHONE_WIDTH, LARGEST_SCALE);
-  const fontSize = Math.max(SMALLEST_SIZE, Math.round(base * scale));
-  return { fontSize, lineHeight: Math.round(fontSize * 1.3) };
+/** The props that size a side's text. Short text is large already, so the system enlarges it less. */
+function textSize(side, { width, height, fontScale }, cardWidth) {
+  const maxFontSizeMultiplier = side.text.length > SHORT_TEXT ? undefined : SHORT_TEXT_GROWTH;
+  const growth = Math.min(fontScale, maxFontSizeMultiplier ?? fontScale);
+  const fontSize = cardFontSize(side, {
+    scale: Math.min(Math.min(width, height) / USUAL_PHONE_WIDTH, LARGEST_SCALE),
+    room: (cardWidth - 2 * space.md) / growth,
+  });
+  const style = [styles.text, { fontSize, lineHeight: Math.round(fontSize * 1.3) }];
+  return { maxFontSizeMultiplier, style };
 }
 
 /** The three rising steps of the app's icon. */
@@ -65,10 +59,15 @@ const Watermark = memo(function Watermark() {
 export function CardFrame({ face = 'prompt', side, concealed = false, ...props }) {
   const { isInView, onPress, children } = props;
   const { t } = useTranslation();
-  const shape = useWindowShape();
+  const screen = useWindowDimensions();
+  // Until it is laid out, the width that it has on an upright phone.
+  const [width, setWidth] = useState(Math.min(screen.width, screen.height) - 2 * space.md);
   const press = useTapGuard(onPress, { once: true });
   return (
-    <View style={[styles.card, styles[face]]}>
+    <View
+      style={[styles.card, styles[face]]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {!side.media && <Watermark />}
       <ScrollView
         alwaysBounceVertical={false}
@@ -90,8 +89,7 @@ export function CardFrame({ face = 'prompt', side, concealed = false, ...props }
               testID={face}
               side={side}
               speechKey={face}
-              maxFontSizeMultiplier={side.text.length > 40 ? undefined : 1.4}
-              style={[styles.text, textSize(side, shape)]}
+              {...textSize(side, screen, width)}
             />
           )}
           {children}

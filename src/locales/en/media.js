@@ -12,6 +12,8 @@ export default {
     openSettings: 'Open Settings',
     attached: { image: 'Image attached', video: 'Video attached' },
     image: 'Image for this item',
+    enlarge: 'Enlarge image',
+    enlarged: 'Enlarged image',
     play: 'Play video',
     pause: 'Pause video',
     absent: { image: 'Image not synced yet', video: 'Video not synced yet' },

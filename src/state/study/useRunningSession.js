@@ -6,6 +6,7 @@ import { announce } from '../../platform/announce';
 import { feelAnswer, feelFlip } from '../../platform/haptics.js';
 import { MODES } from '../../rules/study/modes.js';
 import { useSyncHold } from '../account/connection.js';
+import { enlargedImage } from '../media/enlargedImage.js';
 import { showResults } from './study.js';
 import { showError } from '../ui/toast.js';
 import { useAction } from '../ui/useAction.js';
@@ -46,14 +47,18 @@ export function useRunningSession(session) {
   useEffect(() => {
     session.setPaused(false);
     const watchers = Object.entries(PAUSES).map(([event, isPause]) =>
-      AppState.addEventListener(event, (status) => session.setPaused(isPause(status))),
+      AppState.addEventListener(event, (status) =>
+        session.setPaused(isPause(status) || enlargedImage.getState().isOpen),
+      ),
     );
+    const stopWaiting = enlargedImage.subscribe(({ isOpen }) => session.setPaused(isOpen));
     const unsubscribe = session.store.subscribe((state, before) => {
       giveFeedback(state, before, session.request);
       if (state.recordId && !before.recordId) showResults(navigation, session);
     });
     return () => {
       watchers.forEach((watcher) => watcher.remove());
+      stopWaiting();
       unsubscribe();
       session.setPaused(true);
       session.save().then(() => {

@@ -1,11 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, radius, size, space } from '../theme.js';
 
 export const styles = StyleSheet.create({
   field: { gap: space.xs },
   input: { minHeight: size.control, backgroundColor: colors.field },
   paragraph: { minHeight: 96 },
-  multilineContent: { paddingTop: 13, paddingBottom: 13 },
+  multilineContent: {
+    paddingTop: 13,
+    paddingBottom: 13,
+    // On a phone the field grows with its text unasked.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
   searchContent: { marginLeft: 28 },
   searchIcon: {
     position: 'absolute',

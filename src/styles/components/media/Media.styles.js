@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
   middle: { alignItems: 'center', justifyContent: 'center' },
   corner: { alignItems: 'flex-start', justifyContent: 'flex-end', padding: space.sm },
   playBadge: { ...badge, width: size.control, height: size.control, backgroundColor: colors.gold },
-  pauseBadge: { ...badge, width: space.xl, height: space.xl, backgroundColor: colors.scrim },
+  cornerBadge: { ...badge, width: space.xl, height: space.xl, backgroundColor: colors.scrim },
+  close: { position: 'absolute', top: space.sm, right: space.sm },
   preview: { height: 180, backgroundColor: colors.field },
 });
