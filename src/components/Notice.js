@@ -9,6 +9,7 @@ import { Icon } from './Icon.js';
 
 const LOOKS = {
   info: { name: 'information-outline', tone: 'figure' },
+  locked: { name: 'lock', tone: 'gold' },
   success: { name: 'check-circle', tone: 'right' },
   error: { name: 'alert-circle', tone: 'wrong' },
 };

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import account from './en/account.js';
+import collection from './en/collection.js';
 import common from './en/common.js';
 import courses from './en/courses.js';
 import deck from './en/deck.js';
@@ -30,6 +31,7 @@ for (const area of [
   common,
   errors,
   library,
+  collection,
   study,
   account,
   plans,

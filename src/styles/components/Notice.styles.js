@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   info: { borderColor: colors.sky, backgroundColor: colors.panelDeep },
+  locked: { borderColor: colors.gold, backgroundColor: colors.panelDeep },
   success: { borderColor: colors.right, backgroundColor: colors.rightGround },
   error: { borderColor: colors.wrong, backgroundColor: colors.wrongGround },
   toastStage: {
