@@ -1,9 +1,13 @@
+import { SQLITE_PACKAGE } from './server/database/sqlitePackage.js';
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.phone.test.js'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/phoneSetup.js'],
+  // The server chooses its SQLite package with a top-level await, which Jest cannot run.
+  moduleNameMapper: { '/database/Sqlite\\.js$': SQLITE_PACKAGE },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|bcp-47|is-|uuid|entities|@exodus|react-error-boundary|p-limit|yocto-queue))',
   ],

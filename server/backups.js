@@ -1,7 +1,7 @@
 import { existsSync, statSync } from 'node:fs';
 import { copyFile, cp, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import Database from 'better-sqlite3';
+import Sqlite from './database/Sqlite.js';
 import { DAY } from '../src/rules/time.js';
 import { startNewEpoch } from './database/epoch.js';
 import { openDatabase } from './database/openDatabase.js';
@@ -24,7 +24,7 @@ async function backupsIn(folder) {
 }
 
 function withSqlite(file, options, work) {
-  const database = new Database(file, { fileMustExist: true, ...options });
+  const database = new Sqlite(file, { fileMustExist: true, ...options });
   try {
     return work(database);
   } finally {

@@ -1,4 +1,4 @@
-import Database from 'better-sqlite3';
+import Sqlite from '../../server/database/Sqlite.js';
 
 // The browser's SQLite keeps each file behind a header of this size, which starts with its name.
 const HEADER_BYTES = 4096;
@@ -20,7 +20,7 @@ export async function queryDevice(page, sql) {
   for (let tries = 1; ; tries += 1) {
     try {
       const bytes = Buffer.from(await page.evaluate(readLibraryFile, HEADER_BYTES), 'base64');
-      return new Database(bytes).prepare(sql).all();
+      return new Sqlite(bytes).prepare(sql).all();
     } catch (error) {
       if (tries === 5) throw error;
     }

@@ -27,14 +27,19 @@ async function migrate(db) {
 }
 
 /**
- * Opens PostgreSQL when there is a `databaseUrl`, and SQLite in `dataDir` otherwise, with the schema
- * brought up to date. Names are camelCase in queries and results, and snake_case in the database.
+ * Gives PostgreSQL when there is a `databaseUrl`, and SQLite in `dataDir` otherwise. Names are
+ * camelCase in queries and results, and snake_case in the database. `emptyLog()` erases the copies
+ * of deleted rows from the write-ahead log, or gives false while another process is reading it.
  */
+export async function connectToDatabase(storage) {
+  const dialect = await chooseDialect(storage);
+  const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
+  return Object.assign(new Kysely({ dialect, plugins }), { emptyLog: dialect.emptyLog });
+}
+
+/** Connects, and brings the schema up to date. */
 export async function openDatabase({ dataDir, databaseUrl }) {
-  const db = new Kysely({
-    dialect: await chooseDialect({ dataDir, databaseUrl }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const db = await connectToDatabase({ dataDir, databaseUrl });
   try {
     await refuseNewerSchema(db);
     await migrate(db);

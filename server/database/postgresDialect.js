@@ -1,5 +1,12 @@
-import { PostgresDialect } from 'kysely';
+import { CompiledQuery, PostgresDialect } from 'kysely';
 import pg from 'pg';
+
+// An API process that freezes in a transaction holds its accounts' locks. The others give up on
+// those accounts before their connections run out, and PostgreSQL soon ends the frozen one's.
+const TIMEOUTS = CompiledQuery.raw(`
+  SET lock_timeout = '2s';
+  SET idle_in_transaction_session_timeout = '5s';
+  SET tcp_user_timeout = '10s'`);
 
 const ignore = () => {};
 
@@ -13,5 +20,8 @@ export function postgresDialect(connectionString) {
   // A lost connection fails its query and is replaced. Unheard, its event would end the process.
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  const onCreateConnection = (connection) => connection.executeQuery(TIMEOUTS);
+  // PostgreSQL recycles its own log.
+  const emptyLog = async () => true;
+  return Object.assign(new PostgresDialect({ pool, onCreateConnection }), { emptyLog });
 }

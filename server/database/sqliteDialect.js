@@ -1,13 +1,6 @@
-import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
-
-// A transaction that reads first and writes later fails at once if the command line wrote in
-// between. One that takes the write lock as it begins waits its turn instead.
-class WriteLockDriver extends SqliteDriver {
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
+import { SqliteAdapter, SqliteDialect } from 'kysely';
+import { groupCommits } from './groupCommits.js';
+import { connectToSqlite } from './sqliteConnection.js';
 
 // Kysely migrates SQLite outside a transaction by default, where a crash leaves half a schema.
 class AtomicMigrationAdapter extends SqliteAdapter {
@@ -16,41 +9,66 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
-const STATEMENTS_KEPT = 64;
+/** Reads outside a transaction have a connection of their own, which sees only what is committed. */
+function createDriver(file) {
+  let writer, reader, writes;
 
-/** Kysely prepares each query anew, which for a page of 500 rows is a tenth of the request's work. */
-function reusingStatements(database) {
-  const statements = new Map();
+  async function executeAlone(text, values) {
+    if (reader.onlyReads(text)) return reader.execute(text, values);
+    const transaction = await writes.begin();
+    try {
+      const result = transaction.execute(text, values);
+      await transaction.commit();
+      return result;
+    } finally {
+      transaction.rollback();
+    }
+  }
+
+  async function endTransaction(connection, ending) {
+    const { transaction } = connection;
+    connection.transaction = null;
+    await transaction?.[ending]();
+  }
+
   return {
-    close: () => database.close(),
-    prepare(text) {
-      const statement = statements.get(text) ?? database.prepare(text);
-      statements.delete(text);
-      statements.set(text, statement);
-      if (statements.size > STATEMENTS_KEPT) statements.delete(statements.keys().next().value);
-      return statement;
+    async init() {
+      [writer, reader] = [connectToSqlite(file), connectToSqlite(file)];
+      writes = groupCommits(writer);
     },
+    acquireConnection: async () => ({
+      transaction: null,
+      async executeQuery({ sql, parameters }) {
+        return (this.transaction?.execute ?? executeAlone)(sql, parameters);
+      },
+    }),
+    async releaseConnection() {},
+    beginTransaction: async (connection) => void (connection.transaction = await writes.begin()),
+    commitTransaction: (connection) => endTransaction(connection, 'commit'),
+    rollbackTransaction: (connection) => endTransaction(connection, 'rollback'),
+    destroy: () =>
+      writes.betweenGroups(() => [reader, writer].forEach(({ database }) => database.close())),
+
+    // Waiting for another process that is reading, such as a backup, would stall every request.
+    emptyLog: () =>
+      writes.betweenGroups(() => {
+        const { database } = writer;
+        const patience = database.pragma('busy_timeout', { simple: true });
+        try {
+          database.pragma('busy_timeout = 0');
+          return database.pragma('wal_checkpoint(TRUNCATE)')[0].busy === 0;
+        } finally {
+          database.pragma(`busy_timeout = ${patience}`);
+        }
+      }),
   };
 }
 
-function connect(file) {
-  const database = new Database(file);
-  database.pragma('journal_mode = WAL');
-  // Devices forget a change once it is acknowledged, so a commit has to survive a power cut.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  database.pragma('secure_delete = ON');
-  // A page of rows would otherwise spill its undo log to a temporary file.
-  database.pragma('temp_store = MEMORY');
-  // The system caches the file too, so the default of 16 MB costs memory and gains no speed.
-  database.pragma('cache_size = -4000');
-  return reusingStatements(database);
-}
-
 export function sqliteDialect(file) {
-  const config = { database: async () => connect(file) };
-  return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new WriteLockDriver(config),
+  const driver = createDriver(file);
+  return Object.assign(new SqliteDialect({}), {
+    createDriver: () => driver,
     createAdapter: () => new AtomicMigrationAdapter(),
+    emptyLog: driver.emptyLog,
   });
 }

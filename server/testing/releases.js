@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
-import Database from 'better-sqlite3';
 import pg from 'pg';
+import Sqlite from '../database/Sqlite.js';
 import { databaseFile } from '../dataFolder.js';
 import { startTestServer } from './harness.js';
 
 async function load(dump, { dataDir, databaseUrl }) {
-  if (!databaseUrl) return new Database(databaseFile(dataDir)).exec(dump).close();
+  if (!databaseUrl) return new Sqlite(databaseFile(dataDir)).exec(dump).close();
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query(dump).finally(() => client.end());

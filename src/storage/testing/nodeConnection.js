@@ -1,4 +1,4 @@
-import Database from 'better-sqlite3';
+import Sqlite from '../../../server/database/Sqlite.js';
 
 // expo-sqlite takes named values with their prefix, and better-sqlite3 without it.
 const bindable = (values) =>
@@ -8,7 +8,7 @@ const bindable = (values) =>
 
 /** Real SQLite behind the part of expo-sqlite's interface that the app uses. */
 export function nodeConnection(file = ':memory:') {
-  const raw = new Database(file);
+  const raw = new Sqlite(file);
   return {
     raw,
     execAsync: async (text) => void raw.exec(text),
