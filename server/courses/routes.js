@@ -5,6 +5,7 @@ import { slug } from '../../src/rules/study/submissions.js';
 import { courseCollectionId } from '../../src/rules/sync/syncRows.js';
 import { readPlanStatus } from '../plans/entitlements.js';
 import { listCourses, requireCourse } from './catalog.js';
+import { packedCourses, sendPacked } from './packedCourses.js';
 
 const params = z.object({ id: slug });
 
@@ -38,6 +39,7 @@ const refuse = ({ token, userId }, code) => new Refusal(token && !userId ? 'unau
 
 export async function courseRoutes(app) {
   const { db, now } = app;
+  const readPacked = packedCourses(db);
 
   const hasAdded = (userId, id) =>
     db
@@ -76,6 +78,7 @@ export async function courseRoutes(app) {
   });
 
   app.get('/courses/:id/items', {
+    compress: false,
     config: { auth: 'optional' },
     schema: {
       summary: 'Read a course with all its items; a premium one needs the Premium plan',
@@ -83,14 +86,12 @@ export async function courseRoutes(app) {
       response: { 200: summary.extend({ items: z.array(item) }) },
     },
     async handler(request, reply) {
-      const { items, published, ...course } = await visibleCourse(request, ['items']);
+      const { course, body } = await readPacked(await visibleCourse(request));
       const { userId } = request;
       const plan = userId ? (await readPlanStatus(db, userId, now())).plan : 'free';
       if (missingTier(plan, { action: 'addCourse', course }))
         throw refuse(request, 'premiumRequired');
-      // The items were checked when they were published, and go out as they are stored.
-      reply.type('application/json');
-      return `${JSON.stringify(course).slice(0, -1)},"items":${items}}`;
+      return sendPacked(request, reply, body);
     },
   });
 }
