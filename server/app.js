@@ -1,17 +1,17 @@
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { LIMITS } from '../src/rules/limits.js';
 import { Refusal } from '../src/rules/Refusal.js';
 import { MINUTE } from '../src/rules/time.js';
 import { api } from './api.js';
-import { readEpoch } from './database/epoch.js';
 import { closeGracefully } from './http/closeGracefully.js';
 import { sendError } from './http/errors.js';
+import { addHealthCheck } from './http/health.js';
 import { loggerOptions } from './http/logger.js';
 import { validatorCompiler } from './http/schemas.js';
 import { webApp } from './http/webApp.js';
+import { LOOPBACK } from './settings.js';
 
 /** A browser that was given a malformed address gets the app instead of an error in JSON. */
 function answerBadAddress(error, request, reply) {
@@ -22,7 +22,7 @@ function answerBadAddress(error, request, reply) {
 
 /** Builds the server on an open database, without listening. Routes find the rest in `settings`. */
 export async function buildApp({ db, now = Date.now, ...settings }) {
-  const { webRoot, trustProxy = false, allowedOrigins = [], logLevel, logStream } = settings;
+  const { webRoot, trustProxy = LOOPBACK, allowedOrigins = [], logLevel, logStream } = settings;
   const app = Fastify({
     bodyLimit: LIMITS.requestBytes,
     // Long enough to send the largest video over a poor connection.
@@ -43,11 +43,7 @@ export async function buildApp({ db, now = Date.now, ...settings }) {
     await app.register(cors, { origin: allowedOrigins, methods, maxAge: 3600 });
   }
 
-  const health = { response: { 200: z.object({ status: z.literal('ok') }) } };
-  app.get('/health', { schema: health }, async () => {
-    await readEpoch(db);
-    return { status: 'ok' };
-  });
+  addHealthCheck(app);
   await app.register(api, { prefix: '/api' });
 
   if (webRoot) {

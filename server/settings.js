@@ -6,6 +6,7 @@ import { OperatorError } from './OperatorError.js';
 
 export const DEFAULT_HOST = '127.0.0.1';
 export const DEFAULT_PORT = 4380;
+export const LOOPBACK = ['127.0.0.0/8', '::1'];
 
 const list = (text = '') => text.split(/[\s,]+/).filter(Boolean);
 
@@ -25,13 +26,14 @@ function isAddressRange(text) {
 }
 
 function readProxies(text) {
+  if (text === 'none') return false;
   const proxies = list(text);
   if (!proxies.every(isAddressRange)) {
     throw new OperatorError(
-      'FLASHCARD_TRUST_PROXY takes addresses or ranges, such as 127.0.0.1,10.0.0.0/8.',
+      'FLASHCARD_TRUST_PROXY takes addresses or ranges, such as 127.0.0.1,10.0.0.0/8, or none.',
     );
   }
-  return proxies.length > 0 && proxies;
+  return proxies.length > 0 ? proxies : LOOPBACK;
 }
 
 /** As a browser sends it, whatever the letter case or the path of what was typed. */
@@ -47,11 +49,12 @@ function readLogLevel(text) {
   throw new OperatorError(`FLASHCARD_LOG_LEVEL takes one of ${LOG_LEVELS.join(', ')}.`);
 }
 
+const userDataFolder = (name) => envPaths(name, { suffix: '' }).data;
+
 /** The operator's settings, from the environment and the command line's `--data`. */
 export function readSettings({ data } = {}, env = process.env) {
-  const defaultDataDir = envPaths('flashcard-study', { suffix: '' }).data;
   return {
-    dataDir: resolve(data || env.FLASHCARD_DATA || defaultDataDir),
+    dataDir: resolve(data || env.FLASHCARD_DATA || userDataFolder('flashcard-study')),
     databaseUrl: env.DATABASE_URL || undefined,
     webRoot: env.FLASHCARD_WEB_ROOT || fileURLToPath(new URL('../dist', import.meta.url)),
     trustProxy: readProxies(env.FLASHCARD_TRUST_PROXY),
@@ -59,4 +62,11 @@ export function readSettings({ data } = {}, env = process.env) {
     mediaQuotaBytes: readMediaQuota(env.FLASHCARD_MEDIA_QUOTA_MB),
     logLevel: readLogLevel(env.FLASHCARD_LOG_LEVEL || 'warn'),
   };
+}
+
+/** For `npm run phone`, whose API has no HTTPS: it opens real data only if its folder is named. */
+export function readDevelopmentSettings({ data } = {}, env = process.env) {
+  if (data || env.FLASHCARD_DATA) return readSettings({ data }, env);
+  const settings = readSettings({ data: userDataFolder('flashcard-study-dev') }, env);
+  return { ...settings, databaseUrl: undefined };
 }

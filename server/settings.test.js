@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readSettings } from './settings.js';
+import { readDevelopmentSettings, readSettings } from './settings.js';
 
-test('by default no proxy and no other site is trusted', () => {
+test('by default only a proxy on this machine is trusted, and no other site', () => {
   const { trustProxy, allowedOrigins, databaseUrl } = readSettings({}, {});
-  assert.deepEqual([trustProxy, allowedOrigins, databaseUrl], [false, [], undefined]);
+  assert.deepEqual(
+    [trustProxy, allowedOrigins, databaseUrl],
+    [['127.0.0.0/8', '::1'], [], undefined],
+  );
+  assert.equal(readSettings({}, { FLASHCARD_TRUST_PROXY: 'none' }).trustProxy, false);
 });
 
 test('proxies are addresses or ranges, and never everyone', () => {
@@ -31,4 +35,14 @@ test('an unknown log level is named', () => {
     () => readSettings({}, { FLASHCARD_LOG_LEVEL: 'loud' }),
     /FLASHCARD_LOG_LEVEL takes/,
   );
+});
+
+test('the API for phones in development opens real data only when its folder is named', () => {
+  const env = { DATABASE_URL: 'postgres://localhost/real' };
+  const { dataDir, databaseUrl } = readDevelopmentSettings({}, env);
+  assert.match(dataDir, /flashcard-study-dev/);
+  assert.equal(databaseUrl, undefined);
+  const named = readSettings({ data: 'real' }, env);
+  assert.deepEqual(readDevelopmentSettings({ data: 'real' }, env), named);
+  assert.deepEqual(readDevelopmentSettings({}, { ...env, FLASHCARD_DATA: 'real' }), named);
 });
