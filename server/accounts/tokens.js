@@ -3,7 +3,25 @@ import { createHash, randomBytes } from 'node:crypto';
 // A token is 256 random bits, so a fast hash is enough to make a stolen table useless.
 const hashOf = (token) => createHash('sha256').update(token).digest('base64url');
 
+export const MOST_TOKENS = 100;
+
+/** Past the limit, the devices that signed in longest ago are signed out. */
+async function makeRoom(db, userId) {
+  const newest = db
+    .selectFrom('tokens')
+    .select('hash')
+    .where('userId', '=', userId)
+    .orderBy('createdAt', 'desc')
+    .limit(MOST_TOKENS - 1);
+  await db
+    .deleteFrom('tokens')
+    .where('userId', '=', userId)
+    .where('hash', 'not in', newest)
+    .execute();
+}
+
 export async function issueToken(db, userId, now) {
+  await makeRoom(db, userId);
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('tokens')

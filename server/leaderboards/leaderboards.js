@@ -23,6 +23,26 @@ function bestSessions(db, board, now) {
 const outranks = ({ score, endedAt, userId }) =>
   sql`score >= ${score} AND (score > ${score} OR (ended_at, user_id) < (${endedAt}, ${userId}))`;
 
+/** Besides each board's best of all time. */
+export const MOST_SESSIONS = 1000;
+
+/** Sessions that can never lead a board go first, and then the oldest. */
+async function dropSurplus(trx, userId) {
+  const lesser = trx.selectFrom('sessions').where('userId', '=', userId).where('beatenAt', '>', 0);
+  const { count } = await lesser.select((eb) => eb.fn.countAll().as('count')).executeTakeFirst();
+  if (count <= MOST_SESSIONS) return;
+  const surplus = lesser
+    .select('id')
+    .orderBy(couldStillLead)
+    .orderBy('endedAt')
+    .limit(count - MOST_SESSIONS);
+  await trx
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'in', surplus)
+    .execute();
+}
+
 /** Stores a session, unless its id is already there. */
 export function recordSession(db, userId, session) {
   const { id, score, endedAt } = session;
@@ -45,6 +65,7 @@ export function recordSession(db, userId, session) {
       .where('id', '!=', id)
       .where('beatenAt', '<', endedAt)
       .execute();
+    await dropSurplus(trx, userId);
   });
 }
 

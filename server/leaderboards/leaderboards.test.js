@@ -5,7 +5,7 @@ import { BOARD_WEEK } from '../../src/rules/study/submissions.js';
 import { DAY } from '../../src/rules/time.js';
 import { addPlayers, FREE_COURSE, sessionOf } from '../testing/fixtures.js';
 import { onEachEngine } from '../testing/harness.js';
-import { readLeaderboard, readOwnEntry, recordSession } from './leaderboards.js';
+import { MOST_SESSIONS, readLeaderboard, readOwnEntry, recordSession } from './leaderboards.js';
 
 const START = Date.UTC(2030, 0, 1);
 const board = (period) => ({ courseId: FREE_COURSE, mode: 'multiple', period });
@@ -73,5 +73,28 @@ onEachEngine('leaderboards', (engine) => {
     const { body } = await user.call('GET', `/api/leaderboards/${FREE_COURSE}/multiple/week`);
     assert.deepEqual([body.entries.length, body.entries.at(-1).rank], [50, 50]);
     assert.deepEqual(body.own, { rank: 61, displayName: 'Ada', score: 1400, isOwn: true });
+  });
+
+  test("a player's sessions are bounded, and those that rank are kept", async (t) => {
+    const { db } = await engine.start(t);
+    const [userId] = await addPlayers(db, 1);
+    const now = START + 30 * DAY;
+    await recordSession(db, userId, sessionOf('best', 20, START));
+    await recordSession(db, userId, sessionOf('weekly', 15, now - 3 * DAY));
+    const beaten = Array.from({ length: MOST_SESSIONS }, (_, index) =>
+      sessionOf(`beaten${index}`, 1, now - 2 * DAY, { userId, beatenAt: now - DAY }),
+    );
+    await db.insertInto('sessions').values(beaten).execute();
+    await recordSession(db, userId, sessionOf('latest', 2, now - DAY));
+
+    const scoreOn = async (period, at) => (await readOwnEntry(db, board(period), userId, at)).score;
+    assert.equal(
+      (await db.selectFrom('sessions').select('id').execute()).length,
+      MOST_SESSIONS + 1,
+    );
+    assert.deepEqual(
+      [await scoreOn('all', now), await scoreOn('week', now), await scoreOn('week', now + 5 * DAY)],
+      [2000, 1500, 200],
+    );
   });
 });

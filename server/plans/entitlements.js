@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { planAt, PRODUCT_TIERS, purchaseExpiry } from '../../src/rules/plans.js';
+import { Refusal } from '../../src/rules/Refusal.js';
 import { withUser } from '../accounts/withUser.js';
+
+/** Forty years of monthly purchases. */
+export const MOST_PURCHASES = 480;
 
 export const planStatus = z.object({
   plan: z.enum(['free', 'study', 'premium']),
@@ -42,7 +46,9 @@ export async function readPlanStatus(db, userId, now) {
  */
 export function recordPurchase(db, userId, { id, productId, purchasedAt = Infinity }, now) {
   return withUser(db, userId, async (trx) => {
-    const { trialUsed } = await readPlanStatus(trx, userId, now);
+    const { trialUsed, entitlements } = await readPlanStatus(trx, userId, now);
+    if (entitlements.some((recorded) => recorded.id === id)) return;
+    if (entitlements.length >= MOST_PURCHASES) throw new Refusal('tooManyPurchases');
     await trx
       .insertInto('entitlements')
       .values({
@@ -54,7 +60,6 @@ export function recordPurchase(db, userId, { id, productId, purchasedAt = Infini
         isTrial: Number(!trialUsed),
         expiresAt: purchaseExpiry(Math.min(purchasedAt, now), !trialUsed),
       })
-      .onConflict((conflict) => conflict.doNothing())
       .execute();
   });
 }

@@ -1,9 +1,9 @@
 import { referralCode } from '../../src/rules/account.js';
-import { REFERRAL_DAYS } from '../../src/rules/plans.js';
+import { referralExpiry } from '../../src/rules/plans.js';
 import { Refusal } from '../../src/rules/Refusal.js';
-import { DAY } from '../../src/rules/time.js';
 import { validate } from '../../src/rules/validation.js';
 import { withUser } from '../accounts/withUser.js';
+import { readPlanStatus } from './entitlements.js';
 
 /** Gives the changed user. Once an account has redeemed, whatever it types is `referralUsed`. */
 export function redeemReferral(db, userId, typed, now) {
@@ -14,6 +14,7 @@ export function redeemReferral(db, userId, typed, now) {
     const owner = trx.selectFrom('users').select('id').where('referralCode', '=', code);
     if (!(await owner.executeTakeFirst())) throw new Refusal('referralInvalid');
 
+    const { entitlements } = await readPlanStatus(trx, userId, now);
     await trx
       .insertInto('entitlements')
       .values({
@@ -23,7 +24,7 @@ export function redeemReferral(db, userId, typed, now) {
         tier: 'study',
         source: 'referral',
         isTrial: 0,
-        expiresAt: now + REFERRAL_DAYS * DAY,
+        expiresAt: referralExpiry(entitlements, now),
       })
       .execute();
     await trx

@@ -201,6 +201,12 @@ for (const [kind, start] of Object.entries(BACKENDS)) {
       assert.equal((await bob.api.getAccount()).plan, 'study');
       advance(1);
       assert.equal((await bob.api.getAccount()).plan, 'free');
+
+      // Cat's 14 days began when the 7 days of Premium ended.
+      advance(7 * DAY - 1);
+      assert.equal((await cat.api.getAccount()).plan, 'study');
+      advance(1);
+      assert.equal((await cat.api.getAccount()).plan, 'free');
     });
 
     test("ranks each player's best session, over 168 hours and over all time", async (t) => {

@@ -13,6 +13,10 @@ export const PRODUCT_TIERS = { 'study.monthly': 'study', 'premium.monthly': 'pre
 export const purchaseExpiry = (purchasedAt, isTrial) =>
   purchasedAt + (isTrial ? TRIAL_DAYS : PURCHASE_DAYS) * DAY;
 
+/** A code's days follow any running plan, so that none is wasted. */
+export const referralExpiry = (entitlements, now) =>
+  Math.max(now, ...entitlements.map(({ expiresAt }) => expiresAt)) + REFERRAL_DAYS * DAY;
+
 export const planCovers = (plan, tier) => PLANS.indexOf(plan) >= PLANS.indexOf(tier);
 
 /** The unexpired entitlement that sets the plan: the highest, then the longest. */

@@ -1,8 +1,7 @@
 import { accountChanges, passwordForm, signInForm, signUpForm } from '../../rules/account.js';
-import { planAt, PRODUCT_TIERS, purchaseExpiry, REFERRAL_DAYS } from '../../rules/plans.js';
+import { planAt, PRODUCT_TIERS, purchaseExpiry, referralExpiry } from '../../rules/plans.js';
 import { Refusal } from '../../rules/Refusal.js';
 import { purchaseReport } from '../../rules/study/submissions.js';
-import { DAY } from '../../rules/time.js';
 import { requireValid } from '../../rules/validation.js';
 
 /** The fake's accounts and plans. Each handler takes the caller, then the method's argument. */
@@ -104,7 +103,7 @@ export function fakeAccounts({ users, tokens, now }) {
       if (code === user.referralCode) throw new Refusal('referralOwn');
       if (!findUser('referralCode', code)) throw new Refusal('referralInvalid');
       user.referralRedeemed = code;
-      const expiresAt = now() + REFERRAL_DAYS * DAY;
+      const expiresAt = referralExpiry(user.entitlements, now());
       const source = 'referral';
       grant(user, {
         id: source,

@@ -71,6 +71,7 @@ export default {
   },
   errors: {
     offline: 'The server cannot be reached. Check your connection and try again.',
+    tooManyPurchases: 'This account cannot record any more purchases.',
     serverError: 'The server ran into a problem. Try again in a moment.',
     unauthorized: 'You have been signed out. Sign in and try again.',
     deletionUnconfirmed:
