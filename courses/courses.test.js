@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
+import { seededRandom, shuffled } from '../src/rules/random.js';
+import { guessingScores } from '../src/rules/study/testing/guessers.js';
 import { comparisonKey } from '../src/rules/text.js';
 import { collectionContent, itemContent, validate } from '../src/rules/validation.js';
 
@@ -12,6 +14,21 @@ const courseFiles = readdirSync(new URL('.', import.meta.url)).filter((name) =>
 const readCourse = (name) => JSON.parse(readFileSync(new URL(name, import.meta.url), 'utf8'));
 const repeatsIn = (texts) =>
   texts.map(comparisonKey).filter((key, index, keys) => keys.indexOf(key) !== index);
+
+const itemsOf = ({ items, promptLang, answerLang }) =>
+  items.map((item) => ({ ...item, promptLang, answerLang }));
+const inReverse = () => ({ reverse: true, passes: 3, random: seededRandom(1) });
+
+test('the guessers beat fillers that are drawn blindly', () => {
+  const items = itemsOf(readCourse('german-beginners.json'));
+  const drawBlindly = (item, random) => {
+    const others = shuffled(items, random).filter((other) => other !== item);
+    return { options: [item, ...others.slice(0, 3)].map(({ prompt }) => ({ text: prompt })) };
+  };
+  const createPool = () => ({ form: drawBlindly });
+  const { patterns, likeThePrompt } = guessingScores(items, { ...inReverse(), createPool });
+  assert.ok(patterns > 0.5 && likeThePrompt > 0.45, `${patterns}, ${likeThePrompt}`);
+});
 
 test('exactly two courses are premium', () => {
   assert.equal(courseFiles.map(readCourse).filter((course) => course.premium).length, 2);
@@ -28,7 +45,7 @@ test('every times-table answer is the product, and its prompt is said in words',
 for (const name of courseFiles) {
   describe(name, () => {
     const course = readCourse(name);
-    const { items, promptLang, answerLang } = course;
+    const items = itemsOf(course);
 
     test('is named after its id and says that it is model-written', () => {
       assert.equal(name, `${course.id}.json`);
@@ -41,7 +58,7 @@ for (const name of courseFiles) {
     test('has at least 60 items, all valid', () => {
       assert.ok(items.length >= 60, `only ${items.length} items`);
       for (const item of items) {
-        const { errors } = validate(itemContent, { ...item, promptLang, answerLang });
+        const { errors } = validate(itemContent, item);
         assert.equal(errors, undefined, `${item.id}: ${JSON.stringify(errors)}`);
       }
     });
@@ -58,6 +75,13 @@ for (const name of courseFiles) {
         assert.deepEqual(repeatsIn(items.map((item) => item.answer)), []);
       });
     }
+
+    test('cannot be guessed in Reverse by the looks of its options', () => {
+      const scores = guessingScores(itemsOf(course), inReverse());
+      for (const [guesser, score] of Object.entries(scores)) {
+        assert.ok(score <= 0.35, `${guesser} scores ${score}`);
+      }
+    });
 
     test('gives every item three distinct wrong answers', () => {
       for (const { id, answer, distractors } of items) {

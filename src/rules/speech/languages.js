@@ -75,9 +75,10 @@ const ENTRIES = TABLE.map(([tag, name, nativeName, gapWord, ...otherNames]) => (
 
 export const LANGUAGES = ENTRIES.map((entry) => entry.language);
 
-const baseOf = (tag) => tag.split('-')[0];
+export const baseLanguage = (tag) => tag.split('-')[0];
 const withTag = (tag) => ENTRIES.find(({ language }) => language.tag === tag);
-const withBaseOf = (tag) => ENTRIES.find(({ language }) => baseOf(language.tag) === baseOf(tag));
+const withBaseOf = (tag) =>
+  ENTRIES.find(({ language }) => baseLanguage(language.tag) === baseLanguage(tag));
 
 /** Matches English names, native names and tags. Names that start with the query come first. */
 export function searchLanguages(query) {
@@ -94,7 +95,7 @@ export function searchLanguages(query) {
 export function describeLanguage(tag) {
   const listed = withTag(tag);
   if (listed) return listed.language;
-  const base = withTag(baseOf(tag))?.language;
+  const base = withTag(baseLanguage(tag))?.language;
   if (!base) return { tag, name: tag, nativeName: tag };
   const form = tag.slice(base.tag.length + 1);
   return { tag, name: `${base.name} (${form})`, nativeName: `${base.nativeName} (${form})` };
