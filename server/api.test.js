@@ -16,6 +16,7 @@ import {
   push,
   rowsMentioning,
   sessionOf,
+  syncBody,
 } from './testing/fixtures.js';
 import { onEachEngine, PASSWORD, startTestServer } from './testing/harness.js';
 
@@ -42,11 +43,9 @@ const GOOD_BODIES = {
   'POST /api/referrals': { code: 'NOSUCH00' },
   'POST /api/sessions': sessionOf('session', 20, 5),
   'POST /api/media/lookup': { ids: [PICTURE_ID] },
-  'POST /api/sync': {
-    epoch: null,
-    cursor: 0,
+  'POST /api/sync': syncBody({
     collections: [collectionRow('verbs', { updatedAt: 9, deletedAt: 9 })],
-  },
+  }),
 };
 
 const ODD_VALUES = [

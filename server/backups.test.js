@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { DAY } from '../src/rules/time.js';
 import { createBackup, restoreBackup } from './backups.js';
 import { databaseFile, mediaFolder, userMediaFolder } from './dataFolder.js';
-import { fillAccount, PICTURE, PICTURE_ID, push } from './testing/fixtures.js';
+import { fillAccount, PICTURE, PICTURE_ID, push, syncBody } from './testing/fixtures.js';
 import { PASSWORD, startTestServer, temporaryFolder } from './testing/harness.js';
 
 async function backedUpServer(t) {
@@ -33,11 +33,10 @@ test('a restore brings back the rows and files of a running server, under a new 
   assert.equal((await signIn(latecomer)).body.code, 'wrongCredentials');
 
   const { token, account } = (await signIn(user)).body;
-  const after = (await request('POST', '/api/sync', { token, body: { epoch: null, cursor: 0 } }))
-    .body;
+  const after = (await request('POST', '/api/sync', { token, body: syncBody() })).body;
   assert.equal(account.plan, 'study');
-  assert.notEqual(after.epoch, before.epoch);
-  assert.deepEqual([after.items, after.progress], [before.items, before.progress]);
+  assert.notEqual(after.position.epoch, before.position.epoch);
+  assert.deepEqual(after.rows, before.rows);
   assert.deepEqual(readdirSync(media), [PICTURE_ID]);
   assert.equal(
     (await request('GET', `/api/media/files/${PICTURE_ID}`, { token })).body,

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY } from '../../src/rules/time.js';
 import { unpackRow } from '../../src/rules/sync/syncRows.js';
 import { STORED_AT, STORED_VALUES } from '../../src/storage/testing/releases.js';
-import { PICTURE_ID } from '../testing/fixtures.js';
+import { PICTURE_ID, syncBody } from '../testing/fixtures.js';
 import { onEachEngine, PASSWORD } from '../testing/harness.js';
 import { serveRelease } from '../testing/releases.js';
 
@@ -21,10 +21,10 @@ onEachEngine('a released database', (engine) => {
     );
     assert.equal((await call('POST', '/api/referrals', { code: 'ANYCODE1' })).code, 'referralUsed');
 
-    const library = await call('POST', '/api/sync', { epoch: null, cursor: 0 });
-    const first = (kind) => unpackRow(kind, library[kind][0]);
+    const library = await call('POST', '/api/sync', syncBody());
+    const first = (kind) => unpackRow(kind, library.rows[kind][0]);
     assert.deepEqual(
-      [first('collections').title, first('items').prompt, first('progress').box],
+      [first('collections').title, first('items').prompt, first('progress').summary.progress.box],
       ['Verbs', 'andare', 3],
     );
     const { files } = await call('POST', '/api/media/lookup', { ids: [first('items').mediaId] });
@@ -52,11 +52,11 @@ onEachEngine('a released database', (engine) => {
     const form = { email: user.email, password: PASSWORD };
     assert.equal((await request('POST', '/api/auth/sign-in', { body: form })).status, 200);
 
-    const library = await call('POST', '/api/sync', { epoch: null, cursor: 0 });
+    const library = await call('POST', '/api/sync', syncBody());
     const rows = (kind, describe) =>
-      library[kind].map((row) => describe(unpackRow(kind, row))).sort();
+      library.rows[kind].map((row) => describe(unpackRow(kind, row))).sort();
     const unlessDeleted = (describe) => (row) => (row.deletedAt ? `-${row.id}` : describe(row));
-    assert.deepEqual([library.epoch, library.cursor], ['e1c28ee7-735b', 28]);
+    assert.deepEqual([library.position.epoch, library.position.cursor], ['e1c28ee7-735b', 28]);
     assert.deepEqual(
       rows(
         'collections',
@@ -72,7 +72,7 @@ onEachEngine('a released database', (engine) => {
       ['-dire', 'to be', 'to come', 'to give', 'to go', 'to own', 'why'],
     );
     assert.deepEqual(
-      rows('progress', ({ id, box }) => `${id.split('~').at(-1)} ${box}`),
+      rows('progress', ({ id, summary }) => `${id.split('~').at(-1)} ${summary.progress.box}`),
       ['andare 3', 'dire 1', 'essere 0', 'one 2', 'red 1', 'two 0', 'venire 1'],
     );
     const { files } = await call('POST', '/api/media/lookup', { ids: [PICTURE_ID] });

@@ -1,37 +1,68 @@
-import { countRows, SYNC_KINDS } from '../../src/rules/sync/syncRows.js';
+import { countRows, START_POSITION } from '../../src/rules/sync/syncRows.js';
+import { SYNC_KINDS, SYNC_PROTOCOL } from '../../src/rules/sync/tables.js';
+import { ACCOUNT_ROW_LIMITS } from './allowance.js';
+import { emptyCollection } from './emptyCollection.js';
+import { foldOldestAnswers } from './histories.js';
 import { pullRows } from './pullRows.js';
 import { checkRows, pushRows } from './pushRows.js';
 
 /** Joins the stored JSON of each row into the reply, once for each id, the later mention winning. */
 function replyText(head, ...sources) {
-  let text = JSON.stringify(head).slice(0, -1);
-  for (const kind of SYNC_KINDS) {
+  const lists = SYNC_KINDS.flatMap((kind) => {
     const records = sources.flatMap((source) => source[kind] ?? []);
     const rows = new Map(records.map(({ id, data }) => [id, data]));
-    if (rows.size > 0) text += `,"${kind}":[${[...rows.values()]}]`;
-  }
-  return `${text}}`;
+    return rows.size > 0 ? `"${kind}":[${[...rows.values()]}]` : [];
+  });
+  const text = JSON.stringify({ protocol: SYNC_PROTOCOL, ...head });
+  return lists.length > 0 ? `${text.slice(0, -1)},"rows":{${lists}}}` : text;
 }
 
+/** Says only what is news, since most syncs bring none. */
+function standingOf(request, position, ledger) {
+  const hasMoved = Object.keys(position).some((name) => position[name] !== request[name]);
+  const rows = ledger.counter - position.cursor;
+  const answers = ledger.answerCounter - position.answerCursor;
+  return {
+    ...(hasMoved && { position }),
+    ...(rows + answers > 0 && { waiting: { rows, answers } }),
+  };
+}
+
+/** Whether this database has all the history that the device has seen. */
+const knowsPosition = async (store, ledger, { cursor, answerCursor, mark }) =>
+  cursor <= ledger.counter &&
+  answerCursor <= ledger.answerCounter &&
+  (mark === null || mark === ledger.mark || store.hasMark(mark));
+
 /** Answers one sync request from a user's rowStore, as JSON text. */
-export async function answerSync(store, request, { epoch, now }) {
-  const counter = await store.readCounter();
-  // A cursor past the counter means that the database was restored, and its epoch left as it was.
-  if ((request.epoch ?? epoch) !== epoch || request.cursor > counter) {
-    return replyText({ epoch, cursor: 0, latest: counter, now, restart: true });
+export async function answerSync(store, request, { epoch, now, limits = ACCOUNT_ROW_LIMITS }) {
+  const ledger = await store.readLedger();
+  if ((request.epoch ?? epoch) !== epoch || !(await knowsPosition(store, ledger, request))) {
+    const standing = standingOf(request, { ...START_POSITION, epoch }, ledger);
+    return replyText({ now, restart: true, ...standing });
   }
 
-  const checked = checkRows(request, now);
-  const pushed =
+  const checked = checkRows(request.rows, now);
+  const { before, after, refused, ended, mustFold, winners } =
     countRows(checked.rows) > 0
-      ? await store.exclusively((held) => pushRows(held, checked.rows))
-      : { before: counter, after: counter, refused: [], winners: {} };
+      ? await store.exclusively((held) => pushRows(held, checked, limits))
+      : { before: ledger, after: ledger, refused: checked.refused, ended: [], winners: {} };
+  for (const collection of ended) await emptyCollection(store, collection, limits);
 
   // A device that has caught up steps over the rows that it has just sent.
-  const pulled = await pullRows(store, { after: request.cursor, upTo: pushed.before });
-  const cursor = pulled.cursor === pushed.before ? pushed.after : pulled.cursor;
+  const { records, cursor, answerCursor } = await pullRows(store, request, before);
+  const position = {
+    epoch,
+    cursor: cursor === before.counter ? after.counter : cursor,
+    answerCursor: answerCursor === before.answerCounter ? after.answerCounter : answerCursor,
+    mark: after.mark,
+  };
+  if (mustFold) await store.exclusively((held) => foldOldestAnswers(held, limits));
 
-  const refused = [...checked.refused, ...pushed.refused];
-  const head = { epoch, cursor, latest: pushed.after, now, ...(refused.length > 0 && { refused }) };
-  return replyText(head, pushed.winners, pulled.records);
+  const head = {
+    now,
+    ...standingOf(request, position, after),
+    ...(refused.length > 0 && { refused }),
+  };
+  return replyText(head, winners, records);
 }

@@ -1,114 +1,116 @@
-import { LIMITS } from '../../src/rules/limits.js';
-import {
-  packRow,
-  stageOf,
-  STAMP_TOLERANCE,
-  SYNC_KINDS,
-  unpackRow,
-} from '../../src/rules/sync/syncRows.js';
-import { parseRow } from '../../src/rules/sync/syncSchemas.js';
+import { summariseHistory } from '../../src/rules/study/history.js';
+import { mergeRows, newRow } from '../../src/rules/sync/changeRows.js';
+import { parseRow } from '../../src/rules/sync/parseRow.js';
+import { isAhead } from '../../src/rules/sync/restamp.js';
+import { stageOf } from '../../src/rules/sync/syncRows.js';
+import { CHILD_KINDS, byKind } from '../../src/rules/sync/tables.js';
+import { isLive } from './allowance.js';
+import { dataOf, openChangeSet } from './changeSet.js';
+import { summariseChanges } from './histories.js';
 
 /** Sorts a request's rows into those worth merging, by kind, and those refused outright. */
-export function checkRows(request, now) {
-  const rows = {};
+export function checkRows(page, now) {
   const refused = [];
-  for (const kind of SYNC_KINDS) {
-    rows[kind] = [];
-    for (const values of request[kind] ?? []) {
+  const rows = byKind((kind) =>
+    (page[kind] ?? []).flatMap((values) => {
       const row = parseRow(kind, values);
-      if (row && row.updatedAt <= now + STAMP_TOLERANCE) {
-        rows[kind].push(row);
-      } else {
-        const id = typeof values?.[0] === 'string' ? values[0] : null;
-        refused.push({ kind, id, code: row ? 'stampAhead' : 'invalid' });
-      }
-    }
-  }
+      if (row && !isAhead(row.updatedAt, now)) return row;
+      const id = typeof values?.[0] === 'string' ? values[0] : null;
+      refused.push({ kind, id, code: row ? 'stampAhead' : 'invalid' });
+      return [];
+    }),
+  );
   return { rows, refused };
 }
 
-async function load(store, kind, ids) {
-  const records = ids.length === 0 ? [] : await store.find(kind, [...new Set(ids)]);
-  const unpack = (record) => ({ ...record, row: unpackRow(kind, JSON.parse(record.data)) });
-  return new Map(records.map((record) => [record.id, unpack(record)]));
-}
+const valuesOf = (rows, field) => rows.map((row) => row[field]);
 
-const isNewer = (row, stored) => row.updatedAt > stored.updatedAt;
-
-/** Gives `admit(row, stored)`, which says whether an item may be saved, and counts it if so. */
-async function itemAllowance(store, items, counter) {
-  // Each item raised the counter, so below the limit no collection can be full.
-  if (counter + items.length <= LIMITS.itemsPerCollection) return () => true;
-  const counts = new Map();
-  for (const id of new Set(items.map((item) => item.collectionId))) {
-    counts.set(id, await store.countItems(id));
-  }
-  return ({ collectionId, deletedAt }, stored) => {
-    const counted = stored?.deletedAt === null && stored.collectionId === collectionId;
-    const count = counts.get(collectionId) + Number(deletedAt === null) - Number(counted);
-    if (count > LIMITS.itemsPerCollection) return false;
-    counts.set(collectionId, count);
-    return true;
-  };
+/** An item's first answer in a generation starts its progress row. */
+function progressFor({ itemId: id, collectionId, generation }) {
+  const row = newRow('progress', { id, collectionId, generation }, 0);
+  return { ...row, summary: summariseHistory(row, []) };
 }
 
 /**
- * Merges checked rows into a store that is held exclusively. Gives the counter before and after,
- * the rows refused, and by kind the stored records that the device's rows lost to.
+ * Merges checked rows into a store that is held exclusively. Gives the ledger before and after, the
+ * rows refused, the collections whose contents must go, and by kind the records that the device
+ * needs back: whatever differs from what it sent.
  */
-export async function pushRows(store, { collections, items, progress }) {
-  const before = await store.readCounter();
-  let counter = before;
-  const refused = [];
-  const winners = { collections: [], items: [], progress: [] };
+export async function pushRows(store, { rows, refused: refusedOutright }, limits) {
+  const changes = await openChangeSet(store, limits);
+  const refused = [...refusedOutright];
+  const returned = byKind(() => new Set());
+  const refuse = (kind, { id }, code) => void refused.push({ kind, id, code });
 
-  async function merge(kind, rows, current, { wins = isNewer, admit = () => true } = {}) {
-    const changed = new Map();
-    for (const row of rows) {
-      const { id } = row;
-      const stored = current.get(id);
-      const data = JSON.stringify(packRow(kind, row));
-      if (stored && !wins(row, stored.row)) {
-        if (stored.data !== data) winners[kind].push(stored);
-      } else if (admit(row, stored?.row)) {
-        counter += 1;
-        const record = { id, seq: counter, data, row };
-        current.set(id, record);
-        changed.set(id, record);
-      } else {
-        refused.push({ kind, id, code: 'collectionFull' });
-      }
+  function merge(kind, row) {
+    const stored = changes.get(kind, row.id);
+    let merged = stored ? mergeRows(kind, stored, row) : row;
+    if (merged !== row && dataOf(kind, merged) !== dataOf(kind, row)) returned[kind].add(row.id);
+    if (merged === stored) return;
+    if (kind === 'progress' && merged.stamps.start !== stored?.stamps.start) {
+      merged = { ...merged, summary: null };
     }
-    if (changed.size > 0) await store.save(kind, [...changed.values()]);
+    const obstacle = changes.allowance.obstacleTo(kind, merged, stored);
+    if (!obstacle) changes.put(kind, merged);
+    // At a limit, the deletion of a row that the server never had needs no record.
+    else if (isLive(merged)) refuse(kind, row, obstacle);
   }
 
-  const idsOf = (rows) => rows.map(({ id }) => id);
-  const parentIds = [...items, ...progress].map(({ collectionId }) => collectionId);
-  const parents = await load(store, 'collections', [...idsOf(collections), ...parentIds]);
-  const stageNow = (id) => (parents.has(id) ? stageOf(parents.get(id).row) : 0);
+  /** A row whose collection is gone loses to that collection's row. */
+  function hasLiveParent(kind, row) {
+    const { collectionId, generation } = row;
+    const lead = stageOf({ generation }) - stageOf(changes.get('collections', collectionId) ?? {});
+    if (lead < 0) returned.collections.add(collectionId);
+    if (lead > 0)
+      refuse(kind, row, refused.find(({ id }) => id === collectionId)?.code ?? 'invalid');
+    return lead === 0;
+  }
 
-  const ended = idsOf(collections.filter((row) => stageOf(row) > stageNow(row.id)));
-  if (ended.length > 0) await store.emptyCollections(ended);
-  await merge('collections', collections, parents, {
-    wins: (row, stored) => (stageOf(row) - stageOf(stored) || isNewer(row, stored)) > 0,
-  });
+  function mergeAnswer(answer) {
+    const isStarted = () => {
+      const row = changes.get('progress', answer.itemId);
+      return row?.generation === answer.generation && row.collectionId === answer.collectionId;
+    };
+    if (!isStarted()) merge('progress', progressFor(answer));
+    if (isStarted()) merge('answers', answer);
+    else if (isLive(answer)) {
+      refuse('answers', answer, changes.get('progress', answer.itemId) ? 'invalid' : 'accountFull');
+    }
+  }
 
-  // A row whose collection is gone loses to that collection's row.
-  const withLiveParent = (kind, rows) =>
-    rows.filter(({ id, collectionId, generation = 0 }) => {
-      const lead = stageOf({ generation, deletedAt: null }) - stageNow(collectionId);
-      if (lead < 0) winners.collections.push(parents.get(collectionId));
-      if (lead > 0) refused.push({ kind, id, code: 'invalid' });
-      return lead === 0;
-    });
+  const parentIds = CHILD_KINDS.flatMap((kind) => valuesOf(rows[kind], 'collectionId'));
+  await changes.load('collections', [...valuesOf(rows.collections, 'id'), ...parentIds]);
+  // A deletion that is sent again may follow a crash that left some of the contents.
+  const ended = rows.collections.filter(
+    (row) =>
+      stageOf(row) + Number(!isLive(row)) > stageOf(changes.get('collections', row.id) ?? {}),
+  );
+  for (const row of rows.collections) merge('collections', row);
 
-  const liveItems = withLiveParent('items', items);
-  await merge('items', liveItems, await load(store, 'items', idsOf(liveItems)), {
-    admit: await itemAllowance(store, liveItems, counter),
-  });
-  const liveProgress = withLiveParent('progress', progress);
-  await merge('progress', liveProgress, await load(store, 'progress', idsOf(liveProgress)));
+  const [items, progress, answers] = CHILD_KINDS.map((kind) =>
+    rows[kind].filter((row) => hasLiveParent(kind, row)),
+  );
+  const studied = [...valuesOf(progress, 'id'), ...valuesOf(answers, 'itemId')];
+  await changes.load('preferences', valuesOf(rows.preferences, 'id'));
+  await changes.load('items', valuesOf(items, 'id'));
+  await changes.load('progress', studied);
+  await changes.load('answers', valuesOf(answers, 'id'));
+  if (items.length > 0) {
+    const counts = await store.readItemCounts([...new Set(valuesOf(items, 'collectionId'))]);
+    for (const { id, count } of counts) changes.allowance.itemCounts.set(id, count);
+  }
 
-  if (counter > before) await store.saveCounter(counter);
-  return { before, after: counter, refused, winners };
+  for (const row of rows.preferences) merge('preferences', row);
+  for (const row of items) merge('items', row);
+  for (const row of progress) merge('progress', row);
+  answers.forEach(mergeAnswer);
+  await summariseChanges(store, changes);
+  returned.progress = new Set(studied.filter((id) => changes.get('progress', id)));
+
+  const winners = byKind((kind) =>
+    [...returned[kind]].map((id) => ({ id, data: dataOf(kind, changes.get(kind, id)) })),
+  );
+  const after = await changes.save();
+  const mustFold = changes.allowance.extraAnswers() > 0;
+  return { before: changes.before, after, refused, ended, mustFold, winners };
 }

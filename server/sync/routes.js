@@ -1,4 +1,6 @@
+import { requireSameProtocol } from '../../src/rules/sync/protocol.js';
 import { syncReply, syncRequest } from '../../src/rules/sync/syncSchemas.js';
+import { SYNC_PROTOCOL } from '../../src/rules/sync/tables.js';
 import { readEpoch } from '../database/epoch.js';
 import { answerSync } from './answerSync.js';
 import { rowStore } from './rowStore.js';
@@ -8,13 +10,15 @@ export async function syncRoutes(app) {
     '/sync',
     {
       schema: {
-        summary: 'Push and pull a page of collections, items and progress',
+        summary: 'Push and pull a page of a library’s rows',
         body: syncRequest,
         response: { 200: syncReply },
       },
+      preValidation: async ({ body }) =>
+        requireSameProtocol({ app: body?.protocol, server: SYNC_PROTOCOL }),
     },
     async ({ userId, body }, reply) => {
-      const moment = { epoch: await readEpoch(app.db), now: app.now() };
+      const moment = { epoch: await readEpoch(app.db), now: app.now(), limits: app.accountLimits };
       const text = await answerSync(rowStore(app.db, userId), body, moment);
       // Without a serializer of its own, the reply gets a charset, which JSON does not have.
       return reply.type('application/json').serializer(String).send(text);

@@ -2,45 +2,56 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS } from '../../src/rules/limits.js';
-import { EMPTY_ITEM_CONTENT, packRow, unpackRow } from '../../src/rules/sync/syncRows.js';
+import { packRow, unpackRow } from '../../src/rules/sync/syncRows.js';
 import { MINUTE } from '../../src/rules/time.js';
 import { addCollection, numberedItems } from '../../src/storage/testing/testLibrary.js';
 import { testDevice } from '../../src/sync/testing/testDevice.js';
+import { syncBody } from '../testing/fixtures.js';
 import { httpClient, onEachEngine, startTestServer } from '../testing/harness.js';
 import { startServerProcess } from '../testing/serverProcess.js';
+import { ACCOUNT_ROW_LIMITS } from './allowance.js';
 
-const START = { epoch: null, cursor: 0 };
-const ROW = { updatedAt: 1, deletedAt: null, generation: 0, collectionId: 'deck' };
-const DECK = { createdAt: 1, title: 'Italian', description: '', premium: false };
+const ROW = { updatedAt: 1, generation: 0, collectionId: 'deck' };
+const DECK = { createdAt: 1, title: 'Italian' };
 const WORD = { position: 1, prompt: 'ciao', answer: 'hi', promptLang: 'it', answerLang: 'en' };
 const SEEN = { box: 1, correctCount: 1, wrongCount: 0, lastSeenAt: 1, dueAt: 2 };
+const GIVEN = { itemId: 'a', answeredAt: 1, mode: 'multiple', outcome: 'right' };
 
 const collection = (fields) => packRow('collections', { ...ROW, ...DECK, id: 'deck', ...fields });
-const item = (id, fields) =>
-  packRow('items', { ...ROW, ...EMPTY_ITEM_CONTENT, ...WORD, id, ...fields });
-const progress = (id, fields) => packRow('progress', { ...ROW, ...SEEN, id, ...fields });
+const item = (id, fields) => packRow('items', { ...ROW, ...WORD, id, ...fields });
+const progress = (id, fields) => packRow('progress', { ...ROW, id, ...fields });
+const answer = (id, fields) => packRow('answers', { ...ROW, ...GIVEN, id, ...fields });
+const at = (stamp, name, value) => ({ updatedAt: stamp, stamps: { [name]: stamp }, [name]: value });
+const deletedAt = (stamp) => at(stamp, 'deletedAt', stamp);
 const idsOf = (rows = []) => rows.map(([id]) => id);
 
-async function sync({ request }, { token }, body) {
-  const reply = await request('POST', '/api/sync', { token, body: { ...START, ...body } });
+/** Takes and gives the position and the rows as one flat object. */
+async function sync(
+  { request },
+  { token },
+  { collections, items, progress, answers, ...from } = {},
+) {
+  const body = syncBody({ collections, items, progress, answers }, from);
+  const reply = await request('POST', '/api/sync', { token, body });
   assert.equal(reply.status, 200, JSON.stringify(reply.body));
-  return reply.body;
+  return { ...from, ...reply.body, ...reply.body.position, ...reply.body.rows };
 }
 
 onEachEngine('sync', (engine) => {
-  async function setUp(t) {
+  async function setUp(t, limits) {
     const server = await engine.start(t);
+    server.app.accountLimits = { ...ACCOUNT_ROW_LIMITS, ...limits };
     const user = await server.signUp();
     return { server, user, send: (body) => sync(server, user, body) };
   }
 
-  test('only a strictly newer row wins, and the loser is told the winner', async (t) => {
+  test('only a strictly newer field wins, and the loser is told the winner', async (t) => {
     const { send } = await setUp(t);
-    const winner = item('a', { updatedAt: 5, prompt: 'winner' });
+    const winner = item('a', at(5, 'prompt', 'winner'));
     const { cursor, items } = await send({ items: [item('a', { updatedAt: 4 }), winner] });
     assert.equal(items, undefined);
-    for (const updatedAt of [4, 5]) {
-      const reply = await send({ cursor, items: [item('a', { updatedAt })] });
+    for (const stamp of [4, 5]) {
+      const reply = await send({ cursor, items: [item('a', at(stamp, 'prompt', 'loser'))] });
       assert.deepEqual([reply.cursor, reply.items], [cursor, [winner]]);
     }
     const replay = await send({ cursor, items: [winner] });
@@ -54,7 +65,7 @@ onEachEngine('sync', (engine) => {
       collections: [collection({ generation: 1 })],
       items: [
         item('nul', { prompt: 'a\0b' }),
-        item('same', { distractors: ['HI'] }),
+        item('stamp', { stamps: { prompt: 2 } }),
         item('course', { collectionId: 'course-french' }),
         item('bad id'),
         ['short'],
@@ -62,14 +73,17 @@ onEachEngine('sync', (engine) => {
         item('ahead', { updatedAt: now + 6 * MINUTE }),
         item('good', { updatedAt: now + 4 * MINUTE }),
       ],
-      progress: [progress('box', { box: 6 }), progress('early', { generation: 1 })],
+      progress: [
+        progress('box', { start: { ...SEEN, box: 6 } }),
+        progress('early', { generation: 1 }),
+      ],
     });
     assert.deepEqual(
       refused.map(({ id, code }) => (code === 'invalid' ? id : `${id}: ${code}`)),
       [
         'deck',
         'nul',
-        'same',
+        'stamp',
         'course',
         'bad id',
         'short',
@@ -80,7 +94,7 @@ onEachEngine('sync', (engine) => {
       ],
     );
     const stored = await send();
-    assert.deepEqual([idsOf(stored.items), stored.latest], [['good'], 1]);
+    assert.deepEqual([idsOf(stored.items), stored.cursor], [['good'], 1]);
   });
 
   test('text comes back exactly as it was sent, and its replay changes nothing', async (t) => {
@@ -105,8 +119,8 @@ onEachEngine('sync', (engine) => {
   test('a deleted item keeps no content, and a deleted collection nothing', async (t) => {
     const { server, send } = await setUp(t);
     const picture = { mediaType: 'image', mediaId: 'picture' };
-    await send({ items: [item('a', picture), item('b', picture)], progress: [progress('a')] });
-    await send({ items: [item('b', { ...picture, updatedAt: 2, deletedAt: 2 })] });
+    await send({ items: [item('a', picture), item('b', picture)], answers: [answer('first')] });
+    await send({ items: [item('b', { ...picture, ...deletedAt(2) })] });
     assert.equal(unpackRow('items', (await send()).items[1]).prompt, '');
     const media = await server.db.selectFrom('items').select('mediaId').orderBy('id').execute();
     assert.deepEqual(media, [{ mediaId: 'picture' }, { mediaId: null }]);
@@ -117,8 +131,8 @@ onEachEngine('sync', (engine) => {
     for (const late of [{ collections: [collection({ updatedAt: 99 })] }, { items: [item('c')] }]) {
       assert.deepEqual((await send({ cursor, ...late })).collections, [tombstone]);
     }
-    const { collections, ...rest } = await send();
-    assert.deepEqual([collections, rest.items, rest.progress], [[tombstone], undefined, undefined]);
+    const { rows } = await send();
+    assert.deepEqual(rows, { collections: [tombstone] });
   });
 
   test('the same ids in two accounts are different rows', async (t) => {
@@ -132,11 +146,16 @@ onEachEngine('sync', (engine) => {
 
   test('a device from another history is told to restart, and nothing is saved', async (t) => {
     const { send } = await setUp(t);
-    for (const position of [{ epoch: 'older' }, { cursor: 7 }]) {
+    for (const position of [
+      { epoch: 'older' },
+      { cursor: 7 },
+      { answerCursor: 1 },
+      { mark: '1.unknown' },
+    ]) {
       const { restart, cursor } = await send({ ...position, items: [item('a')] });
       assert.deepEqual([restart, cursor], [true, 0]);
     }
-    assert.equal((await send()).latest, 0);
+    assert.equal((await send()).cursor, 0);
   });
 
   test('a full collection refuses new items, and still takes edits and deletions', async (t) => {
@@ -148,11 +167,42 @@ onEachEngine('sync', (engine) => {
     const items = [item('a'), item('b'), item('c'), item('d', { collectionId: 'other' })];
     assert.deepEqual((await send({ items })).refused, full);
     assert.deepEqual(
-      (await send({ items: [item('a', { updatedAt: 2 }), item('c')] })).refused,
+      (await send({ items: [item('a', at(2, 'note', 'n')), item('c')] })).refused,
       full,
     );
-    const swap = [item('b', { updatedAt: 2, deletedAt: 2 }), item('c')];
+    const swap = [item('b', deletedAt(2)), item('c')];
     assert.equal((await send({ items: swap })).refused, undefined);
+  });
+
+  test('a full account refuses new rows, takes deletions, and has room after them', async (t) => {
+    const { send } = await setUp(t, { collections: 1, items: 2 });
+    const second = {
+      collections: [collection({ id: 'second' })],
+      items: [item('c', { collectionId: 'second' })],
+    };
+    await send({ collections: [collection()], items: [item('a'), item('b')] });
+    assert.deepEqual((await send(second)).refused, [
+      { kind: 'collections', id: 'second', code: 'accountFull' },
+      { kind: 'items', id: 'c', code: 'accountFull' },
+    ]);
+    const deletions = Array.from({ length: 20 }, (_, index) => item(`gone${index}`, deletedAt(1)));
+    assert.equal((await send({ items: deletions })).refused, undefined);
+    assert.equal((await send()).items.length, 8, 'deleted rows have a bound too');
+    await send({ collections: [collection({ deletedAt: 1 })] });
+    assert.equal((await send(second)).refused, undefined);
+  });
+
+  test('past the answer limit, the oldest are folded and progress loses nothing', async (t) => {
+    const { send } = await setUp(t, { answers: 2 });
+    const answers = ['right', 'wrong', 'right', 'right', 'right'].map((outcome, index) =>
+      answer(`${index}`, { outcome, updatedAt: index + 1 }),
+    );
+    for (const pushed of [answers.slice(0, 3), answers]) await send({ answers: pushed });
+    await send({ answers: [answer('4', { updatedAt: 6, deletedAt: 6 })] });
+    const stored = await send();
+    const { box, correctCount, wrongCount } = unpackRow('progress', stored.progress[0]).summary
+      .progress;
+    assert.deepEqual([idsOf(stored.answers), box, correctCount, wrongCount], [['3', '4'], 2, 3, 1]);
   });
 
   test('a reader misses no row of eight writers on two servers', async (t) => {
@@ -163,7 +213,7 @@ onEachEngine('sync', (engine) => {
     async function write(_, writer) {
       for (let page = 0; page < 10; page += 1) {
         const items = ['a', 'b', 'c'].map((letter) => item(`${writer}-${page}-${letter}`));
-        const contested = item('shared', { updatedAt: page * 8 + writer });
+        const contested = item('shared', at(page * 8 + writer, 'note', `${writer}`));
         await sync(writer % 2 ? server : second, user, { items: [...items, contested] });
       }
       writers -= 1;
@@ -211,7 +261,25 @@ onEachEngine('sync', (engine) => {
 test('a request of more than a page is refused whole', async (t) => {
   const user = await (await startTestServer(t)).signUp();
   const items = Array.from({ length: LIMITS.syncPageRows }, (_, index) => item(`i${index}`));
-  const body = { ...START, collections: [collection()], items };
+  const body = syncBody({ collections: [collection()], items });
   const reply = await user.call('POST', '/api/sync', body);
   assert.deepEqual([reply.status, reply.body.code], [400, 'invalid']);
+});
+
+test('another protocol version is refused whole, and told which side is behind', async (t) => {
+  const user = await (await startTestServer(t)).signUp();
+  const ofRelease11 = {
+    epoch: null,
+    cursor: 0,
+    collections: [['deck', 1, null, 1, 0, 'T', '', false]],
+  };
+  const ofTheFuture = { ...syncBody({ collections: [collection()] }), protocol: 3 };
+  for (const [code, body] of [
+    ['appBehind', ofRelease11],
+    ['serverBehind', ofTheFuture],
+  ]) {
+    const reply = await user.call('POST', '/api/sync', body);
+    assert.deepEqual([reply.status, reply.body], [400, { code, details: { protocol: 2 } }]);
+  }
+  assert.equal((await user.call('POST', '/api/sync', syncBody())).body.rows, undefined);
 });

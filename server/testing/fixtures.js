@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { packRow } from '../../src/rules/sync/syncRows.js';
+import { packRow, START_POSITION } from '../../src/rules/sync/syncRows.js';
+import { SYNC_PROTOCOL } from '../../src/rules/sync/tables.js';
 
 export const FREE_COURSE = 'italian-beginners';
 export const PREMIUM_COURSE = 'world-capitals';
@@ -18,33 +19,33 @@ export const collectionRow = (id, changes) =>
     ...{ title: 'Verbs', description: '', ...changes },
   });
 
-export const push = (user, rows) =>
-  user.call('POST', '/api/sync', { epoch: null, cursor: 0, ...rows });
+/** A sync request, from a new device unless `position` says otherwise. */
+export const syncBody = (rows, position) => ({
+  protocol: SYNC_PROTOCOL,
+  ...START_POSITION,
+  ...position,
+  rows,
+});
 
-/** Gives an account a collection, an item with a picture, progress, a purchase and a score. */
+export const push = (user, rows) => user.call('POST', '/api/sync', syncBody(rows));
+
+/** Gives an account a goal, a collection, an item with a picture, an answer, a purchase and a score. */
 export async function fillAccount(server, user, prompt = 'andare') {
-  const shared = { id: 'item', updatedAt: 1, collectionId: 'verbs' };
+  const shared = { updatedAt: 1, collectionId: 'verbs' };
   const item = packRow('items', {
-    ...{ ...shared, deletedAt: null, position: 0, prompt, answer: 'to go', distractors: [] },
-    ...{ promptLang: 'it', answerLang: 'en', promptSayAs: '', answerSayAs: '' },
-    ...{ mediaType: 'image', mediaId: PICTURE_ID },
+    ...{ ...shared, id: 'item', position: 0, prompt, answer: 'to go' },
+    ...{ promptLang: 'it', answerLang: 'en', mediaType: 'image', mediaId: PICTURE_ID },
   });
-  const progress = packRow('progress', {
-    ...{
-      ...shared,
-      generation: 0,
-      box: 3,
-      correctCount: 3,
-      wrongCount: 0,
-      lastSeenAt: 1,
-      dueAt: 2,
-    },
+  const answer = packRow('answers', {
+    ...{ ...shared, id: 'answer', itemId: 'item', generation: 0 },
+    ...{ answeredAt: 1, mode: 'multiple', outcome: 'right' },
   });
   const replies = [
     await push(user, {
+      preferences: [packRow('preferences', { updatedAt: 1 })],
       collections: [collectionRow('verbs')],
       items: [item],
-      progress: [progress],
+      answers: [answer],
     }),
     await user.call('POST', '/api/purchases', { id: 'purchase', productId: 'study.monthly' }),
     await user.call('POST', '/api/sessions', sessionOf('session', 12, server.app.now())),

@@ -29,14 +29,17 @@ export function leadingEntitlement(entitlements, now) {
 export const planAt = (entitlements, now) => leadingEntitlement(entitlements, now)?.tier ?? 'free';
 
 /**
- * `collection.ageRank` counts the owner's own collections that are older than this one: on the Free
- * plan, those past the three oldest are left over from a lapsed plan.
+ * `collection.ageRank` counts the owner's own collections that joined the account before this one:
+ * on the Free plan, those past the first three are extra.
  */
 function tierFor({ action, collection, mode, ownCount, course }) {
   if (action === 'create') return ownCount < FREE_COLLECTIONS ? 'free' : 'study';
   if (action === 'addCourse') return course.premium ? 'premium' : 'free';
   if (collection.premium) return 'premium';
-  const isExtra = collection.source === 'own' && collection.ageRank >= FREE_COLLECTIONS;
+  const isExtra =
+    collection.source === 'own' &&
+    !collection.isRecovered &&
+    collection.ageRank >= FREE_COLLECTIONS;
   if (action === 'edit') return isExtra ? 'study' : 'free';
   if (action === 'study') {
     return !MODES[mode].free || (isExtra && needsOptions(mode)) ? 'study' : 'free';

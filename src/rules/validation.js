@@ -26,20 +26,39 @@ export const collectionContent = z.object({
   description: optionalText(LIMITS.descriptionLength).default(''),
 });
 
+/** Of tags that differ only in letter case or spacing, the first spelling stays. */
+function distinctTags(tags) {
+  const keys = tags.map(comparisonKey);
+  return tags.filter((tag, index) => tag && keys.indexOf(keys[index]) === index);
+}
+
+/** What each field must be in any stored item. New input passes `itemContent` too. */
+export const itemFields = {
+  prompt: requiredText(LIMITS.textLength),
+  answer: requiredText(LIMITS.textLength),
+  // Blanks are dropped last, so that an error's index is that of the form's field.
+  distractors: z
+    .array(optionalText(LIMITS.textLength))
+    .max(LIMITS.distractors, 'tooManyDistractors')
+    .default([]),
+  promptLang: languageTag,
+  answerLang: languageTag,
+  promptSayAs: optionalText(LIMITS.textLength).default(''),
+  answerSayAs: optionalText(LIMITS.textLength).default(''),
+  note: optionalText(LIMITS.noteLength).default(''),
+  tags: z
+    .array(optionalText(LIMITS.tagLength))
+    .refine((tags) => tags.length <= LIMITS.tags, {
+      error: 'tooManyTags',
+      params: { limit: LIMITS.tags },
+      abort: true,
+    })
+    .overwrite(distinctTags)
+    .default([]),
+};
+
 export const itemContent = z
-  .object({
-    prompt: requiredText(LIMITS.textLength),
-    answer: requiredText(LIMITS.textLength),
-    // Blanks are dropped last, so that an error's index is that of the form's field.
-    distractors: z
-      .array(optionalText(LIMITS.textLength))
-      .max(LIMITS.distractors, 'tooManyDistractors')
-      .default([]),
-    promptLang: languageTag,
-    answerLang: languageTag,
-    promptSayAs: optionalText(LIMITS.textLength).default(''),
-    answerSayAs: optionalText(LIMITS.textLength).default(''),
-  })
+  .object(itemFields)
   .superRefine(({ answer, distractors }, context) => {
     const answerKey = distractors.length > 0 && comparisonKey(answer);
     distractors.forEach((distractor, index) => {

@@ -46,7 +46,7 @@ export async function startSession(
     if (!answer.movesBox) return;
     saves.add(async () => {
       const { question, correct } = answer;
-      boxMoves.set(answer, await library.progress.recordAnswer(question.itemId, correct));
+      boxMoves.set(answer, await library.progress.recordAnswer(question.itemId, correct, mode));
     });
   }
 
@@ -55,8 +55,7 @@ export async function startSession(
     saves.add(async () => {
       if (storedId) await library.sessions.remove(storedId);
       storedId = null;
-      const { before, after } = boxMoves.get(answer);
-      await library.progress.restore(answer.question.itemId, before, { unlessChangedFrom: after });
+      await library.progress.cancelAnswer(boxMoves.get(answer).answerId);
     });
   }
 

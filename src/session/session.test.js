@@ -47,7 +47,7 @@ for (const knewIt of [true, false]) {
   test(`Undo of ${knewIt ? 'Knew it' : 'Didn’t'} restores "never seen" under a newer stamp`, async () => {
     const { library, connection, session, state, answer } = await sessionOf('flashcards', 4);
     const { itemId } = state().question;
-    const stamp = () => connection.raw.prepare('SELECT updated_at FROM progress').pluck().get();
+    const stamp = () => connection.raw.prepare('SELECT updated_at FROM answers').pluck().get();
     answer(knewIt);
     await session.save();
     const ratedAt = stamp();
@@ -157,9 +157,9 @@ test('Undo leaves alone an answer that another device has given since', async ()
   const { itemId } = state().question;
   answer(true);
   await session.save();
-  const pulled = { box: 4, correctCount: 4, wrongCount: 0, lastSeenAt: Date.now() + 9, dueAt: 1 };
-  await library.progress.restore(itemId, pulled);
+  await library.progress.recordAnswer(itemId, true);
   session.undo();
   await session.save();
-  assert.deepEqual(await library.progress.get(itemId), pulled);
+  const { box, correctCount } = await library.progress.get(itemId);
+  assert.deepEqual([box, correctCount], [1, 1]);
 });

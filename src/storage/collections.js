@@ -1,14 +1,23 @@
 import { summarise } from '../rules/study/mastery.js';
 import { Refusal } from '../rules/Refusal.js';
+import { deletedRow, editedRow, newRow } from '../rules/sync/changeRows.js';
+import { CHILD_KINDS } from '../rules/sync/tables.js';
 import { collectionContent, requireValid } from '../rules/validation.js';
-import { emptyCollection, findCollection } from './syncTables.js';
+import { editRows, findRow, saveRows } from './rows.js';
+
+/** The collections that count towards a plan's limit. */
+const COUNTED = "source = 'own' AND NOT is_recovered";
 
 const LIVE = `
   SELECT id, title, description, source, course_id AS courseId, course_version AS courseVersion,
-    premium, created_at AS createdAt, updated_at AS updatedAt, sync_state AS syncState,
-    count(*) FILTER (WHERE source = 'own')
-      OVER (ORDER BY created_at, id ROWS UNBOUNDED PRECEDING EXCLUDE CURRENT ROW) AS ageRank
+    premium, is_recovered AS isRecovered, mode, reverse, by_ear AS byEar, auto_read AS autoRead,
+    in_today AS inToday, created_at AS createdAt, joined_at AS joinedAt, updated_at AS updatedAt,
+    sync_state AS syncState,
+    count(*) FILTER (WHERE ${COUNTED}) OVER (
+      ORDER BY joined_at, created_at, id ROWS UNBOUNDED PRECEDING EXCLUDE CURRENT ROW) AS ageRank
   FROM collections WHERE owner_id = $owner AND deleted_at IS NULL`;
+
+const FLAGS = ['premium', 'isRecovered', 'reverse', 'byEar', 'inToday'];
 
 const LAST_STUDIED = `
   (SELECT max(last_seen_at) FROM progress WHERE owner_id = $owner AND collection_id = c.id)`;
@@ -23,35 +32,61 @@ const TALLIES = `
     WHERE owner_id = $owner AND collection_id = c.id AND deleted_at IS NULL GROUP BY box))`;
 
 const toFigures = (tallies) => summarise(JSON.parse(tallies));
-const toCollection = (row) => row && { ...row, premium: Boolean(row.premium) };
+const toCollection = (row) =>
+  row && { ...row, ...Object.fromEntries(FLAGS.map((name) => [name, Boolean(row[name])])) };
+
+async function requireLive(sql, ownerId, id) {
+  const row = await findRow(sql, ownerId, 'collections', id);
+  if (row?.deletedAt !== null) throw new Refusal('collectionGone');
+  return row;
+}
 
 /** Refuses unless the collection exists and is the owner's own, since courses are read-only. */
 export async function requireEditable(sql, ownerId, id) {
-  const row = await sql.first(
-    `SELECT source, title, description, updated_at AS updatedAt FROM collections
-    WHERE owner_id = ? AND id = ? AND deleted_at IS NULL`,
-    [ownerId, id],
-  );
-  if (!row) throw new Refusal('collectionGone');
+  const row = await requireLive(sql, ownerId, id);
   if (row.source !== 'own') throw new Refusal('readOnly');
   return row;
 }
 
-export async function insertCollection(sql, { ownerId, clock, newId, editedState }, input) {
-  const { title, description } = requireValid(collectionContent, input);
-  const id = newId();
-  const stamp = clock.corrected();
+export const newCollection = (values, stamp) =>
+  newRow('collections', { ...values, createdAt: stamp, joinedAt: stamp, isUnsent: true }, stamp);
+
+export async function insertCollection(sql, scope, input, { isRecovered = false } = {}) {
+  const { ownerId, clock, newId, editedState } = scope;
+  const values = { ...requireValid(collectionContent, input), id: newId(), isRecovered };
+  const row = newCollection(values, clock.corrected());
+  await saveRows(sql, ownerId, 'collections', [row], editedState);
+  return row.id;
+}
+
+/** Drops what goes with a deleted collection: all but the sessions that await a leaderboard. */
+export async function emptyCollection(sql, ownerId, id) {
+  for (const table of CHILD_KINDS) {
+    await sql.run(`DELETE FROM ${table} WHERE owner_id = ? AND collection_id = ?`, [ownerId, id]);
+  }
   await sql.run(
-    `INSERT INTO collections
-      (owner_id, id, title, description, source, created_at, updated_at, sync_state)
-    VALUES (?, ?, ?, ?, 'own', ?, ?, ?)`,
-    [ownerId, id, title, description, stamp, stamp, editedState],
+    'DELETE FROM sessions WHERE owner_id = ? AND collection_id = ? AND (submitted OR NOT ranked)',
+    [ownerId, id],
   );
-  return id;
+}
+
+/** The time of a collection's last answer or unsynced starting point, or 0. */
+export async function lastStudyTime(sql, ownerId, id) {
+  const within = 'WHERE owner_id = $owner AND collection_id = $id';
+  const { time } = await sql.first(
+    `SELECT max(time) AS time FROM (SELECT answered_at AS time FROM answers ${within}
+      UNION ALL SELECT stamps ->> 'start' FROM progress ${within} AND sync_state = 'pending')`,
+    { $owner: ownerId, $id: id },
+  );
+  return time ?? 0;
 }
 
 export function collectionRepository(scope) {
   const { ownerId, clock, editedState, read, write } = scope;
+  const edit = (sql, current, changes) =>
+    editRows(sql, scope, 'collections', [current], (row, stamp) =>
+      editedRow('collections', row, changes, stamp),
+    );
 
   return {
     get: (id) =>
@@ -88,7 +123,7 @@ export function collectionRepository(scope) {
       read(async (sql) => {
         const { count } = await sql.first(
           `SELECT count(*) AS count FROM collections
-          WHERE owner_id = ? AND source = 'own' AND deleted_at IS NULL`,
+          WHERE owner_id = ? AND ${COUNTED} AND deleted_at IS NULL`,
           [ownerId],
         );
         return count;
@@ -97,28 +132,27 @@ export function collectionRepository(scope) {
     create: (input) => write((sql) => insertCollection(sql, scope, input)),
 
     /** Lays `changes` over the collection as it is now. */
-    update: (id, changes) =>
-      write(async (sql) => {
-        const current = await requireEditable(sql, ownerId, id);
-        if (Object.keys(changes).length === 0) return;
-        const { title, description } = requireValid(collectionContent, { ...current, ...changes });
-        await sql.run(
-          `UPDATE collections SET title = ?, description = ?, updated_at = ?, sync_state = ?
-          WHERE owner_id = ? AND id = ?`,
-          [title, description, clock.stampAfter(current.updatedAt), editedState, ownerId, id],
-        );
-      }),
+    update: (id, { title, description }) =>
+      write(async (sql) =>
+        edit(sql, await requireEditable(sql, ownerId, id), { title, description }),
+      ),
 
-    /** Leaves one empty row, which tells other devices to drop the items and progress too. */
+    /** How a collection is studied, which is the learner's to choose for a course too. */
+    setChoices: (id, { mode, reverse, byEar, autoRead, inToday }) =>
+      write(async (sql) =>
+        edit(sql, await requireLive(sql, ownerId, id), { mode, reverse, byEar, autoRead, inToday }),
+      ),
+
+    /** Leaves one empty row, which tells other devices to drop all that was in it. */
     remove: (id) =>
       write(async (sql) => {
-        const stamp = clock.stampAfter((await findCollection(sql, ownerId, id))?.updatedAt);
-        await sql.run(
-          `UPDATE collections SET title = '', description = '', course_version = NULL,
-            deleted_at = ?, updated_at = ?, sync_state = ?
-          WHERE owner_id = ? AND id = ?`,
-          [stamp, stamp, editedState, ownerId, id],
-        );
+        const row = await findRow(sql, ownerId, 'collections', id);
+        if (row?.deletedAt !== null) return;
+        // An answer later than its removal would bring a course back.
+        const studiedAt = await lastStudyTime(sql, ownerId, id);
+        const stamp = clock.stampAfter(Math.max(row.updatedAt, studiedAt));
+        const removed = { ...deletedRow('collections', row, stamp), courseVersion: null };
+        await saveRows(sql, ownerId, 'collections', [removed], editedState);
         await emptyCollection(sql, ownerId, id);
       }),
   };

@@ -1,6 +1,6 @@
 import { courseCollectionId, generationToAdd } from '../rules/sync/syncRows.js';
-import { BATCH_ROWS, upsertItems } from './itemRows.js';
-import { findCollection, FROM_SYNC } from './syncTables.js';
+import { newCollection } from './collections.js';
+import { findRow, saveRows } from './rows.js';
 
 /** The courses in a library. `version` is null until this device has the items. */
 export const listAddedCourses = (sql, ownerId) =>
@@ -12,30 +12,20 @@ export const listAddedCourses = (sql, ownerId) =>
   );
 
 export const findCourseCollection = (sql, ownerId, courseId) =>
-  findCollection(sql, ownerId, courseCollectionId(courseId));
+  findRow(sql, ownerId, 'collections', courseCollectionId(courseId));
 
-/** Makes a course's collection live, in a new generation if it had been removed. */
+/** Makes a course's collection live, afresh if it had been removed, and gives its row. */
 export async function markCourseAdded(sql, { ownerId, clock, editedState }, course) {
-  const existing = await findCourseCollection(sql, ownerId, course.id);
-  await sql.run(
-    `INSERT INTO collections (owner_id, id, title, description, premium, source, course_id,
-      generation, created_at, updated_at, sync_state)
-    VALUES ($owner, $id, $title, $description, $premium, 'course', $course,
-      $generation, $stamp, $stamp, $state)
-    ON CONFLICT DO UPDATE SET generation = $generation, deleted_at = NULL, created_at = $stamp,
-      updated_at = $stamp, sync_state = $state`,
-    {
-      $owner: ownerId,
-      $id: courseCollectionId(course.id),
-      $title: course.title,
-      $description: course.description,
-      $premium: Number(course.premium),
-      $course: course.id,
-      $generation: generationToAdd(existing),
-      $stamp: clock.stampAfter(existing?.updatedAt),
-      $state: editedState,
-    },
-  );
+  const known = await findCourseCollection(sql, ownerId, course.id);
+  const { title, description } = course;
+  const values = {
+    ...{ id: courseCollectionId(course.id), title, description, premium: Boolean(course.premium) },
+    ...(known?.deletedAt === null ? known : { historyFrom: known?.deletedAt ?? 0 }),
+    generation: generationToAdd(known),
+  };
+  const row = newCollection(values, clock.stampAfter(known?.updatedAt));
+  await saveRows(sql, ownerId, 'collections', [row], editedState);
+  return row;
 }
 
 /** Every device reads these from the course itself, so changing them queues nothing. */
@@ -73,14 +63,13 @@ async function saveCourseVersion(sql, ownerId, course) {
     position: index + 1,
     updatedAt: 0,
   }));
-  for (let start = 0; start < items.length; start += BATCH_ROWS) {
-    await upsertItems(sql, ownerId, items.slice(start, start + BATCH_ROWS), 'synced');
-  }
+  await saveRows(sql, ownerId, 'items', items, 'synced');
 }
 
 export function courseRepository(scope) {
   const { ownerId, read, write } = scope;
-  const fromServer = (save) => (course) => write((sql) => save(sql, ownerId, course), FROM_SYNC);
+  const fromServer = (save) => (course) =>
+    write((sql) => save(sql, ownerId, course), { origin: 'sync' });
   return {
     added: () => read((sql) => listAddedCourses(sql, ownerId)),
     saveDetails: fromServer(saveCourseDetails),

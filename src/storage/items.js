@@ -1,62 +1,19 @@
-import { LIMITS } from '../rules/limits.js';
-import { Refusal } from '../rules/Refusal.js';
 import { searchKey } from '../rules/text.js';
-import { itemContent, languageTag, requireValid } from '../rules/validation.js';
-import { insertCollection, requireEditable } from './collections.js';
-import { BATCH_ROWS, EMPTY_ITEM_CONTENT, selectItems, upsertItems } from './itemRows.js';
-import { findHome } from './recoverItems.js';
-
-const IN_COLLECTION = `INDEXED BY items_in_order
-  WHERE owner_id = ? AND collection_id = ? AND deleted_at IS NULL`;
-
-const withMedia = ({ mediaType = 'none', mediaId = null, ...input }) => ({
-  ...requireValid(itemContent, input),
-  mediaType,
-  mediaId,
-});
+import { IN_COLLECTION, selectItems } from './itemRows.js';
+import { itemWrites } from './itemWrites.js';
+import { findRow } from './rows.js';
 
 export function itemRepository(scope) {
-  const { ownerId, clock, newId, editedState, read, write } = scope;
-
-  async function find(sql, id) {
-    const clauses = 'WHERE owner_id = ? AND id = ? AND deleted_at IS NULL';
-    const [item] = await selectItems(sql, clauses, [ownerId, id]);
-    return item ?? null;
-  }
-
-  async function append(sql, collectionId, contents, onProgress) {
-    await requireEditable(sql, ownerId, collectionId);
-    const { count, last } = await sql.first(
-      `SELECT count(*) AS count, coalesce(max(position), 0) AS last FROM items ${IN_COLLECTION}`,
-      [ownerId, collectionId],
-    );
-    if (count + contents.length > LIMITS.itemsPerCollection) {
-      throw new Refusal('collectionFull', { limit: LIMITS.itemsPerCollection });
-    }
-    const updatedAt = clock.corrected();
-    const ids = [];
-    for (let start = 0; start < contents.length; start += BATCH_ROWS) {
-      const batch = contents.slice(start, start + BATCH_ROWS).map((content, index) => {
-        const position = last + start + index + 1;
-        return { ...content, id: newId(), collectionId, position, updatedAt };
-      });
-      await upsertItems(sql, ownerId, batch, editedState);
-      ids.push(...batch.map((item) => item.id));
-      onProgress?.(ids.length / contents.length);
-    }
-    return ids;
-  }
-
-  async function revise(sql, id, change) {
-    const item = await find(sql, id);
-    if (!item) throw new Refusal('itemGone');
-    await requireEditable(sql, ownerId, item.collectionId);
-    const updatedAt = clock.stampAfter(item.updatedAt);
-    await upsertItems(sql, ownerId, [{ ...item, ...change(item), updatedAt }], editedState);
-  }
+  const { ownerId, read } = scope;
 
   return {
-    get: (id) => read((sql) => find(sql, id)),
+    ...itemWrites(scope),
+
+    get: (id) =>
+      read(async (sql) => {
+        const item = await findRow(sql, ownerId, 'items', id);
+        return item?.deletedAt === null ? item : null;
+      }),
 
     /** Those of `ids` that exist, in that order. */
     getMany: (ids) =>
@@ -103,52 +60,6 @@ export function itemRepository(scope) {
         const text = `SELECT prompt_lang, answer_lang FROM items
           WHERE owner_id = ? AND deleted_at IS NULL GROUP BY 1, 2 ORDER BY count(*) DESC`;
         return [...new Set((await sql.all(text, [ownerId])).flatMap(Object.values))];
-      }),
-
-    add: (collectionId, input) =>
-      write(async (sql) => (await append(sql, collectionId, [withMedia(input)]))[0]),
-
-    /** Adds an item whose own collection is gone to the one called `title`. */
-    addRecovered: (title, input) =>
-      write(async (sql) =>
-        append(sql, (await findHome(sql, scope, title, 1)).id, [withMedia(input)]),
-      ),
-
-    /**
-     * Adds already validated items, all or none, to `{ collectionId }` or to a new
-     * `{ collection: { title } }`. Gives the collection's id.
-     */
-    addMany: ({ collectionId, collection }, contents, onProgress) =>
-      write(async (sql) => {
-        const id = collectionId ?? (await insertCollection(sql, scope, collection));
-        await append(sql, id, contents, onProgress);
-        return id;
-      }),
-
-    /** Lays `changes` over the item as it is now. */
-    async update(id, changes) {
-      if (Object.keys(changes).length === 0) return;
-      await write((sql) => revise(sql, id, (item) => withMedia({ ...item, ...changes })));
-    },
-
-    /** Its progress stays, unseen, in case a later edit on another device brings the item back. */
-    remove: (id) =>
-      write((sql) =>
-        revise(sql, id, () => ({ ...EMPTY_ITEM_CONTENT, deletedAt: clock.corrected() })),
-      ),
-
-    setLanguages: (collectionId, { promptLang, answerLang }) =>
-      write(async (sql) => {
-        const tags = [promptLang, answerLang].map((tag) => requireValid(languageTag, tag));
-        await requireEditable(sql, ownerId, collectionId);
-        const text = `SELECT max(updated_at) AS latest FROM items ${IN_COLLECTION}`;
-        const { latest } = await sql.first(text, [ownerId, collectionId]);
-        await sql.run(
-          `UPDATE items SET (prompt_lang, answer_lang, updated_at, sync_state) = (?, ?, ?, ?)
-          WHERE owner_id = ? AND collection_id = ? AND deleted_at IS NULL
-            AND (prompt_lang, answer_lang) != (?, ?)`,
-          [...tags, clock.stampAfter(latest), editedState, ownerId, collectionId, ...tags],
-        );
       }),
   };
 }

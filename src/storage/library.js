@@ -2,10 +2,12 @@ import { collectionRepository } from './collections.js';
 import { courseRepository } from './courses.js';
 import { itemRepository } from './items.js';
 import { adoptLibrary } from './owners.js';
+import { preferenceRepository } from './preferences.js';
 import { progressRepository } from './progress.js';
 import { sessionRepository } from './sessions.js';
 import { studyRepository } from './study.js';
 import { syncRepository } from './sync.js';
+import { wholeRowRepository } from './wholeRows.js';
 
 export const GUEST = 'guest';
 
@@ -44,7 +46,9 @@ export async function openLibrary(database, ownerId, { now, newId }) {
     collections: collectionRepository(scope),
     courses: courseRepository(scope),
     items: itemRepository(scope),
+    preferences: preferenceRepository(scope),
     progress: progressRepository(scope),
+    rows: wholeRowRepository(scope),
     sessions: sessionRepository(scope),
     study: studyRepository(scope),
     sync: syncRepository(scope),

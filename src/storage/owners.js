@@ -1,3 +1,4 @@
+import { editedRow, mergeRows } from '../rules/sync/changeRows.js';
 import { courseCollectionId } from '../rules/sync/syncRows.js';
 import {
   dropCourseItems,
@@ -7,7 +8,9 @@ import {
   saveCourseDetails,
   setCourseVersion,
 } from './courses.js';
-import { requeueSynced, savePosition } from './syncQueue.js';
+import { replayItems } from './history.js';
+import { byId, editRows, findRows, saveRows, selectRows } from './rows.js';
+import { requeueSynced } from './syncQueue.js';
 
 /** Asks the schema, so that a table added later cannot be forgotten. */
 async function tablesWith(sql, column) {
@@ -39,7 +42,7 @@ export const hasCollections = (database, ownerId) =>
 export const rememberAccount = (database, { id, email }, { isNew }) =>
   database.write(async (sql) => {
     await sql.run('INSERT OR IGNORE INTO accounts (owner_id, email) VALUES (?, ?)', [id, email]);
-    if (isNew) await savePosition(sql, id, { epoch: null, cursor: 0, latest: 0, clockOffset: 0 });
+    if (isNew) await sql.run('INSERT OR IGNORE INTO sync_positions (owner_id) VALUES (?)', [id]);
   });
 
 /** The other accounts that have had this one's email, latest first, with the epoch they last saw. */
@@ -56,7 +59,10 @@ export const findEarlierAccounts = (database, { id, email }) =>
 async function mergeCourse(sql, scope, course, fromId) {
   const { ownerId } = scope;
   const own = await findCourseCollection(sql, ownerId, course.id);
-  await markCourseAdded(sql, scope, course);
+  const added = await markCourseAdded(sql, scope, course);
+  const theirs = await findCourseCollection(sql, fromId, course.id);
+  const withChoices = mergeRows('collections', added, { ...theirs, generation: added.generation });
+  await saveRows(sql, ownerId, 'collections', [withChoices], 'pending');
   if ((own?.courseVersion ?? 0) >= course.version) {
     await dropCourseItems(sql, fromId, course.id);
   } else {
@@ -64,32 +70,57 @@ async function mergeCourse(sql, scope, course, fromId) {
     await saveCourseDetails(sql, ownerId, course);
     await setCourseVersion(sql, ownerId, course);
   }
-  // Boxes earned from scratch as a guest must lose to the account's, even those still on the server.
-  await sql.run('UPDATE progress SET updated_at = 1 WHERE owner_id = ? AND collection_id = ?', [
-    fromId,
-    courseCollectionId(course.id),
-  ]);
+}
+
+/** Merges the rows that both owners have into the account's, and gives them. */
+async function mergeSharedRows(sql, { ownerId }, kind, fromId) {
+  const theirs = await selectRows(
+    sql,
+    kind,
+    `WHERE owner_id = ? AND sync_state != 'synced'
+      AND EXISTS (SELECT 1 FROM ${kind} own WHERE own.owner_id = ? AND own.id = ${kind}.id)`,
+    [fromId, ownerId],
+  );
+  const own = byId(await findRows(sql, ownerId, kind, [...byId(theirs).keys()]));
+  const merged = theirs.map((row) => mergeRows(kind, own.get(row.id), row));
+  await saveRows(sql, ownerId, kind, merged, 'pending');
+  return merged;
+}
+
+/** The newcomers rank after the account's own collections, should its plan have a limit. */
+async function markJoined(sql, scope, fromId) {
+  const text = 'SELECT max(joined_at) AS latest FROM collections WHERE owner_id = ?';
+  const joinedAt = scope.clock.stampAfter((await sql.first(text, [scope.ownerId])).latest);
+  const rows = await selectRows(sql, 'collections', 'WHERE owner_id = ?', [fromId]);
+  await editRows(sql, { ...scope, ownerId: fromId }, 'collections', rows, (row, stamp) =>
+    editedRow('collections', row, { joinedAt }, stamp),
+  );
 }
 
 /**
  * Moves all that the guest or an earlier account has into an account's library, as pending, in one
- * transaction. Where both have a row, the account's stays.
+ * transaction. Where both have a row, the two merge.
  */
 export const adoptLibrary = (scope, fromId) =>
   scope.write(async (sql) => {
     const { ownerId } = scope;
     // The server never had what was deleted, and a removed course is not the account's.
-    for (const table of ['collections', 'items']) {
+    for (const table of ['collections', 'items', 'answers']) {
       await sql.run(`DELETE FROM ${table} WHERE owner_id = ? AND deleted_at IS NOT NULL`, [fromId]);
     }
     await sql.run('DELETE FROM sync_positions WHERE owner_id = ?', [fromId]);
     await requeueSynced(sql, fromId);
     const courses = await listAddedCourses(sql, fromId);
     for (const course of courses) await mergeCourse(sql, scope, course, fromId);
+    await markJoined(sql, scope, fromId);
+    await sql.run('UPDATE progress SET summary = NULL WHERE owner_id = ?', [fromId]);
+    for (const kind of ['preferences', 'items']) await mergeSharedRows(sql, scope, kind, fromId);
+    const studiedByBoth = await mergeSharedRows(sql, scope, 'progress', fromId);
 
     const synced = await tablesWith(sql, 'sync_state');
     for (const table of await tablesWith(sql, 'owner_id')) {
-      const queue = ", sync_state = iif(sync_state = 'local', 'pending', sync_state)";
+      const queue = `, is_unsent = sync_state != 'synced',
+        sync_state = iif(sync_state = 'local', 'pending', sync_state)`;
       await sql.run(
         `UPDATE OR IGNORE ${table} SET owner_id = ? ${synced.includes(table) ? queue : ''}
         WHERE owner_id = ?`,
@@ -97,6 +128,7 @@ export const adoptLibrary = (scope, fromId) =>
       );
     }
     await deleteRowsOf(sql, fromId);
+    await replayItems(sql, ownerId, studiedByBoth);
 
     // Items and progress may now come from different sides: the trigger copies the boxes again.
     for (const course of courses) {
@@ -104,5 +136,25 @@ export const adoptLibrary = (scope, fromId) =>
         ownerId,
         courseCollectionId(course.id),
       ]);
+    }
+  });
+
+/**
+ * Release 1.1 kept study choices among the device's settings, by collection id. Each owner of that
+ * collection starts from them, under a stamp that loses to any choice made since.
+ */
+export const takeOverStudyChoices = (database, choices) =>
+  database.write(async (sql) => {
+    for (const { id } of await sql.all('SELECT DISTINCT owner_id AS id FROM collections')) {
+      const ids = Object.keys(choices);
+      for (const row of await findRows(sql, id, 'collections', ids, 'deleted_at IS NULL')) {
+        const chosen = mergeRows(
+          'collections',
+          row,
+          editedRow('collections', row, choices[row.id], 1),
+        );
+        const state = row.syncState === 'synced' ? 'pending' : row.syncState;
+        if (chosen !== row) await saveRows(sql, id, 'collections', [chosen], state);
+      }
     }
   });

@@ -12,7 +12,7 @@ async function setUp() {
   let time = 0;
   const { library: guest, open, database, connection } = await testLibrary({ now: () => ++time });
   const { raw } = connection;
-  raw.exec('CREATE TABLE later (owner_id TEXT, sync_state TEXT)');
+  raw.exec('CREATE TABLE later (owner_id TEXT, sync_state TEXT, is_unsent INTEGER)');
   const pendingOf = ({ ownerId }) => database.read((sql) => readPendingPage(sql, ownerId));
   return { guest, account: await open('ada'), database, raw, pendingOf };
 }
@@ -30,21 +30,21 @@ test('adoption moves all that the guest has, as pending, and no deleted rows', a
   const [first, second] = await guest.items.list(id);
   await guest.progress.recordAnswer(first.id, true);
   await guest.items.remove(second.id);
-  raw.exec("INSERT INTO later VALUES ('guest', 'local')");
+  raw.exec("INSERT INTO later (owner_id, sync_state) VALUES ('guest', 'local')");
   assert.equal(await hasCollections(database, 'guest'), true);
 
   await account.adopt();
-  const { collections, items, progress } = await pendingOf(account);
-  assert.deepEqual([collections.length, items.length, progress.length], [1, 2, 1]);
+  const { collections, items, answers } = await pendingOf(account);
+  assert.deepEqual([collections.length, items.length, answers.length], [1, 2, 1]);
   assert.equal((await account.items.get(first.id)).box, 1);
-  assert.deepEqual(raw.prepare('SELECT * FROM later').raw().all(), [['ada', 'pending']]);
+  assert.deepEqual(raw.prepare('SELECT * FROM later').raw().all(), [['ada', 'pending', 1]]);
   assert.equal(await hasCollections(database, 'guest'), false);
 });
 
 test('an adoption that fails moves nothing', async () => {
   const { guest, account, raw } = await setUp();
   const id = await addCollection(guest, numberedItems(3));
-  raw.exec(`INSERT INTO later VALUES ('guest', 'local');
+  raw.exec(`INSERT INTO later (owner_id, sync_state) VALUES ('guest', 'local');
     CREATE TRIGGER full BEFORE UPDATE ON later BEGIN SELECT raise(ABORT, 'disk full'); END`);
   await assert.rejects(account.adopt(), /disk full/);
   assert.equal((await guest.items.list(id)).length, 3);
@@ -52,7 +52,7 @@ test('an adoption that fails moves nothing', async () => {
 });
 
 for (const newer of ['guest', 'account']) {
-  test(`a shared course keeps the account's progress and the ${newer}'s version`, async () => {
+  test(`a shared course keeps both histories and the ${newer}'s version`, async () => {
     const libraries = await setUp();
     const { guest, account, pendingOf } = libraries;
     await addVersion(guest);
@@ -69,7 +69,7 @@ for (const newer of ['guest', 'account']) {
     const [{ courseVersion }, ...others] = await account.collections.list();
     assert.deepEqual([courseVersion, others], [2, []]);
     const boxes = (await account.items.list(COURSE)).map(({ box }) => box);
-    assert.deepEqual(boxes, [1, 1, 0, 0]);
+    assert.deepEqual(boxes, [1, 1, 1, 0]);
     assert.equal((await pendingOf(account)).items, undefined);
   });
 }
@@ -90,10 +90,10 @@ test('erasing an owner empties every table of theirs, and leaves the others', as
     await addVersion(library);
     await answer(library, 'one', true);
   }
-  raw.exec(`INSERT INTO later VALUES ('ada', 'synced'), ('guest', 'local');
+  raw.exec(`INSERT INTO later (owner_id, sync_state) VALUES ('ada', 'synced'), ('guest', 'local');
     INSERT INTO sync_positions (owner_id) VALUES ('ada'), ('guest')`);
   await eraseOwner(database, 'ada');
-  for (const table of ['collections', 'items', 'progress', 'sync_positions', 'later']) {
+  for (const table of ['collections', 'items', 'progress', 'answers', 'sync_positions', 'later']) {
     const owners = raw.prepare(`SELECT DISTINCT owner_id FROM ${table}`).pluck().all();
     assert.deepEqual(owners, ['guest'], table);
   }

@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { purchasesKey } from '../billing/localBilling.js';
 import { entitlementList, readStored } from '../rules/storedValues.js';
+import { START_POSITION } from '../rules/sync/syncRows.js';
 import { DAY } from '../rules/time.js';
 import { GUEST } from './library.js';
 import { createMediaStore } from './media.js';
+import { takeOverStudyChoices } from './owners.js';
 import { openRelease, STORED_AT, STORED_VALUES } from './testing/releases.js';
 
 const ADA = STORED_VALUES.token.userId;
@@ -43,6 +45,7 @@ test('a database of release 1.0 opens whole, and takes new answers', async () =>
   const [{ score, report }] = await ada.sessions.toSubmit();
   assert.deepEqual([score, (await ada.items.getMany(report.missed)).length], [900, 1]);
   assert.deepEqual(await ada.sync.position(), {
+    ...START_POSITION,
     epoch: 'first',
     cursor: 7,
   });
@@ -108,7 +111,11 @@ test("an account's library of release 1.1 opens whole, and takes new answers", a
     ['unsent-session'],
   );
   assert.deepEqual((await ada.sessions.get('sent-session')).report.missed, ['course-numbers~two']);
-  assert.deepEqual(await ada.sync.position(), { epoch: 'e1c28ee7-735b', cursor: 26 });
+  assert.deepEqual(await ada.sync.position(), {
+    ...START_POSITION,
+    epoch: 'e1c28ee7-735b',
+    cursor: 26,
+  });
   const { pending, refused } = await ada.sync.standing();
   assert.equal(pending, 6);
   assert.deepEqual(
@@ -128,4 +135,23 @@ test('the settings, account, course list and purchases of release 1.1 are read w
   }
   const purchases = STORED_VALUES[purchasesKey(ADA)];
   assert.deepEqual(entitlementList.parse(purchases), purchases);
+});
+
+test('released progress is a starting point: an answer and its undo leave it as it was', async () => {
+  const { progress } = await (await openRelease('1.1')).open(ADA);
+  const released = await progress.get('andare');
+  assert.deepEqual([released.box, released.correctCount], [3, 3]);
+  await progress.cancelAnswer((await progress.recordAnswer('andare', false)).answerId);
+  assert.deepEqual(await progress.get('andare'), released);
+});
+
+test('each owner starts from the study choices that the device had', async () => {
+  const { database, open } = await openRelease('1.1');
+  const [guest, ada] = [await open(GUEST), await open(ADA)];
+  await ada.collections.setChoices('course-colours', { mode: 'flappy' });
+  await takeOverStudyChoices(database, { 'course-colours': { mode: 'multiple', reverse: true } });
+  const choicesOf = ({ collections }) =>
+    collections.get('course-colours').then(({ mode, reverse }) => [mode, reverse]);
+  assert.deepEqual(await choicesOf(guest), ['multiple', true]);
+  assert.deepEqual(await choicesOf(ada), ['flappy', true]);
 });

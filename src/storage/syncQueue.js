@@ -1,5 +1,9 @@
 import { LIMITS } from '../rules/limits.js';
-import { COURSE_PREFIX, STAMP_TOLERANCE, SYNC_FIELDS, SYNC_KINDS } from '../rules/sync/syncRows.js';
+import { movedBackAnswers, restampedRow } from '../rules/sync/restamp.js';
+import { STAMP_TOLERANCE } from '../rules/sync/syncRows.js';
+import { COURSE_PREFIX, SYNC_KINDS } from '../rules/sync/tables.js';
+import { answeredItem, answersOf, replayItems } from './history.js';
+import { saveRows, selectPackedRows, selectRows } from './rows.js';
 
 // The queue is the rows whose sync_state is 'pending'. One that the server refused is 'local'.
 
@@ -9,45 +13,24 @@ const MOST_REFUSALS_LISTED = 100;
 // A UTF-16 unit takes three bytes of UTF-8 at most, and the rest of a request under a kilobyte.
 const PAGE_CHARACTERS = Math.floor((LIMITS.requestBytes - 1024) / 3);
 
-const ID_COLUMNS = { collections: 'id', items: 'id', progress: 'item_id' };
-
-const EXPRESSIONS = {
-  collections: { premium: "json(iif(premium, 'true', 'false'))" },
-  items: { distractors: 'json(distractors)' },
-  progress: {
-    id: 'item_id',
-    generation: `coalesce((SELECT generation FROM collections
-      WHERE owner_id = $owner AND id = collection_id), 0)`,
-  },
-};
-
-// Progress in a newly added course waits for the server to settle which generation it belongs to.
-const READY = {
-  progress: `AND collection_id NOT IN (SELECT id FROM collections
-    WHERE owner_id = $owner AND source = 'course' AND sync_state != 'synced')`,
-};
-
-function selectPending(kind) {
-  const values = SYNC_FIELDS[kind].map(
-    (field) => EXPRESSIONS[kind][field] ?? field.replace(/[A-Z]/g, '_$&').toLowerCase(),
-  );
-  return `SELECT json_group_array(json_array(${values})) AS json
-    FROM (SELECT * FROM ${kind} WHERE ${PENDING} ${READY[kind] ?? ''} LIMIT $limit OFFSET $skip)`;
-}
-
 /**
  * The next rows to push, by kind and packed for the wire: as many as one request may carry. `after`
  * is a page to step over, which has been sent and not yet settled.
  */
 export async function readPendingPage(sql, ownerId, options = {}) {
   const { after = {}, rowLimit = LIMITS.syncPageRows } = options;
+  const probes = SYNC_KINDS.map(
+    (kind) => `EXISTS (SELECT 1 FROM ${kind} WHERE ${PENDING}) AS ${kind}`,
+  );
+  const hasPending = await sql.first(`SELECT ${probes}`, { $owner: ownerId });
   const page = {};
   let room = rowLimit;
   let characters = 0;
   for (const kind of SYNC_KINDS) {
-    if (room === 0) break;
+    if (room === 0 || !hasPending[kind]) continue;
     const values = { $owner: ownerId, $limit: room, $skip: after[kind]?.length ?? 0 };
-    const { json } = await sql.first(selectPending(kind), values);
+    const clauses = `WHERE ${PENDING} LIMIT $limit OFFSET $skip`;
+    const json = await selectPackedRows(sql, kind, clauses, values);
     characters += json.length;
     if (characters > PAGE_CHARACTERS && rowLimit > 1) {
       return readPendingPage(sql, ownerId, { after, rowLimit: Math.floor(rowLimit / 2) });
@@ -59,16 +42,11 @@ export async function readPendingPage(sql, ownerId, options = {}) {
   return page;
 }
 
-async function countWhere(sql, ownerId, condition) {
-  const counts = SYNC_KINDS.map((kind) => `(SELECT count(*) FROM ${kind} WHERE ${condition})`);
-  return (await sql.first(`SELECT ${counts.join(' + ')} AS count`, { $owner: ownerId })).count;
-}
+const countOf = (condition) =>
+  SYNC_KINDS.map((kind) => `(SELECT count(*) FROM ${kind} WHERE ${condition})`).join(' + ');
 
-export const readStanding = async (sql, ownerId) => ({
-  pending: await countWhere(sql, ownerId, PENDING),
-  refused: await listRefused(sql, ownerId),
-  refusedCount: await countWhere(sql, ownerId, REFUSED),
-});
+const promptOf = (itemId) =>
+  `coalesce((SELECT prompt FROM items WHERE owner_id = $owner AND items.id = ${itemId}), '')`;
 
 /** The first refused rows, as `{ kind, id, collectionId, label, code }`. */
 const listRefused = (sql, ownerId) =>
@@ -76,32 +54,39 @@ const listRefused = (sql, ownerId) =>
     `SELECT 'collections' AS kind, id, id AS collectionId, title AS label, refusal AS code
       FROM collections WHERE ${REFUSED}
     UNION ALL SELECT 'items', id, collection_id, prompt, refusal FROM items WHERE ${REFUSED}
-    UNION ALL SELECT 'progress', item_id, collection_id,
-      coalesce((SELECT prompt FROM items WHERE owner_id = $owner AND id = item_id), ''), refusal
+    UNION ALL SELECT 'progress', id, collection_id, ${promptOf('progress.id')}, refusal
       FROM progress WHERE ${REFUSED}
+    UNION ALL SELECT 'answers', id, collection_id, ${promptOf('item_id')}, refusal
+      FROM answers WHERE ${REFUSED}
     LIMIT ${MOST_REFUSALS_LISTED}`,
     { $owner: ownerId },
   );
+
+/** What has yet to reach the server, and when this device last finished a sync. */
+export async function readStanding(sql, ownerId) {
+  const standing = await sql.first(
+    `SELECT ${countOf(PENDING)} AS pending, ${countOf(REFUSED)} AS refusedCount,
+      (SELECT count(*) FROM sessions WHERE owner_id = $owner AND ranked AND NOT submitted) AS scores,
+      (SELECT synced_at FROM sync_positions WHERE owner_id = $owner) AS syncedAt`,
+    { $owner: ownerId },
+  );
+  return { ...standing, refused: standing.refusedCount > 0 ? await listRefused(sql, ownerId) : [] };
+}
 
 /** Takes packed rows off the queue, except those that were edited after they were sent. */
 function dequeue(sql, ownerId, kind, rows, refusal) {
   const stamps = rows.map(([id, updatedAt]) => `${JSON.stringify(id)}:${updatedAt}`);
   return sql.run(
-    `UPDATE ${kind} SET sync_state = iif($refusal IS NULL, 'synced', 'local'), refusal = $refusal
+    `UPDATE ${kind} SET refusal = $refusal,
+      ${refusal ? "sync_state = 'local'" : "sync_state = 'synced', is_unsent = 0"}
     WHERE rowid IN (SELECT sent.rowid FROM json_each($stamps) CROSS JOIN ${kind} sent
-      ON owner_id = $owner AND sent.${ID_COLUMNS[kind]} = key AND updated_at = value)`,
+      ON owner_id = $owner AND sent.id = key AND updated_at = value)`,
     { $owner: ownerId, $refusal: refusal, $stamps: `{${stamps}}` },
   );
 }
 
-async function updateEach(sql, assignments, condition, values) {
-  for (const kind of SYNC_KINDS) {
-    await sql.run(`UPDATE ${kind} SET ${assignments} WHERE ${condition}`, values);
-  }
-}
-
-/** Records the server's answer to a pushed page. Rows stamped too far ahead are stamped again. */
-export async function settlePage(sql, ownerId, page, { refused = [], now }) {
+/** Records the server's answer to a pushed page. Rows stamped too far ahead stay in the queue. */
+export async function settlePage(sql, ownerId, page, refused) {
   for (const kind of SYNC_KINDS) {
     const codes = new Map(refused.filter((row) => row.kind === kind).map((r) => [r.id, r.code]));
     for (const code of new Set([null, ...codes.values()])) {
@@ -109,43 +94,45 @@ export async function settlePage(sql, ownerId, page, { refused = [], now }) {
       if (rows.length > 0 && code !== 'stampAhead') await dequeue(sql, ownerId, kind, rows, code);
     }
   }
-  if (refused.some(({ code }) => code === 'stampAhead')) {
-    const ahead = `${PENDING} AND updated_at > $now + ${STAMP_TOLERANCE}`;
-    await updateEach(sql, 'updated_at = $now', ahead, { $owner: ownerId, $now: now });
-  }
 }
 
-/** Gives refused rows another try, since a full collection may have room by now. */
-export const requeueRefused = (sql, ownerId) =>
-  updateEach(sql, "sync_state = 'pending'", REFUSED, { $owner: ownerId });
+/** Stamps again all that this device queued while its clock ran ahead of the server's `now`. */
+export async function restampQueue(sql, ownerId, { now, clockError }) {
+  const replayed = [];
+  for (const kind of SYNC_KINDS) {
+    const values = { $owner: ownerId, $latest: now + STAMP_TOLERANCE };
+    const ahead = await selectRows(sql, kind, `WHERE ${PENDING} AND updated_at > $latest`, values);
+    let rows;
+    if (kind === 'answers') {
+      const itemIds = [...new Set(ahead.map(({ itemId }) => itemId))];
+      rows = movedBackAnswers(await answersOf(sql, ownerId, itemIds), { now, clockError });
+      replayed.push(rows.map(answeredItem));
+    } else {
+      rows = ahead.map((row) => restampedRow(kind, row, now));
+      if (kind === 'progress') replayed.push(rows);
+    }
+    await saveRows(sql, ownerId, kind, rows, 'pending');
+  }
+  await replayItems(sql, ownerId, replayed.flat());
+}
+
+/** Gives refused rows another try, since a full collection or account may have room by now. */
+export async function requeueRefused(sql, ownerId) {
+  for (const kind of SYNC_KINDS) {
+    await sql.run(`UPDATE ${kind} SET sync_state = 'pending' WHERE ${REFUSED}`, {
+      $owner: ownerId,
+    });
+  }
+}
 
 /** Queues all that the server may have lost in a restore. It has the courses' items already. */
 export async function requeueSynced(sql, ownerId) {
   for (const kind of SYNC_KINDS) {
     await sql.run(
-      `UPDATE ${kind} SET sync_state = 'pending', resent_stamp = updated_at
-      WHERE owner_id = ? AND sync_state = 'synced'
+      `UPDATE ${kind} SET sync_state = 'pending' WHERE owner_id = ? AND sync_state = 'synced'
         ${kind === 'items' ? `AND collection_id NOT GLOB '${COURSE_PREFIX}*'` : ''}`,
       [ownerId],
     );
   }
   await sql.run('UPDATE sessions SET submitted = 0 WHERE owner_id = ? AND ranked', [ownerId]);
-}
-
-export async function readPosition(sql, ownerId) {
-  const text = 'SELECT epoch, cursor FROM sync_positions WHERE owner_id = ?';
-  return (await sql.first(text, [ownerId])) ?? { epoch: null, cursor: 0 };
-}
-
-export const savePosition = (sql, ownerId, { epoch, cursor, latest, clockOffset }) =>
-  sql.run(
-    `INSERT OR REPLACE INTO sync_positions (owner_id, epoch, cursor, latest, clock_offset)
-    VALUES (?, ?, ?, ?, ?)`,
-    [ownerId, epoch, cursor, latest, clockOffset],
-  );
-
-/** Whether the server has answered at least once, and its last answer left no rows to fetch. */
-export async function isDownloaded(sql, ownerId) {
-  const text = 'SELECT 1 FROM sync_positions WHERE owner_id = ? AND cursor >= latest';
-  return (await sql.first(text, [ownerId])) !== null;
 }

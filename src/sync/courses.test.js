@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { publishCourse, unpublishCourse } from '../../server/courses/catalog.js';
 import { startTestServer } from '../../server/testing/harness.js';
 import { cannedCourses } from '../api/testing/cannedCourses.js';
@@ -100,10 +101,12 @@ test('a removed course starts afresh, even on a device that missed the removal',
   await add(phone);
   await learn(phone, 'uno');
   await syncInTurn(phone, tablet);
+  await learn(tablet, 'tre');
+  await sleep(20);
   await phone.library.collections.remove(ID);
   await add(phone);
+  await sleep(20);
   await learn(phone, 'otto');
-  await learn(tablet, 'tre');
   await syncInTurn(phone, tablet, phone);
   assert.deepEqual(await learned(phone), ['otto']);
   assert.deepEqual(phone.rows(), tablet.rows());

@@ -32,7 +32,11 @@ test('a file follows its item to another device, and goes everywhere with it', a
   const item = await phone.attach(image);
   await syncInTurn(phone, tablet);
   await eventually(() => tablet.read(item), image);
-  assert.deepEqual(await tablet.library.items.get(item.id), { ...item, syncState: 'synced' });
+  assert.deepEqual(await tablet.library.items.get(item.id), {
+    ...item,
+    syncState: 'synced',
+    isUnsent: false,
+  });
   assert.deepEqual([phone.files.uploads, tablet.files.uploads], [1, 0]);
 
   await tablet.library.collections.remove(item.collectionId);

@@ -17,6 +17,8 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
     status: 'idle',
     error: null,
     pending: 0,
+    scores: 0,
+    syncedAt: null,
     progress: null,
     refused: [],
     refusedCount: 0,
@@ -25,14 +27,14 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
   const { signal } = stopping;
   const holds = new Set();
   const withheld = new Set();
-  // Whether the server may have rows that this device lacks. A hold lets those come, because an
-  // answer that moved an outdated box would overwrite what another device has earned.
+  // Whether the server may have rows that this device lacks. A hold lets those come, so that a
+  // session soon has the boxes that another device has earned.
   let isBehind = false;
   const mayContinue = () => !signal.aborted && holds.size === 0;
   const mayExchange = () => mayContinue() || (isBehind && !signal.aborted);
   const publish = (state) => signal.aborted || store.setState(state);
   const onProgress = (progress) => publish({ progress });
-  const onReply = ({ cursor, latest }) => (isBehind = cursor < latest);
+  const onReply = ({ waiting }) => (isBehind = waiting.rows > 0);
   const context = { library, api, recoveredTitle, signal, mayContinue, onProgress, onReply };
   const courseOptions = { signal, mayWrite: mayContinue, withheld };
 
@@ -49,6 +51,7 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
       if (isThorough && queue.refusedCount > 0 && mayContinue()) await library.sync.retryRefused();
       await syncLibrary({ ...context, mayContinue: mayExchange });
       await submitSessions(context);
+      if (mayContinue()) await library.sync.noteSynced();
     }
     if (isThorough) await refreshCourses(library, api, courseOptions);
     else await fetchMissingCourses(library, api, courseOptions);

@@ -149,7 +149,7 @@ test('a session does not stop a download of several pages', async (t) => {
   let pagesLeft = 3;
   engineApi.sync = async (body) => {
     const reply = await sync(body);
-    return { ...reply, latest: reply.cursor + (pagesLeft -= 1) };
+    return { ...reply, waiting: { rows: (pagesLeft -= 1), answers: 0 } };
   };
   engine.syncNow();
   engine.hold();

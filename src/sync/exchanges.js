@@ -1,32 +1,63 @@
 import { LIMITS } from '../rules/limits.js';
-import { countRows } from '../rules/sync/syncRows.js';
+import { requireSameProtocol } from '../rules/sync/protocol.js';
+import { countRows, START_POSITION } from '../rules/sync/syncRows.js';
+import { SYNC_PROTOCOL } from '../rules/sync/tables.js';
 
-const readRequest = async ({ sync }) => ({
-  ...(await sync.position()),
-  ...(await sync.pendingPage()),
+const positionIn = ({ epoch, cursor, answerCursor, mark }) => ({
+  epoch,
+  cursor,
+  answerCursor,
+  mark,
 });
 
+// Under `rows`, they are hidden from a server of release 1.1, which would misread them.
+const toRequest = (position, rows) => ({
+  protocol: SYNC_PROTOCOL,
+  ...positionIn(position),
+  ...(countRows(rows) > 0 && { rows }),
+});
+
+/** Gives the reply with what the server leaves out when it has nothing to say. */
+async function ask(api, request, options) {
+  const reply = await api.sync(request, options);
+  requireSameProtocol({ app: SYNC_PROTOCOL, server: reply.protocol });
+  const nothingNew = { rows: {}, refused: [], waiting: { rows: 0, answers: 0 } };
+  return { position: positionIn(request), ...nothingNew, ...reply };
+}
+
+export const fetchEpoch = async (api) => (await ask(api, toRequest(START_POSITION))).position.epoch;
+
+const readRequest = async ({ sync }) => toRequest(await sync.position(), await sync.pendingPage());
+
 /** The rows that follow a page which is still on its way. */
-const readAhead = ({ sync }, request) =>
-  countRows(request) < LIMITS.syncPageRows ? {} : sync.pendingPage(request);
+const readAhead = ({ sync }, { rows }) =>
+  countRows(rows) < LIMITS.syncPageRows ? {} : sync.pendingPage(rows);
 
 /**
  * The request that will follow if the server takes every row and has none to give, compressed while
- * the server is still at work.
+ * the server is still at work. It carries the last `mark` known by then.
  */
-function anticipate(api, request, ahead) {
-  const next = { epoch: request.epoch, cursor: request.cursor + countRows(request), ...ahead };
-  if (countRows(ahead) > 0) api.prepareSync(next);
+function anticipate(api, request, ahead, mark) {
+  if (countRows(ahead) === 0 || request.rows.answers) return null;
+  const next = toRequest(
+    { ...request, cursor: request.cursor + countRows(request.rows), mark },
+    ahead,
+  );
+  api.prepareSync(next);
   return next;
 }
 
-const isAt = (request, { epoch, cursor }) => request.epoch === epoch && request.cursor === cursor;
+const isAt = (request, position) =>
+  ['epoch', 'cursor', 'answerCursor'].every((name) => request?.[name] === position[name]);
 
 function send({ library: { clock }, api, signal }, request) {
   const sentAt = clock.device();
-  const flight = api
-    .sync(request, { signal })
-    .then((reply) => ({ request, reply, sentAt, receivedAt: clock.device() }));
+  const flight = ask(api, request, { signal }).then((reply) => ({
+    request,
+    reply,
+    sentAt,
+    receivedAt: clock.device(),
+  }));
   // It may fail before it is awaited, while the reply before it is being saved.
   flight.catch(() => {});
   return flight;
@@ -38,16 +69,18 @@ async function save({ library, recoveredTitle }, { request, reply, sentAt, recei
   const { now } = reply;
   // The server read its clock during the request. Moving the offset only as far as that proves it
   // wrong keeps a slow reply from spoiling a good estimate.
-  const clockOffset = Math.max(now - receivedAt, Math.min(clock.offset, now - sentAt));
-  if (isAt(request, reply) && clockOffset === clock.offset && countRows(request) === 0) return;
+  const clockError =
+    clock.offset - Math.max(now - receivedAt, Math.min(clock.offset, now - sentAt));
+  if (isAt(request, reply.position) && clockError === 0 && !request.rows && !reply.restart) return;
 
-  clock.offset = clockOffset;
-  await library.sync.saveReply(request, reply, recoveredTitle);
+  clock.offset -= clockError;
+  await library.sync.saveReply({ request, reply, clockError, recoveredTitle });
 }
 
-const leavesWork = (reply, page) => reply.cursor < reply.latest || countRows(page) > 0;
+const leavesWork = ({ waiting }, page) => waiting.rows + waiting.answers + countRows(page) > 0;
 
-const mayChangeQueue = (reply) => reply.restart || reply.refused || reply.collections;
+const mayChangeQueue = ({ restart, refused, rows }) =>
+  restart || refused.length > 0 || rows.collections;
 
 const letRequestLeave = () => new Promise((resolve) => setTimeout(resolve));
 
@@ -59,19 +92,20 @@ const letRequestLeave = () => new Promise((resolve) => setTimeout(resolve));
 export async function* exchanges(context) {
   const { library, api, signal, mayContinue = () => true } = context;
   let request = await readRequest(library);
+  let { mark } = request;
   let flight = null;
   while (flight || mayContinue()) {
     flight ??= send(context, request);
     const ahead = await readAhead(library, request);
-    const expected = anticipate(api, request, ahead);
+    const expected = anticipate(api, request, ahead, mark);
     const answer = await flight;
     const { reply } = answer;
+    mark = reply.position.mark;
     context.onReply?.(reply);
 
     flight = null;
     if (leavesWork(reply, ahead) && !mayChangeQueue(reply) && mayContinue()) {
-      const { epoch, cursor } = reply;
-      request = isAt(expected, reply) ? expected : { epoch, cursor, ...ahead };
+      request = isAt(expected, reply.position) ? expected : toRequest(reply.position, ahead);
       flight = send(context, request);
       await letRequestLeave();
     }
@@ -80,7 +114,7 @@ export async function* exchanges(context) {
 
     if (!flight) {
       request = await readRequest(library);
-      if (!leavesWork(reply, request)) return;
+      if (!leavesWork(reply, request.rows)) return;
     }
     yield answer;
   }

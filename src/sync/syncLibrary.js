@@ -15,11 +15,14 @@ export async function syncLibrary(context) {
   let done = 0;
   let toPush = 0;
   for await (const { request, reply } of exchanges(context)) {
-    const pushed = countRows(request);
-    done += Math.max(pushed, reply.cursor - request.cursor);
+    const { position, waiting } = reply;
+    const pushed = countRows(request.rows);
+    const travelled =
+      position.cursor + position.answerCursor - request.cursor - request.answerCursor;
+    done += Math.max(pushed, travelled);
     toPush -= pushed;
     if (toPush <= 0) toPush = (await context.library.sync.standing()).pending;
-    const total = done + toPush + reply.latest - reply.cursor;
+    const total = done + toPush + waiting.rows + waiting.answers;
     if (total > LIMITS.syncPageRows) context.onProgress?.(done / total);
   }
 }

@@ -4,23 +4,14 @@ import { startTestServer } from '../../server/testing/harness.js';
 import { meterWire } from '../../server/testing/meterWire.js';
 import { NEVER_SEEN } from '../rules/study/leitner.js';
 import { LIMITS } from '../rules/limits.js';
-import { countRows } from '../rules/sync/syncRows.js';
+import { countRows, START_POSITION } from '../rules/sync/syncRows.js';
+import { SYNC_PROTOCOL } from '../rules/sync/tables.js';
 import { DAY, MINUTE } from '../rules/time.js';
 import { addCollection, numberedItems, testItem } from '../storage/testing/testLibrary.js';
 import { syncLibrary } from './syncLibrary.js';
 import { backUpRows } from './testing/backUpRows.js';
 import { RECOVERED, syncInTurn, testDevice } from './testing/testDevice.js';
-
-/** Two synced devices of one account, which share a collection of three items. */
-async function twoDevices(t) {
-  const server = await startTestServer(t);
-  const user = await server.signUp();
-  const [phone, tablet] = [await testDevice(server, user), await testDevice(server, user)];
-  const collectionId = await addCollection(phone.library, numberedItems(3));
-  await syncInTurn(phone, tablet);
-  const itemIds = (await phone.library.items.list(collectionId)).map(({ id }) => id);
-  return { server, user, phone, tablet, collectionId, itemIds };
-}
+import { twoDevices } from './testing/twoDevices.js';
 
 const ask = async ({ library }, name) => (await library.sync.standing())[name];
 
@@ -32,26 +23,34 @@ test('every field of an item reaches the other device, and both call it synced',
     answerSayAs: 'old town',
     mediaType: 'image',
     mediaId: 'picture-1',
+    mediaSide: 'answer',
+    note: 'Said of a\ntown centre',
+    tags: ['Unit 1', 'places'],
+    sourceId: 'guid:1',
   });
   const saved = await phone.library.items.get(id);
   assert.equal(saved.syncState, 'pending');
   await syncInTurn(phone, tablet);
   for (const { library } of [phone, tablet]) {
-    assert.deepEqual(await library.items.get(id), { ...saved, syncState: 'synced' });
+    assert.deepEqual(await library.items.get(id), {
+      ...saved,
+      syncState: 'synced',
+      isUnsent: false,
+    });
   }
 });
 
 test('fixing a typo on one device keeps the box earned on another, and undo travels', async (t) => {
   const { phone, tablet, itemIds } = await twoDevices(t);
   const [id] = itemIds;
-  await phone.library.progress.recordAnswer(id, true);
+  const { answerId } = await phone.library.progress.recordAnswer(id, true);
   await tablet.library.items.update(id, testItem('fixed', 'word'));
   await syncInTurn(phone, tablet, phone);
   for (const { library } of [phone, tablet]) {
     const { prompt, box } = await library.items.get(id);
     assert.deepEqual({ prompt, box }, { prompt: 'fixed', box: 1 });
   }
-  await phone.library.progress.restore(id, NEVER_SEEN);
+  await phone.library.progress.cancelAnswer(answerId);
   await syncInTurn(phone, tablet);
   assert.deepEqual(await tablet.library.progress.get(id), NEVER_SEEN);
 });
@@ -86,13 +85,14 @@ test('deleting a collection is final, and unsent items move to Recovered items',
   await phone.sync();
   await tablet.library.collections.update(collectionId, { title: 'Renamed later' });
   await tablet.library.progress.recordAnswer(itemIds[0], true);
+  await tablet.library.items.setLanguages(collectionId, { promptLang: 'de', answerLang: 'fr' });
   const added = await tablet.library.items.add(collectionId, testItem('nuovo', 'new'));
   await tablet.library.progress.recordAnswer(added, true);
   await syncInTurn(tablet, phone);
 
   assert.deepEqual(phone.rows(), tablet.rows());
   const [recovered, ...others] = await phone.library.collections.list();
-  assert.deepEqual([recovered.title, others], [RECOVERED, []]);
+  assert.deepEqual([recovered.title, recovered.isRecovered, others], [RECOVERED, true, []]);
   assert.deepEqual(
     phone.rows().items.map(({ prompt, box }) => [prompt, box]),
     [['nuovo', 1]],
@@ -163,7 +163,10 @@ test('a long sync goes in pages, and reports rising progress both ways', async (
     await syncLibrary({ ...device.context, onProgress: (share) => shares.push(share) });
     assert.deepEqual(shares, [0.25, 0.5, 0.75]);
   }
-  assert.deepEqual(phone.requests.slice(1).map(countRows), [500, 500, 500, 500]);
+  assert.deepEqual(
+    phone.requests.slice(1).map(({ rows }) => countRows(rows)),
+    [500, 500, 500, 500],
+  );
   assert.deepEqual(phone.rows(), tablet.rows());
 });
 
@@ -211,7 +214,7 @@ test('one device keeps a cursor and a queue for each account', async (t) => {
 
   const library = await phone.open(sibling.id);
   await syncLibrary({ library, api: siblingsOwn.api });
-  assert.deepEqual(siblingsOwn.requests.at(-1), { epoch: null, cursor: 0 });
+  assert.deepEqual(siblingsOwn.requests.at(-1), { protocol: SYNC_PROTOCOL, ...START_POSITION });
   assert.deepEqual(
     (await library.collections.list()).map(({ title }) => title),
     ['Sibling'],

@@ -2,6 +2,7 @@ import * as core from './001-core.js';
 import * as sync from './002-sync.js';
 import * as media from './003-media.js';
 import * as coursesByCollectionId from './004-courses-by-collection-id.js';
+import * as answers from './005-answers.js';
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations = {
@@ -9,4 +10,5 @@ export const migrations = {
   '002-sync': sync,
   '003-media': media,
   '004-courses-by-collection-id': coursesByCollectionId,
+  '005-answers': answers,
 };

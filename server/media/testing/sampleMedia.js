@@ -22,7 +22,7 @@ export async function pushItemUsing(user, mediaId = randomUUID(), itemId = media
     ...{ id: itemId, updatedAt: (stamp += 1), deletedAt: null, collectionId: 'verbs', position: 0 },
     ...{ prompt: 'What is this?', answer: 'gatto', distractors: [] },
     ...{ promptLang: 'en', answerLang: 'it', promptSayAs: '', answerSayAs: '' },
-    ...{ mediaType: mediaId ? 'image' : 'none', mediaId },
+    ...{ mediaType: mediaId ? 'image' : 'none', mediaId, stamps: { mediaId: stamp } },
   });
   const reply = await push(user, { collections: [collectionRow('verbs')], items: [item] });
   if (reply.status !== 200 || reply.body.refused) throw new Error(JSON.stringify(reply.body));

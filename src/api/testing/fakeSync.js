@@ -1,37 +1,45 @@
 import pLimit from 'p-limit';
 import { answerSync } from '../../../server/sync/answerSync.js';
+import { rowOf } from '../../../server/sync/changeSet.js';
+import { EMPTY_LEDGER } from '../../../server/sync/ledger.js';
+import { requireSameProtocol } from '../../rules/sync/protocol.js';
 import { courseCollectionId } from '../../rules/sync/syncRows.js';
 import { syncRequest } from '../../rules/sync/syncSchemas.js';
+import { byKind, SYNC_PROTOCOL } from '../../rules/sync/tables.js';
 import { requireValid } from '../../rules/validation.js';
 
 /** The server's rowStore, in memory. */
 function memoryStore() {
-  const tables = { collections: new Map(), items: new Map(), progress: new Map() };
+  const tables = byKind(() => new Map());
   const all = (kind) => [...tables[kind].values()];
-  let counter = 0;
+  const marks = new Set();
+  const itemCounts = new Map();
+  let ledger = EMPTY_LEDGER;
   const queue = pLimit(1);
   const store = {
     exclusively: (work) => queue(work, store),
-    readCounter: () => counter,
-    saveCounter: (value) => void (counter = value),
+    readLedger: () => ledger,
+    saveLedger: (saved) => marks.add((ledger = saved).mark),
+    hasMark: (mark) => marks.has(mark),
+    readItemCounts: (ids) => ids.flatMap((id) => itemCounts.get(id) ?? []),
+    saveItemCounts: (counts) => counts.forEach((count) => itemCounts.set(count.id, count)),
     find: (kind, ids) => ids.flatMap((id) => tables[kind].get(id) ?? []),
+    answersOf: (items) =>
+      all('answers').filter(({ itemId }) => items.some(({ id }) => id === itemId)),
     changed: (kind, { after, upTo, limit }) =>
       all(kind)
         .filter(({ seq }) => seq > after && seq <= upTo)
         .sort((a, b) => a.seq - b.seq)
         .slice(0, limit),
-    countItems: (id) =>
-      all('items').filter(({ row }) => row.collectionId === id && row.deletedAt === null).length,
-    save(kind, records) {
-      for (const record of records) {
-        tables[kind].set(record.id, { ...record, collectionId: record.row.collectionId });
-      }
-    },
-    emptyCollections(ids) {
-      for (const table of [tables.items, tables.progress]) {
-        table.forEach(({ id, collectionId }) => ids.includes(collectionId) && table.delete(id));
-      }
-    },
+    childrenOf: (kind, id, { before = Infinity, limit }) =>
+      all(kind)
+        .filter(({ collectionId, generation = 0 }) => collectionId === id && generation < before)
+        .slice(0, limit),
+    save: (kind, records) =>
+      records.forEach((record) =>
+        tables[kind].set(record.id, { ...rowOf(kind, record), ...record }),
+      ),
+    remove: (kind, ids) => ids.forEach((id) => tables[kind].delete(id)),
   };
   return store;
 }
@@ -41,6 +49,7 @@ export function createFakeSync({ now = Date.now } = {}) {
   const stores = new Map();
   return {
     async sync(userId, body) {
+      requireSameProtocol({ app: body.protocol, server: SYNC_PROTOCOL });
       const request = requireValid(syncRequest, JSON.parse(JSON.stringify(body)));
       if (!stores.has(userId)) stores.set(userId, memoryStore());
       const moment = { epoch: 'fake', now: now() };
@@ -50,7 +59,7 @@ export function createFakeSync({ now = Date.now } = {}) {
     hasCourse(userId, courseId) {
       const [record] =
         stores.get(userId)?.find('collections', [courseCollectionId(courseId)]) ?? [];
-      return record?.row.deletedAt === null;
+      return record?.deletedAt === null;
     },
 
     forget: (userId) => void stores.delete(userId),

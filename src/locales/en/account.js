@@ -76,6 +76,9 @@ export default {
     unauthorized: 'You have been signed out. Sign in and try again.',
     deletionUnconfirmed:
       'You have been signed out, so the account may be deleted already. If you cannot sign in, it is: choose “Remove from this device”.',
+    appBehind: 'The server has been updated. Update this app to sync again.',
+    serverBehind: 'This app is newer than the server, which must be updated before they can sync.',
+    recoveredOnly: '“Recovered items” takes no new items. Add them to another collection.',
     notFound: 'This is no longer available.',
     tooLarge: 'That is too large to send.',
     throttled: 'Too many attempts. Wait a few minutes and try again.',

@@ -31,6 +31,8 @@ test('a wrong answer sends any box to 0, due now', () => {
       wrongCount: 1,
       lastSeenAt: NOW,
       dueAt: NOW,
+      restUntil: null,
+      firstSeenAt: NOW,
     });
   }
 });

@@ -1,77 +1,36 @@
 import { MINUTE } from '../time.js';
+import { COURSE_PREFIX, forEachTable, SYNC_KINDS } from './tables.js';
 
-/** A row travels as an array of these fields, in this order. Parents come before their children. */
-export const SYNC_FIELDS = {
-  collections: [
-    'id',
-    'updatedAt',
-    'deletedAt',
-    'createdAt',
-    'generation',
-    'title',
-    'description',
-    'premium',
-  ],
-  items: [
-    'id',
-    'updatedAt',
-    'deletedAt',
-    'collectionId',
-    'position',
-    'prompt',
-    'answer',
-    'distractors',
-    'promptLang',
-    'answerLang',
-    'promptSayAs',
-    'answerSayAs',
-    'mediaType',
-    'mediaId',
-  ],
-  // A progress row has the id of its item.
-  progress: [
-    'id',
-    'updatedAt',
-    'collectionId',
-    'generation',
-    'box',
-    'correctCount',
-    'wrongCount',
-    'lastSeenAt',
-    'dueAt',
-  ],
-};
+export const SYNC_FIELDS = forEachTable((fields) => fields.map(({ name }) => name));
 
-export const SYNC_KINDS = Object.keys(SYNC_FIELDS);
+/** Where a device stands before its first sync. */
+export const START_POSITION = Object.freeze({
+  epoch: null,
+  cursor: 0,
+  answerCursor: 0,
+  mark: null,
+});
 
 /** How far past the server's clock a stamp may be. */
 export const STAMP_TOLERANCE = 5 * MINUTE;
 
-/** What a deleted item keeps. */
-export const EMPTY_ITEM_CONTENT = Object.freeze({
-  prompt: '',
-  answer: '',
-  distractors: [],
-  promptLang: '',
-  answerLang: '',
-  promptSayAs: '',
-  answerSayAs: '',
-  mediaType: 'none',
-  mediaId: null,
-});
+/** By kind, a row with nothing in it. */
+export const BLANK_ROWS = forEachTable((fields) =>
+  Object.fromEntries(fields.map(({ name, blank }) => [name, blank])),
+);
 
-export const packRow = (kind, row) => SYNC_FIELDS[kind].map((field) => row[field]);
+export const packRow = (kind, row) =>
+  SYNC_FIELDS[kind].map((field) => row[field] ?? BLANK_ROWS[kind][field]);
 
 export function unpackRow(kind, values) {
-  const row = {};
+  const row = { ...BLANK_ROWS[kind] };
   SYNC_FIELDS[kind].forEach((field, index) => (row[field] = values[index]));
   return row;
 }
 
-export const countRows = (page) =>
+/** `page` holds lists of rows by kind. */
+export const countRows = (page = {}) =>
   SYNC_KINDS.reduce((count, kind) => count + (page[kind]?.length ?? 0), 0);
-
-export const COURSE_PREFIX = 'course-';
 
 /** The same on every device, so that a course added twice is one collection. */
 export const courseCollectionId = (courseId) => COURSE_PREFIX + courseId;
@@ -80,10 +39,11 @@ export const courseIdOf = (collectionId) =>
   collectionId.startsWith(COURSE_PREFIX) ? collectionId.slice(COURSE_PREFIX.length) : null;
 
 /**
- * Orders the states of a collection where stamps must not: a deletion outranks every edit, and a
- * course added again outranks its deletion. Items and progress go whenever the stage rises.
+ * Orders the states of a row where stamps must not: a final deletion outranks every edit, and a
+ * course added again outranks its deletion. A collection's children go whenever its stage rises.
  */
-export const stageOf = ({ generation, deletedAt }) => generation * 2 + (deletedAt === null ? 0 : 1);
+export const stageOf = ({ generation = 0, deletedAt = null }) =>
+  generation * 2 + (deletedAt === null ? 0 : 1);
 
 /** The generation in which a course is added, given the row that it already has, if any. */
 export const generationToAdd = (existing) => (existing ? Math.ceil(stageOf(existing) / 2) : 0);

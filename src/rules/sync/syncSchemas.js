@@ -1,111 +1,55 @@
 import { z } from 'zod';
-import { TOP_BOX } from '../study/leitner.js';
 import { LIMITS } from '../limits.js';
-import {
-  countRows,
-  courseIdOf,
-  EMPTY_ITEM_CONTENT,
-  SYNC_FIELDS,
-  SYNC_KINDS,
-  unpackRow,
-} from './syncRows.js';
-import { collectionContent, itemContent } from '../validation.js';
+import { countRows, SYNC_FIELDS } from './syncRows.js';
+import { byKind, SYNC_KINDS, SYNC_PROTOCOL } from './tables.js';
 
-const id = z.string().regex(/^[\w.~-]{1,200}$/);
 const whole = z.int().min(0);
-const time = whole;
-
-const collectionFrame = z
-  .object({
-    id,
-    updatedAt: time,
-    deletedAt: time.nullable(),
-    createdAt: time,
-    generation: z.int32().min(0),
-    premium: z.boolean(),
-  })
-  .refine((row) => courseIdOf(row.id) || (row.generation === 0 && !row.premium));
-
-const itemFrame = z.object({
-  id,
-  updatedAt: time,
-  deletedAt: time.nullable(),
-  // A course's items come from the course, never from a device.
-  collectionId: id.refine((value) => courseIdOf(value) === null),
-  position: whole,
-  mediaType: z.enum(['none', 'image', 'video']),
-  mediaId: id.nullable(),
-});
-
-const progressRow = z.object({
-  id,
-  updatedAt: time,
-  collectionId: id,
-  generation: whole,
-  box: whole.max(TOP_BOX),
-  correctCount: whole,
-  wrongCount: whole,
-  lastSeenAt: time.nullable(),
-  dueAt: time.nullable(),
-});
-
-const ROWS = {
-  collections: {
-    frame: collectionFrame,
-    content: collectionContent,
-    emptied: { title: '', description: '' },
-  },
-  items: {
-    frame: z.compile(itemFrame),
-    content: z.compile(itemContent),
-    emptied: EMPTY_ITEM_CONTENT,
-  },
-  progress: { frame: z.compile(progressRow) },
-};
-
-/** A packed row as a clean object, or null if it breaks a rule. A deleted row loses its content. */
-export function parseRow(kind, values) {
-  if (!Array.isArray(values) || values.length !== SYNC_FIELDS[kind].length) return null;
-  const { frame, content, emptied } = ROWS[kind];
-  const row = unpackRow(kind, values);
-  if (!frame.safeParse(row).success) return null;
-  if (!content) return row;
-  const cleaned = row.deletedAt === null ? content.safeParse(row).data : emptied;
-  return cleaned ? Object.assign(row, cleaned) : null;
-}
+const protocol = z.literal(SYNC_PROTOCOL);
 
 // Rows are checked one by one, with parseRow, so that a bad one does not fail its request.
-const rowLists = Object.fromEntries(
-  SYNC_KINDS.map((kind) => [
-    kind,
+const rows = z.object(
+  byKind((kind) =>
     z
       .array(z.unknown())
       .optional()
       .describe(`Rows, each as [${SYNC_FIELDS[kind].join(', ')}]`),
-  ]),
+  ),
 );
 
-export const syncRequest = z
-  .object({ epoch: z.string().max(100).nullable(), cursor: whole, ...rowLists })
-  .refine((request) => countRows(request) <= LIMITS.syncPageRows, {
+const position = z.object({
+  epoch: z.string().max(100).nullable(),
+  cursor: whole,
+  answerCursor: whole,
+  mark: z
+    .string()
+    .regex(/^\d{1,9}\.[\w-]{1,40}$/)
+    .nullable(),
+});
+
+export const syncRequest = position
+  .extend({ protocol, rows: rows.default({}) })
+  .refine((request) => countRows(request.rows) <= LIMITS.syncPageRows, {
     error: 'tooManyRows',
     params: { limit: LIMITS.syncPageRows },
   });
 
 export const syncReply = z.object({
-  epoch: z.string(),
-  cursor: whole,
-  latest: whole.describe('The cursor at which nothing more waits'),
-  now: time,
+  protocol,
+  now: whole,
+  position: position.optional().describe('What to send next time, if it has changed'),
+  waiting: z
+    .object({ rows: whole, answers: whole })
+    .optional()
+    .describe('At most this much is still to be fetched'),
   restart: z.literal(true).optional().describe('Nothing was saved: push every row again'),
   refused: z
     .array(
       z.object({
         kind: z.enum(SYNC_KINDS),
         id: z.string().nullable(),
-        code: z.enum(['invalid', 'stampAhead', 'collectionFull']),
+        code: z.enum(['invalid', 'stampAhead', 'collectionFull', 'accountFull']),
       }),
     )
     .optional(),
-  ...rowLists,
+  rows: rows.optional(),
 });

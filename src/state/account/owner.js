@@ -7,17 +7,18 @@ import {
   findEarlierAccounts,
   hasCollections,
   rememberAccount,
+  takeOverStudyChoices,
 } from '../../storage/owners.js';
+import { fetchEpoch } from '../../sync/exchanges.js';
 import { NOBODY, useAccount } from './account.js';
 import { apiWith, currentApi } from './api.js';
 import { erasePurchasesOf } from '../plans/billing.js';
 import { disconnect, reconnect } from './connection.js';
-import { currentLibrary, useLibraryStore } from '../library/library.js';
+import { useLibraryStore } from '../library/library.js';
 import { eraseMediaOf } from '../media/media.js';
 import { accountState } from './profile.js';
 import { refreshLibraryQueries } from '../library/queries.js';
 import { useSettings } from '../ui/settings.js';
-import { forgetStudyChoices } from '../study/studyChoices.js';
 import { showError } from '../ui/toast.js';
 
 // Every change of who is studying goes through this file.
@@ -36,8 +37,16 @@ function become(account, library) {
   reconnect();
 }
 
+async function migrateStudyChoices() {
+  const { studyChoices } = useSettings.getState();
+  if (Object.keys(studyChoices).length === 0) return;
+  await takeOverStudyChoices(database(), studyChoices);
+  useSettings.setState({ studyChoices: {} });
+}
+
 /** Opens the library of whoever used the app last. */
 export async function resumeOwner(grant) {
+  await migrateStudyChoices();
   const { hasEntered, user } = useAccount.getState();
   const token = user && grant?.userId === user.id ? grant.token : null;
   if (hasEntered) become({ token }, await openLibraryOf(user?.id ?? GUEST));
@@ -51,8 +60,8 @@ export async function continueAsGuest() {
 async function findLostInRestore({ token, account }) {
   const earlier = await findEarlierAccounts(database(), account);
   if (earlier.length === 0) return [];
-  const server = await apiWith(token).sync({ epoch: null, cursor: 0 });
-  return earlier.filter(({ epoch }) => epoch !== server.epoch).map(({ id }) => id);
+  const current = await fetchEpoch(apiWith(token));
+  return earlier.filter(({ epoch }) => epoch !== current).map(({ id }) => id);
 }
 
 /**
@@ -112,12 +121,10 @@ export async function signOut() {
 
 export async function eraseAccountFromDevice() {
   const { user } = useAccount.getState();
-  const collections = await currentLibrary().collections.list();
   await disconnect();
   await eraseMediaOf(database(), user.id);
   await eraseOwner(database(), user.id);
   await erasePurchasesOf(user);
-  forgetStudyChoices(collections.map(({ id }) => id));
   await returnToWelcome();
 }
 

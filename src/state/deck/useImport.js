@@ -38,7 +38,7 @@ export function useImport({ collectionId, defaultTitle, onAdded }) {
       setProgress(0);
       await requireAccess('Import', { collectionId });
       const into = collectionId ? { collectionId } : { collection: { title } };
-      return currentLibrary().items.addMany(into, deck.items, setProgress);
+      return currentLibrary().items.addMany(into, deck.items, { onProgress: setProgress });
     },
     { onDone: (id) => onAdded(id, deck.items.length) },
   );

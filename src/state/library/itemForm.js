@@ -56,7 +56,7 @@ export const useEditedItem = (params) => useLoadedOnce((library) => loadItem(lib
 async function saveItem(library, { collectionId, itemId }, input, changes) {
   try {
     await requireAccess('ItemEditor', { collectionId });
-    if (itemId && (await library.items.get(itemId))) await library.items.update(itemId, changes);
+    if (itemId) await library.items.update(itemId, changes, input);
     else await library.items.add(collectionId, input);
     return { isRecovered: false };
   } catch (error) {

@@ -31,29 +31,40 @@ const AFTER_ANSWER_MS = 50;
 const EVERYTHING = 'everything';
 
 const outdated = new Set();
-let running = null;
+let isRefreshing = false;
+let ownChangesShown = Promise.resolve();
+const waitingForRefresh = [];
 
 async function refreshOutdated() {
+  isRefreshing = true;
   if (outdated.has('progress')) await new Promise((resume) => setTimeout(resume, AFTER_ANSWER_MS));
   while (outdated.size > 0) {
     const topics = new Set(outdated);
     outdated.clear();
+    const waiting = waitingForRefresh.splice(0);
     const filter = {
       queryKey: ['library'],
       predicate: ({ meta }) => topics.has(EVERYTHING) || topics.has(meta.follows),
     };
-    // A first read that is still under way may have begun before the change.
-    await queryClient.cancelQueries(filter);
+    // A first read that is under way may have begun before the change. It finishes all the same,
+    // or a long download would keep a screen from ever opening.
+    await queryClient.refetchQueries(
+      { ...filter, fetchStatus: 'fetching' },
+      { cancelRefetch: false },
+    );
     await queryClient.invalidateQueries(filter);
+    waiting.forEach((resolve) => resolve());
   }
-  running = null;
+  isRefreshing = false;
 }
 
 /** Hears of each change to the library. Bursts of changes coalesce. */
-export function refreshLibraryQueries({ topic = EVERYTHING }) {
+export function refreshLibraryQueries({ origin, topic = EVERYTHING }) {
   outdated.add(topic);
-  running ??= refreshOutdated();
+  if (origin === 'local')
+    ownChangesShown = new Promise((resolve) => waitingForRefresh.push(resolve));
+  if (!isRefreshing) refreshOutdated();
 }
 
-/** Resolves once every open screen shows the library as it is now. */
-export const libraryQueriesSettled = () => running ?? Promise.resolve();
+/** Resolves once every open screen shows what the user has changed. It never waits for sync. */
+export const whenOwnChangesShow = () => ownChangesShown;

@@ -1,23 +1,19 @@
-import { useSettings } from '../ui/settings.js';
-
-const DEFAULT_CHOICES = { mode: 'flashcards', reverse: false, byEar: false };
+import { BLANK_ROWS } from '../../rules/sync/syncRows.js';
+import { useCollection } from '../library/collections.js';
+import { currentLibrary } from '../library/library.js';
+import { queryClient } from '../library/queries.js';
+import { showError } from '../ui/toast.js';
 
 /** How a collection was last studied, so that it resumes the same way. */
 export const useStudyChoices = (collectionId) =>
-  useSettings((settings) => settings.studyChoices[collectionId]) ?? DEFAULT_CHOICES;
+  useCollection(collectionId).data ?? BLANK_ROWS.collections;
 
+/** The collection's screen shows the change at once, so that the next tap cannot outrun the write. */
 export function rememberStudyChoices(collectionId, changes) {
-  const { studyChoices } = useSettings.getState();
-  const known = studyChoices[collectionId] ?? DEFAULT_CHOICES;
-  if (Object.keys(changes).every((name) => known[name] === changes[name])) return;
-  useSettings.setState({
-    studyChoices: { ...studyChoices, [collectionId]: { ...known, ...changes } },
-  });
-}
-
-export function forgetStudyChoices(collectionIds) {
-  const kept = Object.entries(useSettings.getState().studyChoices).filter(
-    ([id]) => !collectionIds.includes(id),
-  );
-  useSettings.setState({ studyChoices: Object.fromEntries(kept) });
+  const library = currentLibrary();
+  const key = ['library', library.ownerId, 'collection', collectionId];
+  const shown = queryClient.getQueryData(key);
+  if (shown && Object.keys(changes).every((name) => shown[name] === changes[name])) return;
+  if (shown) queryClient.setQueryData(key, { ...shown, ...changes });
+  library.collections.setChoices(collectionId, changes).catch(showError);
 }

@@ -1,9 +1,9 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { libraryQueriesSettled } from '../library/queries.js';
+import { whenOwnChangesShow } from '../library/queries.js';
 
 /**
  * Runs an async action once at a time, so a double tap does nothing twice. `onDone` comes after the
- * screens underneath have caught up. A failure is kept in `error`, or handed to `onError`.
+ * screens underneath show its result. A failure is kept in `error`, or handed to `onError`.
  */
 export function useAction(work, handlers) {
   const latest = useRef(null);
@@ -20,7 +20,7 @@ export function useAction(work, handlers) {
     setStatus({ busy: true, error: null });
     try {
       const result = await action(...values);
-      await libraryQueriesSettled();
+      await whenOwnChangesShow();
       setStatus({ busy: false, error: null });
       onDone?.(result, ...values);
     } catch (failure) {

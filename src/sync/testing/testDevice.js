@@ -1,18 +1,15 @@
 import { createApi } from '../../api/createApi.js';
+import { byKind } from '../../rules/sync/tables.js';
 import { testLibrary } from '../../storage/testing/testLibrary.js';
 import { fetchMissingCourses } from '../courses.js';
 import { syncLibrary } from '../syncLibrary.js';
 
 export const RECOVERED = 'Recovered items';
 
-const SHARED_COLUMNS = {
-  collections: 'id, title, description, generation, created_at, updated_at, deleted_at, sync_state',
-  items: `id, collection_id, position, prompt, answer, distractors, prompt_lang, answer_lang,
-    prompt_say_as, answer_say_as, media_type, media_id, updated_at, deleted_at, sync_state,
-    box, due_at`,
-  progress: `item_id, collection_id, box, correct_count, wrong_count, last_seen_at, due_at,
-    updated_at, sync_state`,
-};
+/** Leaves out what may differ between devices that agree. */
+function shared({ refusal, is_unsent, course_version, course_digest, stamps, ...columns }) {
+  return { ...columns, stamps: stamps && JSON.parse(stamps) };
+}
 
 /**
  * A device signed in as `user`, with the real client and real SQLite. `requests` lists the sync
@@ -45,13 +42,11 @@ export async function testDevice(server, user, { now, file } = {}) {
 
     /** All that must be the same on every device once they have synced. */
     rows: () =>
-      Object.fromEntries(
-        Object.entries(SHARED_COLUMNS).map(([table, columns]) => [
-          table,
-          connection.raw
-            .prepare(`SELECT ${columns} FROM ${table} WHERE owner_id = ? ORDER BY 1`)
-            .all(user.id),
-        ]),
+      byKind((kind) =>
+        connection.raw
+          .prepare(`SELECT * FROM ${kind} WHERE owner_id = ? ORDER BY id`)
+          .all(user.id)
+          .map(shared),
       ),
   };
   return device;

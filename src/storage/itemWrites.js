@@ -1,0 +1,155 @@
+import { LIMITS } from '../rules/limits.js';
+import { Refusal } from '../rules/Refusal.js';
+import { affirmedRow, deletedRow, editedRow } from '../rules/sync/changeRows.js';
+import { itemContent, languageTag, requireValid } from '../rules/validation.js';
+import { insertCollection, requireEditable } from './collections.js';
+import { IN_COLLECTION } from './itemRows.js';
+import { importProgress } from './progress.js';
+import { findHome } from './recoverItems.js';
+import { byId, editRows, findRow, findRows, inBatches, saveRows } from './rows.js';
+
+const cleaned = (input) => ({ ...input, ...requireValid(itemContent, input) });
+
+/** The part of the item repository that changes items. */
+export function itemWrites(scope) {
+  const { ownerId, clock, newId, editedState, write } = scope;
+
+  async function requireOpenToNew(sql, collectionId) {
+    const { isRecovered } = await requireEditable(sql, ownerId, collectionId);
+    if (isRecovered) throw new Refusal('recoveredOnly');
+  }
+
+  async function append(sql, collectionId, contents, afterBatch) {
+    const { count, last } = await sql.first(
+      `SELECT count(*) AS count, coalesce(max(position), 0) AS last FROM items ${IN_COLLECTION}`,
+      [ownerId, collectionId],
+    );
+    if (count + contents.length > LIMITS.itemsPerCollection) {
+      throw new Refusal('collectionFull', { limit: LIMITS.itemsPerCollection });
+    }
+    const made = { collectionId, updatedAt: clock.corrected(), stamps: {}, isUnsent: true };
+    const ids = [];
+    for (const batch of inBatches(contents)) {
+      const items = batch.map((content, index) => {
+        return { ...content, ...made, id: newId(), position: last + ids.length + index + 1 };
+      });
+      await importProgress(sql, scope, items);
+      await saveRows(sql, ownerId, 'items', items, editedState);
+      ids.push(...items.map((item) => item.id));
+      afterBatch?.(batch);
+    }
+    return ids;
+  }
+
+  /** Applies `change(item, stamp)` to those of `ids` that are in the collection. */
+  async function reviseMany(sql, collectionId, ids, change, afterBatch) {
+    await requireEditable(sql, ownerId, collectionId);
+    for (const batch of inBatches(ids)) {
+      const found = await findRows(sql, ownerId, 'items', batch, 'deleted_at IS NULL');
+      const items = found.filter((item) => item.collectionId === collectionId);
+      await editRows(sql, scope, 'items', items, change);
+      await afterBatch?.(batch, items);
+    }
+  }
+
+  /** Unlike a save from the editor, this never brings back an item that was deleted elsewhere. */
+  function changeMany(sql, collectionId, changeList, afterBatch) {
+    const changes = byId(changeList);
+    const change = (item, stamp) => editedRow('items', item, changes.get(item.id), stamp);
+    return reviseMany(sql, collectionId, [...changes.keys()], change, async (batch, items) => {
+      const carried = items.map(({ id }) => ({ ...changes.get(id), collectionId }));
+      await importProgress(sql, scope, carried);
+      afterBatch?.(batch);
+    });
+  }
+
+  const removeMany = (sql, collectionId, ids, afterBatch) =>
+    reviseMany(sql, collectionId, ids, deletedRow.bind(null, 'items'), afterBatch);
+
+  async function requireItem(sql, id, { mayBeDeleted = false } = {}) {
+    const item = await findRow(sql, ownerId, 'items', id);
+    if (!item || (item.deletedAt !== null && !mayBeDeleted)) throw new Refusal('itemGone');
+    await requireEditable(sql, ownerId, item.collectionId);
+    return item;
+  }
+
+  return {
+    add: (collectionId, input) =>
+      write(async (sql) => {
+        await requireOpenToNew(sql, collectionId);
+        return (await append(sql, collectionId, [cleaned(input)]))[0];
+      }),
+
+    /** Adds an item whose own collection is gone to the recovered ones, which `title` names. */
+    addRecovered: (title, input) =>
+      write(async (sql) =>
+        append(sql, (await findHome(sql, scope, title, 1)).id, [cleaned(input)]),
+      ),
+
+    /**
+     * Saves an import, all or nothing, in `{ collectionId }` or a new `{ collection: { title } }`,
+     * and gives that collection's id. `contents` are validated already. They and the `changed`
+     * items may carry `start` and `setAside`. An aborted `signal` is refused as `cancelled`.
+     */
+    addMany: ({ collectionId, collection }, contents, options = {}) =>
+      write(async (sql) => {
+        const { changed = [], removed = [], onProgress, signal } = options;
+        let done = 0;
+        function afterBatch(batch) {
+          if (signal?.aborted) throw new Refusal('cancelled');
+          done += batch.length;
+          onProgress?.(done / (contents.length + changed.length + removed.length));
+        }
+        const id = collectionId ?? (await insertCollection(sql, scope, collection));
+        if (contents.length > 0) await requireOpenToNew(sql, id);
+        await removeMany(sql, id, removed, afterBatch);
+        await changeMany(sql, id, changed, afterBatch);
+        await append(sql, id, contents, afterBatch);
+        return id;
+      }),
+
+    /**
+     * A save from the editor: it lays `changes` over the item as it is now. Given all that the form
+     * holds, as `whole`, it brings back an item that was deleted meanwhile.
+     */
+    update: (id, changes, whole) =>
+      write(async (sql) => {
+        const item = await requireItem(sql, id, { mayBeDeleted: Boolean(whole) });
+        const wanted = item.deletedAt === null ? changes : whole;
+        if (Object.keys(wanted).length === 0) return;
+        const content = cleaned({ ...item, ...wanted });
+        await editRows(sql, scope, 'items', [item], (row, stamp) => ({
+          ...affirmedRow(editedRow('items', row, content, stamp), stamp),
+          isUnsent: true,
+        }));
+      }),
+
+    /** `changes` is a list of `{ id, ...fields }`. */
+    updateMany: (collectionId, changes) => write((sql) => changeMany(sql, collectionId, changes)),
+
+    /** Its answers stay, unseen, in case a later save on another device brings the item back. */
+    remove: (id) =>
+      write(async (sql) => removeMany(sql, (await requireItem(sql, id)).collectionId, [id])),
+
+    removeMany: (collectionId, ids) => write((sql) => removeMany(sql, collectionId, ids)),
+
+    setLanguages: (collectionId, { promptLang, answerLang }) =>
+      write(async (sql) => {
+        const [$prompt, $answer] = [promptLang, answerLang].map((tag) =>
+          requireValid(languageTag, tag),
+        );
+        await requireEditable(sql, ownerId, collectionId);
+        const text = `SELECT max(updated_at) AS latest FROM items ${IN_COLLECTION}`;
+        const $stamp = clock.stampAfter((await sql.first(text, [ownerId, collectionId])).latest);
+        const $stamps = JSON.stringify({ promptLang: $stamp, answerLang: $stamp });
+        const within = { $owner: ownerId, $collection: collectionId };
+        await sql.run(
+          `UPDATE items SET prompt_lang = $prompt, answer_lang = $answer, updated_at = $stamp,
+            stamps = json_patch(stamps, $stamps), sync_state = $state
+          WHERE owner_id = $owner AND collection_id = $collection AND deleted_at IS NULL
+            AND (prompt_lang, answer_lang) != ($prompt, $answer)`,
+          { ...within, $prompt, $answer, $stamp, $stamps, $state: editedState },
+        );
+      }),
+  };
+}
