@@ -1,29 +1,26 @@
-import { MODES } from '../rules/study/modes.js';
-
-const optionKey = (index) => `option-${index}`;
-const sideOf = ({ question }, key) => ({ key, ...question[key] });
-
-function visibleSide(state) {
-  const isAnswered = state.phase !== 'asking';
-  return sideOf(state, isAnswered ? 'answer' : state.face);
-}
-
-const isRemoved = (line, state) => state.removedOptions.map(optionKey).includes(line.key);
-
-const visibleOptions = (state) =>
-  (state.question.options ?? [])
-    .map((option, index) => ({ key: optionKey(index), ...option }))
-    .filter((line) => !isRemoved(line, state));
+import { followText } from '../rules/speech/autoRead.js';
+import { MODES, needsOptions } from '../rules/study/modes.js';
+import {
+  automaticLines,
+  closingLine,
+  isRemoved,
+  linesInView,
+  optionLines,
+  sideLine,
+} from './narration.js';
 
 /**
- * Gives a session of any mode its voice. It speaks under the keys `prompt`, `answer` and
- * `option-0` to `option-3`, and only what the learner may see, or the prompt in By ear.
+ * Gives a session of any mode its voice. The sides are spoken under the keys `prompt`, `answer` and
+ * `option-0` to `option-3`. `getAutoRead` gives the collection's choice, or null for the settings'.
  */
-export function createNarrator({ session, speaker, getSettings, isScreenReaderOn }) {
+export function createNarrator({ session, speaker, phrase, ...learner }) {
+  const { getSettings, getAutoRead, isScreenReaderOn } = learner;
   const { store, request } = session;
   const isByEar = Boolean(request.byEar && MODES[store.getState().mode].byEar);
   // What is being read: `{ lines, manner, ended }`, where lines[0] is being said now.
   let reading = null;
+  let turnOfOptionsAskedFor = null;
+  let isHeld = false;
 
   async function readThrough(own) {
     while (reading === own && own.lines.length > 0) {
@@ -47,18 +44,26 @@ export function createNarrator({ session, speaker, getSettings, isScreenReaderOn
     own.ended = readThrough(own);
   }
 
-  /** What is read unasked. A screen reader reads the page itself, all but a hidden prompt. */
-  function automaticLines(state) {
-    if (state.paused) return [];
-    const { autoRead, readOptions } = isScreenReaderOn() ? { autoRead: 'off' } : getSettings();
-    const side = visibleSide(state);
-    if (side.key === 'answer') return autoRead === 'both' ? [side] : [];
-    if (state.revealed) return [];
-    const options = readOptions ? visibleOptions(state) : [];
-    return isByEar || autoRead !== 'off' || options.length > 0 ? [side, ...options] : [];
+  /** A screen reader reads the page and the verdict itself: all but a hidden prompt. */
+  function habitsIn({ mode, turn }) {
+    if (isScreenReaderOn()) return { isByEar };
+    const settings = getSettings();
+    const autoRead = followText(getAutoRead(), request.reverse) ?? settings.autoRead;
+    const readOptions = settings.readOptions && needsOptions(mode);
+    const isListening = isByEar || readOptions || turn === turnOfOptionsAskedFor;
+    return { autoRead, readOptions, isByEar, isListening, phrase };
   }
 
-  const narrate = (state) => read(automaticLines(state), { automatic: true });
+  function narrate(state = store.getState()) {
+    if (state.paused || isHeld || state.phase === 'finished') hush();
+    else read(automaticLines(state, habitsIn(state)), { automatic: true });
+  }
+
+  /** Said past the end of the narrator, since Results takes the session's place at once. */
+  function close(state) {
+    if (state.answers.length === 0 || !habitsIn(state).isListening) return;
+    speaker.speak({ ...closingLine(state, phrase), automatic: true });
+  }
 
   function dropRemovedOptions(state) {
     const [now] = reading.lines;
@@ -71,17 +76,30 @@ export function createNarrator({ session, speaker, getSettings, isScreenReaderOn
     const changed = (field) => state[field] !== before[field];
     if (['turn', 'phase', 'face', 'paused'].some(changed)) narrate(state);
     else if (reading && changed('removedOptions')) dropRemovedOptions(state);
+    if (changed('phase') && state.phase === 'finished') close(state);
   });
 
   session.holdNextUntil(async () => {
     while (reading) await reading.ended;
   });
-  narrate(store.getState());
+  narrate();
 
   return {
-    toggle: () => (reading ? hush() : read([visibleSide(store.getState())])),
-    replaySlowly: () => read([visibleSide(store.getState())], { slow: true }),
-    readOptions: () => read(visibleOptions(store.getState())),
+    toggle: () => (reading ? hush() : read(linesInView(store.getState()))),
+    replaySlowly: () => read(linesInView(store.getState()), { slow: true }),
+    replayPrompt: () => read([sideLine(store.getState(), 'prompt')]),
+
+    readOptions() {
+      turnOfOptionsAskedFor = store.getState().turn;
+      read(optionLines(store.getState()));
+    },
+
+    /** For a game's own pause: it stops the reading, and nothing is read unasked until it ends. */
+    setHeld(isNow) {
+      if (isNow === isHeld) return;
+      isHeld = isNow;
+      narrate();
+    },
 
     dispose() {
       unsubscribe();

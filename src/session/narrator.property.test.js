@@ -23,6 +23,8 @@ const ACTIONS = {
   tap: ({ narrator }) => narrator?.toggle(),
   slow: ({ narrator }) => narrator?.replaySlowly(),
   options: ({ narrator }) => narrator?.readOptions(),
+  prompt: ({ narrator }) => narrator?.replayPrompt(),
+  hold: (world) => world.narrator?.setHeld((world.isHeld = !world.isHeld)),
   flip: ({ session }) => session.flip(),
   right: (world) => answer(world, true),
   wrong: (world) => answer(world, false),
@@ -46,12 +48,15 @@ const ACTIONS = {
 
 /** What may be heard, worked out apart from the narrator. By ear's prompt counts as shown. */
 function shownTexts({ session, narrator, isHidden }) {
-  const { mode, phase, face, question, removedOptions } = session.store.getState();
-  if (!narrator || isHidden || phase === 'finished') return [];
-  if (MODES[mode].selfRated) return [question[face].text];
+  const { mode, phase, face, question, removedOptions, ...score } = session.store.getState();
+  if (isHidden) return [];
+  if (phase === 'finished') return [`finished ${score.correct} ${score.answers.length}`];
+  if (!narrator) return [];
+  if (MODES[mode].selfRated) return [question.prompt.text, question[face].text];
   const options = question.options.filter((_, index) => !removedOptions.includes(index));
-  const answers = phase === 'feedback' ? [question.answer] : [];
-  return [question.prompt, ...options, ...answers].map((side) => side.text);
+  const texts = [question.prompt, ...options].map((side) => side.text);
+  if (phase === 'asking') return texts;
+  return [...texts, question.answer.text, score.outcome.correct ? 'right' : 'wrong'];
 }
 
 const scenarios = fc.record({

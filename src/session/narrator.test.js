@@ -12,7 +12,10 @@ let time;
 beforeEach(() => (time = virtualTime()));
 afterEach(() => time.restore());
 
-async function narrated(mode, { settings, screenReader = false, ...request } = {}) {
+async function narrated(
+  mode,
+  { settings, autoRead = null, screenReader = false, ...request } = {},
+) {
   const { library } = await testLibrary();
   const collectionId = await addCollection(library, numberedItems(8));
   const session = await startSession(
@@ -21,7 +24,12 @@ async function narrated(mode, { settings, screenReader = false, ...request } = {
     { random: seededRandom(1) },
   );
   const rig = testSpeaker('android', { settings });
-  const narrator = createNarrator({ ...rig, session, isScreenReaderOn: () => screenReader });
+  const narrator = createNarrator({
+    ...rig,
+    session,
+    getAutoRead: () => autoRead,
+    isScreenReaderOn: () => screenReader,
+  });
   const state = session.store.getState;
   async function heardWithin(ms = 10_000) {
     await time.pass(ms);
@@ -49,10 +57,11 @@ test('says nothing unasked, then reads the visible side in its own language', as
   );
 });
 
-test('a second tap, a flip, a pause and leaving each stop the speech', async () => {
+test('a second tap, a flip, either pause and leaving each stop the speech', async () => {
   const { narrator, session, sounding } = await narrated('flashcards');
   const pause = () => session.setPaused(true);
-  for (const stop of [narrator.toggle, session.flip, pause, narrator.dispose]) {
+  const pauseGame = () => narrator.setHeld(true);
+  for (const stop of [narrator.toggle, session.flip, pauseGame, pause, narrator.dispose]) {
     narrator.replaySlowly();
     await time.pass(100);
     assert.notEqual(sounding(), null);
@@ -71,7 +80,7 @@ for (const mode of MODE_IDS) {
   });
 }
 
-test('auto-read of the prompt leaves the answer unsaid, and follows the next card', async () => {
+test('the default of Prompt reads whichever side is asked, on every card', async () => {
   const rig = await narrated('flashcards', { settings: { autoRead: 'prompt' }, reverse: true });
   assert.match((await rig.heardWithin())[0], /^word/);
   rig.session.flip();
@@ -113,8 +122,86 @@ test('a screen reader silences auto-read, but not the hidden prompt of By ear', 
   assert.deepEqual(await (await narrated('multiple', request)).heardWithin(), []);
   const byEar = await narrated('multiple', { ...request, byEar: true });
   assert.deepEqual(await byEar.heardWithin(), [byEar.prompt.text]);
+  byEar.session.timeUp();
+  assert.deepEqual(await byEar.heardWithin(), []);
 });
 
 test('By ear is ignored by a mode that does not offer it', async () => {
   assert.deepEqual(await (await narrated('flappy', { byEar: true })).heardWithin(), []);
+});
+
+test('a collection’s own auto-read beats the default, and follows the text in Reverse', async () => {
+  const languagesHeard = {
+    off: [],
+    prompt: ['it-IT'],
+    answer: ['en-US'],
+    both: ['en-US', 'it-IT'],
+  };
+  for (const [autoRead, expected] of Object.entries(languagesHeard)) {
+    for (const reverse of [false, true]) {
+      const rig = await narrated('flashcards', {
+        settings: { autoRead: 'prompt' },
+        autoRead,
+        reverse,
+      });
+      await time.pass(5000);
+      rig.session.flip();
+      await time.pass(5000);
+      assert.deepEqual(rig.heard.map(({ language }) => language).sort(), expected, autoRead);
+    }
+  }
+});
+
+for (const request of [{ byEar: true }, { settings: { readOptions: true } }]) {
+  test(`${JSON.stringify(request)} says the verdict, the right answer and at last the score`, async () => {
+    const { session, narrator, state, heardWithin } = await narrated('multiple', request);
+    for (const verdict of ['wrong', 'right', 'wrong']) {
+      const { prompt, answer, rightIndex } = state().question;
+      await heardWithin();
+      session.choose(verdict === 'right' ? rightIndex : (rightIndex + 1) % 4);
+      assert.deepEqual((await heardWithin()).slice(0, 2), [verdict, answer.text]);
+      if (verdict === 'right') continue;
+      narrator.replayPrompt();
+      assert.deepEqual(await heardWithin(), [prompt.text]);
+      session.next();
+    }
+    narrator.dispose();
+    assert.deepEqual(await heardWithin(), ['finished 1 3']);
+  });
+}
+
+test('options that were asked for bring that question’s verdict, and no later one', async () => {
+  const { session, narrator, heardWithin, answer } = await narrated('invaders');
+  narrator.readOptions();
+  await heardWithin();
+  session.crash();
+  assert.deepEqual(await heardWithin(), ['crashed', answer.text]);
+  session.next();
+  session.crash();
+  assert.deepEqual(await heardWithin(), []);
+});
+
+test('By ear reads a flashcard’s answer when it is turned', async () => {
+  const { session, heardWithin, prompt, answer } = await narrated('flashcards', { byEar: true });
+  assert.deepEqual(await heardWithin(), [prompt.text]);
+  session.flip();
+  assert.deepEqual(await heardWithin(), [answer.text]);
+});
+
+test('Speak and Slow replay read the pair that Quick Pick offers', async () => {
+  const { narrator, heardWithin, prompt, options } = await narrated('quickpick');
+  for (const speak of [narrator.toggle, narrator.replaySlowly]) {
+    speak();
+    assert.deepEqual(await heardWithin(), textsOf([prompt, options[0]]));
+  }
+});
+
+test('a paused game stays quiet when the app comes back, until it is resumed', async () => {
+  const rig = await narrated('invaders', { settings: { autoRead: 'prompt' } });
+  rig.narrator.setHeld(true);
+  rig.session.setPaused(true);
+  rig.session.setPaused(false);
+  assert.deepEqual(await rig.heardWithin(), []);
+  rig.narrator.setHeld(false);
+  assert.deepEqual(await rig.heardWithin(), [rig.prompt.text]);
 });

@@ -2,35 +2,30 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSpeech } from '../../state/speech/speech.js';
 import { useKeys } from '../../state/ui/useKeys.js';
-import { layout } from '../../styles/layout.js';
+import { styles } from '../../styles/components/speech/Speech.styles.js';
 import { IconButton } from '../Button.js';
 
-/** A session's speech buttons and their keys: S speaks, D speaks slowly, O reads the options. */
-export function SpeechTools({ narrator, state }) {
+/** A session's speech buttons and their keys: S speaks, D slowly, O the options and R the prompt. */
+export function SpeechTools({ narrator, state: { question, phase, face } }) {
   const { t } = useTranslation();
-  const hasOptions = state.question.options?.length > 1;
   const isSpeaking = useSpeech((speech) => speech.speakingKey !== null);
+  const hasOptions = question.options?.length > 1;
+  const speaksAnswer = phase !== 'asking' || face === 'answer';
   useKeys({
     s: narrator.toggle,
     d: narrator.replaySlowly,
+    r: narrator.replayPrompt,
     ...(hasOptions && { o: narrator.readOptions }),
   });
+  const tool = (icon, label, onPress) => (
+    <IconButton kind="outline" icon={icon} label={t(label)} onPress={onPress} />
+  );
   return (
-    <View style={layout.row}>
-      {hasOptions && (
-        <IconButton
-          kind="outline"
-          icon="playlist-play"
-          label={t('study.readOptions')}
-          onPress={narrator.readOptions}
-        />
-      )}
-      <IconButton
-        kind="outline"
-        icon="tortoise"
-        label={t('study.slowReplay')}
-        onPress={narrator.replaySlowly}
-      />
+    <View style={styles.tools}>
+      {speaksAnswer
+        ? tool('replay', 'speech.replayPrompt', narrator.replayPrompt)
+        : hasOptions && tool('playlist-play', 'study.readOptions', narrator.readOptions)}
+      {tool('tortoise', 'study.slowReplay', narrator.replaySlowly)}
       <IconButton
         kind={isSpeaking ? 'primary' : 'secondary'}
         icon={isSpeaking ? 'stop' : 'volume-high'}

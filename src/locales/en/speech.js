@@ -11,8 +11,17 @@ export default {
       prompt: 'Prompt',
       both: 'Prompt and answer',
     },
+    replayPrompt: 'Replay the prompt',
+    phrases: {
+      right: 'Right!',
+      wrong: 'Wrong. The answer is',
+      timeUp: 'Time ran out. The answer is',
+      crashed: 'Missed. The answer is',
+      finished: 'The round is over. You got {{correct}} of {{total}}.',
+    },
     readOptions: 'Read the options',
-    readOptionsHint: 'Reads each question and its options in turn, for those who cannot read yet.',
+    readOptionsHint:
+      'Reads each question, its options and the verdict, for those who cannot read yet.',
     readNotes: 'Read notes in brackets',
     readNotesHint: 'Says the “intr.” of “correre [intr.]”.',
     voices: {
@@ -84,6 +93,8 @@ export default {
       answer: 'The answer',
       paused: 'Paused',
     },
+    canLock: 'You can lock the screen: it plays on.',
+    keepOn: 'The screen must stay on, with the app in front.',
     finished: 'That’s the round',
     finishedMessage_one: 'You went through {{count, number}} item. Nothing was graded.',
     finishedMessage_other: 'You went through {{count, number}} items. Nothing was graded.',

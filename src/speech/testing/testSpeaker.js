@@ -55,6 +55,11 @@ export function testSpeaker(os, { settings: chosen, ...hardware } = {}) {
     device,
     settings,
     getSettings,
+    getAutoRead: () => null,
+    phrase: (name, values = {}) => ({
+      text: [name, ...Object.values(values)].join(' '),
+      lang: 'en',
+    }),
     texts: () => synthesiser.heard.map((utterance) => utterance.text),
 
     /** As when the learner leaves to manage the device's voices, and comes back. */

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { useStore } from 'zustand';
+import { i18n } from '../../locales/i18n.js';
 import { speechEngine } from '../../platform/speechEngine';
 import { createNarrator } from '../../session/narrator.js';
 import { createEngine } from '../../speech/engine.js';
@@ -47,15 +48,27 @@ export function useSpeechUpkeep() {
   }, []);
 }
 
-/** Narrates a session while its screen is in front. Gives the narrator's three actions. */
+const phrase = (name, values) => ({
+  text: i18n.t(`speech.phrases.${name}`, values),
+  lang: i18n.language,
+});
+
+const NARRATOR_ACTIONS = ['toggle', 'replaySlowly', 'replayPrompt', 'readOptions', 'setHeld'];
+
+/** Narrates a session while its screen is in front. Gives the narrator's actions. */
 export function useNarrator(session) {
   const narrator = useRef(null);
 
   useFocusEffect(
     useCallback(() => {
-      if (!session) return undefined;
-      const isScreenReaderOn = () => screenReaderIsOn;
-      const own = createNarrator({ session, speaker, getSettings, isScreenReaderOn });
+      const own = createNarrator({
+        session,
+        speaker,
+        phrase,
+        getSettings,
+        getAutoRead: () => session.collection?.autoRead,
+        isScreenReaderOn: () => screenReaderIsOn,
+      });
       narrator.current = own;
       return () => {
         narrator.current = null;
@@ -64,14 +77,10 @@ export function useNarrator(session) {
     }, [session]),
   );
 
-  return useMemo(
-    () => ({
-      toggle: () => narrator.current?.toggle(),
-      replaySlowly: () => narrator.current?.replaySlowly(),
-      readOptions: () => narrator.current?.readOptions(),
-    }),
-    [],
-  );
+  return useMemo(() => {
+    const relay = (name) => [name, (value) => narrator.current?.[name](value)];
+    return Object.fromEntries(NARRATOR_ACTIONS.map(relay));
+  }, []);
 }
 
 /** Stops what is being said under `key`, and leaves any other speech alone. */

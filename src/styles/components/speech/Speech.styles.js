@@ -18,6 +18,7 @@ export const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingVertical: space.xs,
   },
+  tools: { flexDirection: 'row', gap: space.xs },
   slider: { height: size.target },
   voiceRow: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   playerControls: { gap: 12 },
