@@ -6,11 +6,11 @@ import { Button } from '../components/Button.js';
 import { MeterBar } from '../components/MeterBar.js';
 import { EmptyState } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
+import { ListenCard } from '../components/speech/ListenCard.js';
 import { ListenControls } from '../components/speech/ListenControls.js';
-import { CardFrame } from '../components/study/CardFrame.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { Unavailable } from '../components/Unavailable.js';
-import { useListeningRound, useListenPlayer } from '../state/speech/listen.js';
+import { playsInPocket, useListeningRound, useListenPlayer } from '../state/speech/listen.js';
 import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { layout } from '../styles/layout.js';
 
@@ -28,6 +28,7 @@ function Standing({ state: { position, length, step, playing } }) {
         tone="sky"
         height={6}
       />
+      <AppText variant="caption">{t(playsInPocket ? 'listen.canLock' : 'listen.keepOn')}</AppText>
     </View>
   );
 }
@@ -36,7 +37,6 @@ function Player({ questions, onPlayAgain }) {
   const { t } = useTranslation();
   const { player, state } = useListenPlayer(questions);
   const { isShort } = useWindowShape();
-  const face = state.step === 'answer' ? 'answer' : 'prompt';
 
   if (state.step === 'finished') {
     return (
@@ -54,14 +54,7 @@ function Player({ questions, onPlayAgain }) {
   return (
     <Screen wide={isShort} scroll={false} title={t('listen.title')}>
       <StudyLayout
-        card={
-          <CardFrame
-            key={`${state.position}-${face}`}
-            face={face}
-            side={state.question[face]}
-            onPress={state.playing ? player.pause : player.play}
-          />
-        }
+        card={<ListenCard state={state} onPress={state.playing ? player.pause : player.play} />}
         details={<Standing state={state} />}
         controls={<ListenControls player={player} state={state} />}
       />

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { setAlarm } from '../speech/alarms.js';
 import { deal } from './deal.js';
 
 export const THINKING_SECONDS = { min: 1, max: 10, step: 1 };
@@ -15,9 +16,10 @@ export async function dealListening(library, request, random = Math.random) {
 
 /**
  * Plays questions hands-free and grades nothing. The store's `step` is `prompt`, `thinking`,
- * `answer` or `finished`. It speaks under the keys `prompt` and `answer`.
+ * `answer` or `finished`. It speaks under the keys `prompt` and `answer`, and `inPocket` also in the
+ * background.
  */
-export function createListenPlayer({ questions, speaker, getSettings }) {
+export function createListenPlayer({ questions, speaker, getSettings, inPocket }) {
   const store = createStore(() => ({
     length: questions.length,
     position: 0,
@@ -28,11 +30,11 @@ export function createListenPlayer({ questions, speaker, getSettings }) {
   }));
   // Rises whenever the course of play changes, so that a step under way knows to give up.
   let run = 0;
-  let timer = null;
+  let cancelWait = null;
 
   function interrupt() {
     run += 1;
-    clearTimeout(timer);
+    cancelWait?.();
     if (store.getState().playing) speaker.stop();
   }
 
@@ -44,11 +46,12 @@ export function createListenPlayer({ questions, speaker, getSettings }) {
   async function say(step, thenAfterMs, next) {
     const own = run;
     store.setState({ step });
-    const { status } = await speaker.speak({ key: step, ...store.getState().question[step] });
+    const side = store.getState().question[step];
+    const { status } = await speaker.speak({ key: step, ...side, inPocket });
     if (run !== own) return;
     if (status !== 'done') return pause();
     if (step === 'prompt') store.setState({ step: 'thinking' });
-    timer = setTimeout(next, thenAfterMs());
+    cancelWait = setAlarm(thenAfterMs(), next);
   }
 
   function moveOn() {

@@ -30,6 +30,10 @@ jest.mock('expo-speech', () => ({
   speak: jest.fn(),
   stop: async () => {},
 }));
+jest.mock('expo-audio', () => require('../platform/testing/expoAudio.js'));
+jest.mock('react-native-device-info', () => ({
+  isHeadphonesConnected: async () => require('expo-audio').phone.hasHeadphones,
+}));
 jest.mock('expo-video', () => require('../platform/testing/expoVideo.js'));
 jest.mock('../api/createApi.js', () => ({
   createApi: (settings) => require('./phoneBackend.js').phoneBackend.current.createApi(settings),

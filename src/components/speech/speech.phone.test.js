@@ -3,25 +3,30 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 import * as speech from 'expo-speech';
 import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStore } from 'zustand/vanilla';
+import { phone } from '../../platform/testing/expoAudio.js';
 import { begin } from '../../session/moves.js';
 import { queryClient } from '../../state/library/queries.js';
 import { useSettings } from '../../state/ui/settings.js';
+import { useListenPlayer } from '../../state/speech/listen.js';
 import { speaker, useNarrator } from '../../state/speech/speech.js';
+import { ListenControls } from './ListenControls.js';
 import { SpeakButton } from './SpeakButton.js';
 import { SpeechNotice } from './SpeechNotice.js';
 import { SpeechSettings } from './SpeechSettings.js';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-speech', () => ({
   speak: jest.fn(),
   stop: jest.fn(async () => {}),
-  getAvailableVoicesAsync: async () => [
+  getAvailableVoicesAsync: jest.fn(async () => [
     { identifier: 'emma', name: 'Emma', language: 'en-US' },
     { identifier: 'alice', name: 'Alice', language: 'it-IT' },
-  ],
+  ]),
 }));
 
 const { Navigator, Screen } = createNativeStackNavigator();
@@ -117,4 +122,104 @@ test('the slider stores a tidy rate and reads a sample at it', async () => {
   const nativeEvent = { actionName: 'increment' };
   fireEvent(screen.getByLabelText('Speech rate'), 'accessibilityAction', { nativeEvent });
   expect(useSettings.getState().speechRate).toBe(1.3);
+});
+
+test('the app reloads on Android, and only there, when it comes back to a dead engine', async () => {
+  const mount = () => act(async () => speaker.watchVoices()());
+  await mount();
+  await mount();
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  speech.getAvailableVoicesAsync.mockRejectedValueOnce(new Error('Unable to get voices'));
+  await mount();
+  expect(reloadAppAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  await speech.getAvailableVoicesAsync().catch(() => {});
+});
+
+describe('Listen with the screen locked', () => {
+  const QUESTIONS = Object.entries({ gatto: 'cat', cane: 'dog' }).map(([prompt, answer]) => ({
+    prompt: { text: prompt, lang: 'it' },
+    answer: { text: answer, lang: 'en' },
+  }));
+  const Listening = () => <ListenControls {...useListenPlayer(QUESTIONS)} />;
+  let utterance = null;
+  let now = 0;
+
+  /** Gives what was heard to its end. No timer fires, as on Android: only native events come. */
+  async function pass(seconds) {
+    const heard = [];
+    for (const end = now + seconds * 1000; now < end; now += 250) {
+      await act(async () => phone.tick());
+      if (!utterance || now < utterance.endsAt) continue;
+      const { text, onDone, useApplicationAudioSession = true } = utterance;
+      heard.push(phone.keepsAppRunning() && useApplicationAudioSession ? text : 'cut off');
+      utterance = null;
+      await act(async () => onDone());
+    }
+    return heard;
+  }
+
+  beforeEach(async () => {
+    phone.hasHeadphones = true;
+    speech.stop.mockImplementation(async () => (utterance = null));
+    speech.speak.mockImplementation((text, options) => {
+      utterance = { text, ...options, endsAt: now + 500 };
+    });
+    await show(null);
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    jest.spyOn(performance, 'now').mockImplementation(() => now);
+    await act(async () => screen.rerender(inApp(<Listening />)));
+    tell(AppState, 'change', 'background');
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+    tell(AppState, 'change', 'active');
+  });
+
+  test('plays to the end with its time to think, then lets the phone sleep', async () => {
+    expect(await pass(3)).toEqual(['gatto']);
+    phone.turnLoop();
+    expect(await pass(10)).toEqual(['cat', 'cane', 'dog']);
+    expect([phone.isPlaying, phone.showsControls()]).toEqual([false, false]);
+    expect(await speaker.speak({ key: 'word', ...CIAO })).toEqual({ status: 'cancelled' });
+  });
+
+  test.each([
+    ['the lock screen', () => phone.pressOnLockScreen('pause')],
+    ['the headphones’ button', phone.pressHeadphoneButton],
+    ['headphones coming out', phone.unplugHeadphones],
+  ])('pauses for %s, and plays on from the lock screen', async (_, pause) => {
+    await pass(0.25);
+    pause();
+    expect(await pass(6)).toEqual([]);
+    expect(screen.getByLabelText('Play')).toBeTruthy();
+    phone.pressOnLockScreen('play');
+    expect(await pass(5)).toEqual(['gatto', 'cat']);
+  });
+
+  test('pauses for a call, also once resumed by the headphones, and goes on after it', async () => {
+    for (const press of [phone.pressHeadphoneButton, phone.pressHeadphoneButton]) {
+      press();
+      await pass(0.25);
+    }
+    const hangUp = phone.takeCall();
+    expect(await pass(6)).toEqual([]);
+    hangUp();
+    expect(await pass(5)).toEqual(['gatto', 'cat']);
+  });
+
+  test('left during a call, it stays off when the call ends', async () => {
+    const hangUp = phone.takeCall();
+    await act(async () => screen.rerender(inApp(null)));
+    hangUp();
+    expect(await pass(2)).toEqual([]);
+    expect([phone.isPlaying, phone.showsControls()]).toEqual([false, false]);
+  });
+
+  test('an engine that never answers pauses it, and spares the battery', async () => {
+    speech.speak.mockImplementation(() => {});
+    utterance = null;
+    await pass(20);
+    expect(phone.isPlaying).toBe(false);
+  });
 });

@@ -1,0 +1,2 @@
+/** A browser stops speech when the screen locks. */
+export const holdLockScreen = null;
