@@ -50,7 +50,7 @@ export const dropCourseItems = (sql, ownerId, courseId) =>
   ]);
 
 /** Replaces a course's items with those of this version, unless it was removed meanwhile. */
-async function saveCourseVersion(sql, ownerId, course) {
+export async function saveCourseVersion(sql, ownerId, course) {
   const collection = await findCourseCollection(sql, ownerId, course.id);
   if (collection?.deletedAt !== null) return;
   await saveCourseDetails(sql, ownerId, course);
