@@ -1,6 +1,7 @@
 import { LIMITS } from '../rules/limits.js';
 import { Refusal } from '../rules/Refusal.js';
 import { affirmedRow, deletedRow, editedRow } from '../rules/sync/changeRows.js';
+import { withoutTag, withTags } from '../rules/tags.js';
 import { itemContent, languageTag, requireValid } from '../rules/validation.js';
 import { insertCollection, requireEditable } from './collections.js';
 import { IN_COLLECTION } from './itemRows.js';
@@ -66,6 +67,11 @@ export function itemWrites(scope) {
   const removeMany = (sql, collectionId, ids, afterBatch) =>
     reviseMany(sql, collectionId, ids, deletedRow.bind(null, 'items'), afterBatch);
 
+  function retag(collectionId, ids, tagsFor) {
+    const change = (item, stamp) => editedRow('items', item, { tags: tagsFor(item) }, stamp);
+    return write((sql) => reviseMany(sql, collectionId, ids, change));
+  }
+
   async function requireItem(sql, id, { mayBeDeleted = false } = {}) {
     const item = await findRow(sql, ownerId, 'items', id);
     if (!item || (item.deletedAt !== null && !mayBeDeleted)) throw new Refusal('itemGone');
@@ -126,6 +132,10 @@ export function itemWrites(scope) {
 
     /** `changes` is a list of `{ id, ...fields }`. */
     updateMany: (collectionId, changes) => write((sql) => changeMany(sql, collectionId, changes)),
+
+    addTags: (collectionId, ids, tags) => retag(collectionId, ids, (item) => withTags(item, tags)),
+    removeTag: (collectionId, ids, tag) =>
+      retag(collectionId, ids, (item) => withoutTag(item, tag)),
 
     /** Its answers stay, unseen, in case a later save on another device brings the item back. */
     remove: (id) =>

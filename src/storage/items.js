@@ -1,4 +1,4 @@
-import { searchKey } from '../rules/text.js';
+import { selectShown, shownIn } from './itemFilter.js';
 import { IN_COLLECTION, selectItems } from './itemRows.js';
 import { itemWrites } from './itemWrites.js';
 import { findRow } from './rows.js';
@@ -27,14 +27,8 @@ export function itemRepository(scope) {
       ),
 
     /** In the order they were added. A negative limit gives them all. */
-    list: (collectionId, { search = '', limit = -1 } = {}) =>
-      read((sql) =>
-        selectItems(
-          sql,
-          `${IN_COLLECTION} AND instr(search_text, ?) ORDER BY position, id LIMIT ?`,
-          [ownerId, collectionId, searchKey(search), limit],
-        ),
-      ),
+    list: (collectionId, { limit = -1, ...filter } = {}) =>
+      read((sql) => selectShown(sql, shownIn(scope, collectionId, filter), limit)),
 
     /** The item added last, whose languages the next one starts with. */
     last: (collectionId) =>

@@ -5,6 +5,7 @@ import { adoptLibrary } from './owners.js';
 import { preferenceRepository } from './preferences.js';
 import { progressRepository } from './progress.js';
 import { sessionRepository } from './sessions.js';
+import { shownRepository } from './shown.js';
 import { studyRepository } from './study.js';
 import { syncRepository } from './sync.js';
 import { wholeRowRepository } from './wholeRows.js';
@@ -50,6 +51,7 @@ export async function openLibrary(database, ownerId, { now, newId }) {
     progress: progressRepository(scope),
     rows: wholeRowRepository(scope),
     sessions: sessionRepository(scope),
+    shown: shownRepository(scope),
     study: studyRepository(scope),
     sync: syncRepository(scope),
     subscribe(listener) {
