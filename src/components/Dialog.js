@@ -65,6 +65,7 @@ export function Dialog({ title, onClose, actions, error, tall = false, children 
 /** While `busy` it cannot be left, since the action would happen all the same. */
 export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, children, ...props }) {
   const { kind = 'danger', busy, error, onConfirm, onCancel, onClose = onCancel } = props;
+  const { tall, disabled } = props;
   const { t } = useTranslation();
   const actions = (
     <>
@@ -74,11 +75,23 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, child
         disabled={busy}
         onPress={onCancel}
       />
-      <Button kind={kind} label={confirmLabel} busy={busy} onPress={onConfirm} />
+      <Button
+        kind={kind}
+        label={confirmLabel}
+        busy={busy}
+        disabled={disabled}
+        onPress={onConfirm}
+      />
     </>
   );
   return (
-    <Dialog title={title} onClose={() => busy || onClose()} actions={actions} error={error}>
+    <Dialog
+      title={title}
+      onClose={() => busy || onClose()}
+      actions={actions}
+      error={error}
+      tall={tall}
+    >
       {message && <AppText>{message}</AppText>}
       {children}
     </Dialog>

@@ -2,6 +2,10 @@ import { useRef, useState } from 'react';
 import { validate } from '../../rules/validation.js';
 import { fieldMessage } from './errorMessage.js';
 
+/** A field that holds a list, as Tags does, shows the first error of any entry. */
+const errorAt = (errors, name) =>
+  errors[Object.keys(errors).find((path) => path === name || path.startsWith(`${name}.`))];
+
 /** A form's values, by field name, checked against a schema of rules/ on submit and after it. */
 export function useForm(schema, initialValues, toInput = (values) => values) {
   const [saved, setSaved] = useState(initialValues);
@@ -33,7 +37,7 @@ export function useForm(schema, initialValues, toInput = (values) => values) {
         inputs.current[name] = input;
       },
       value: values[name],
-      error: fieldMessage(errors[name]),
+      error: fieldMessage(errorAt(errors, name)),
       onChangeText: (text) => set(name, text),
     }),
 
@@ -42,7 +46,7 @@ export function useForm(schema, initialValues, toInput = (values) => values) {
       const result = validate(schema, toInput(values));
       if (result.value) return onValid(result.value);
       setShowsErrors(true);
-      focus(Object.keys(values).find((name) => result.errors[name]));
+      focus(Object.keys(values).find((name) => errorAt(result.errors, name)));
     },
 
     reset(nextValues) {
