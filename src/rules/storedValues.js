@@ -11,19 +11,25 @@ const recordOf = (entry) => z.record(z.string(), sound(entry)).catch({}).transfo
 const present = (list) => list.filter(Boolean);
 const listOf = (entry) => z.array(sound(entry)).catch([]).transform(present);
 
+const board = z.object({ courseId: z.string().nullable().catch(null), mode });
+
 export const entitlementList = listOf(texts('id', 'tier').extend({ expiresAt: z.number() }));
 
 const STORES = {
   settings: z.object({
     sessionLength: z.literal(SESSION_LENGTHS).catch(SESSION_LENGTHS[0]),
-    /** By collection id: how it was last studied. */
+    /** As release 1.1 kept them. They move into the collections at the first start. */
     studyChoices: recordOf(z.object({ mode, reverse: flag, byEar: flag })),
-    board: z
-      .object({ courseId: z.string().nullable().catch(null), mode })
-      .catch({ courseId: null, mode: MODE_IDS[0] }),
+    /** By owner, the leaderboard last shown. One who has none starts from `board`. */
+    boards: recordOf(board),
+    board: board.catch({ courseId: null, mode: MODE_IDS[0] }),
+    /** By collection, how many recovered items the learner has been told of. */
+    seenRecovered: recordOf(z.int()),
     speechRate: ttsRate.catch(1),
     /** Kept aside while an account's rate is in use. */
     guestSpeechRate: ttsRate.catch(1),
+    /** By account, a rate that the server had not been told when it signed out. */
+    unsentSpeechRates: recordOf(ttsRate),
     voices: recordOf(z.string()),
     /** Whether a network voice may read; null until the learner has been asked. */
     networkVoices: z.boolean().nullable().catch(null),

@@ -12,8 +12,12 @@ import { MODE_IDS } from '../rules/study/modes.js';
 import { RANKED_MINIMUM_QUESTIONS } from '../rules/study/scoring.js';
 import { useIsSignedIn } from '../state/account/account.js';
 import { useCourses } from '../state/courses/courses.js';
-import { useLeaderboard, useWaitingScores } from '../state/courses/leaderboards.js';
-import { changeSettings, useSettings } from '../state/ui/settings.js';
+import {
+  rememberBoard,
+  useLastBoard,
+  useLeaderboard,
+  useWaitingScores,
+} from '../state/courses/leaderboards.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Leaderboards.styles.js';
 
@@ -56,13 +60,13 @@ function Board({ board }) {
 function Boards() {
   const { t } = useTranslation();
   const { courses, error, refetch } = useCourses();
-  const chosen = useSettings((settings) => settings.board);
+  const chosen = useLastBoard();
   const [period, setPeriod] = useState(PERIODS[0]);
   if (!courses) return error ? <ErrorNotice error={error} onRetry={refetch} /> : <Loading />;
   if (courses.length === 0) return <EmptyState icon="trophy-outline" message={t('courses.none')} />;
 
   const { id: courseId } = courses.find(({ id }) => id === chosen.courseId) ?? courses[0];
-  const choose = (change) => changeSettings({ board: { ...chosen, courseId, ...change } });
+  const choose = (change) => rememberBoard({ ...chosen, courseId, ...change });
   return (
     <>
       <View style={layout.wrap}>

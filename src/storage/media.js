@@ -79,15 +79,14 @@ export function createMediaStore({ database, files, newId }) {
     },
 
     /**
-     * `used` changes whenever an item with media does, and `shared` whenever the server's copy of
-     * one may have, as after a restore. Both are null while there are no such items.
+     * `used` changes whenever the files that items use do, and `shared` whenever those of the
+     * server's items may have. Both are null while there are no such items.
      */
     readMarks: () =>
       read((sql) =>
         sql.first(
-          `SELECT count(*) || ' ' || sum(updated_at) AS used,
-            sum(updated_at) FILTER (WHERE sync_state = 'synced') || ' ' ||
-              (SELECT epoch FROM sync_positions WHERE owner_id = $owner) AS shared
+          `SELECT group_concat(media_id) AS used,
+            group_concat(media_id || updated_at) FILTER (WHERE sync_state = 'synced') AS shared
           FROM items ${OF_OWNER}`,
           { $owner: ownerId },
         ),

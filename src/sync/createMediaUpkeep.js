@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { NO_TRANSFERS } from '../rules/sync/standing.js';
 import { createRetriedTask } from './createRetriedTask.js';
 import { downloadAbsent, uploadMissing } from './mediaTransfers.js';
 
@@ -6,12 +7,11 @@ const DELAYS = { afterChange: 300 };
 
 /**
  * Removes a library's unused files and, given an `api`, sends and fetches the rest, from now until
- * `stop()`. It only follows what row sync has done, so rows never wait for a file. `status` holds
- * `refused`: why each file that stays on this device does, by id.
+ * `stop()`. It only follows what row sync has done, so rows never wait for a file.
  */
 export function createMediaUpkeep({ library, store, api, syncStore, delays = DELAYS }) {
   const media = store.openFor(library.ownerId);
-  const status = createStore(() => ({ refused: {} }));
+  const status = createStore(() => NO_TRANSFERS);
   const stopping = new AbortController();
   const { signal } = stopping;
   const context = { media, api, signal, status, heldIds: store.heldIds };
@@ -25,7 +25,6 @@ export function createMediaUpkeep({ library, store, api, syncStore, delays = DEL
   let mayHaveUnused = true;
   let isWoken = false;
 
-  // Runs after every answer while studying, so unless media changed it reads one index and ends.
   const checks = task(async () => {
     if (!hasSwept) await store.sweep();
     hasSwept = true;
@@ -50,18 +49,25 @@ export function createMediaUpkeep({ library, store, api, syncStore, delays = DEL
     return checks.run().then(settled);
   }
 
-  let wasCutOff = false;
+  let mustLookAgain = false;
+  function followRows({ status: rows, restarts }, before) {
+    mustLookAgain ||= restarts !== before.restarts || !['idle', 'syncing'].includes(rows);
+    if (rows !== 'idle' || before.status === 'idle') return;
+    if (mustLookAgain) wake();
+    // The round may have told the server of a deletion, which makes room.
+    else if (Object.values(status.getState().refused).includes('mediaQuota')) uploads.run();
+    mustLookAgain = false;
+  }
+
   const subscriptions = [
-    library.subscribe(checks.runSoon),
+    // A change with a topic, such as an answer, never touches media.
+    library.subscribe(({ topic }) => topic ?? checks.runSoon()),
     store.subscribe(({ kind }) => {
       if (kind !== 'released') return;
       mayHaveUnused = true;
       checks.runSoon();
     }),
-    syncStore?.subscribe(({ status: rows }) => {
-      if (rows === 'idle' && wasCutOff) wake();
-      if (rows !== 'syncing') wasCutOff = rows !== 'idle';
-    }),
+    syncStore?.subscribe(followRows),
   ];
   checks.run();
 

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { Refusal } from '../rules/Refusal.js';
+import { BEFORE_SYNC } from '../rules/sync/standing.js';
 import { GUEST } from '../storage/library.js';
 import { fetchMissingCourses, refreshCourses } from './courses.js';
 import { createRetriedTask } from './createRetriedTask.js';
@@ -13,16 +14,7 @@ const DELAYS = { afterChange: 1000, untilStale: 30_000 };
  */
 export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS }) {
   const { ownerId } = library;
-  const store = createStore(() => ({
-    status: 'idle',
-    error: null,
-    pending: 0,
-    scores: 0,
-    syncedAt: null,
-    progress: null,
-    refused: [],
-    refusedCount: 0,
-  }));
+  const store = createStore(() => BEFORE_SYNC);
   const stopping = new AbortController();
   const { signal } = stopping;
   const holds = new Set();
@@ -34,7 +26,10 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
   const mayExchange = () => mayContinue() || (isBehind && !signal.aborted);
   const publish = (state) => signal.aborted || store.setState(state);
   const onProgress = (progress) => publish({ progress });
-  const onReply = ({ waiting }) => (isBehind = waiting.rows > 0);
+  function onReply({ waiting, restart, entitlements = 0 }) {
+    isBehind = waiting.rows > 0;
+    publish(({ restarts }) => ({ entitlements, restarts: restart ? restarts + 1 : restarts }));
+  }
   const context = { library, api, recoveredTitle, signal, mayContinue, onProgress, onReply };
   const courseOptions = { signal, mayWrite: mayContinue, withheld };
 
@@ -45,8 +40,9 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
   let lastRoundAt = 0;
 
   async function transfer(isThorough) {
+    publish({ status: 'syncing', hasNewChanges: false });
     const queue = await library.sync.standing();
-    publish({ ...queue, status: 'syncing' });
+    publish(queue);
     if (ownerId !== GUEST) {
       if (isThorough && queue.refusedCount > 0 && mayContinue()) await library.sync.retryRefused();
       await syncLibrary({ ...context, mayContinue: mayExchange });
@@ -79,6 +75,7 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
   const unsubscribe = library.subscribe(({ origin }) => {
     if (origin === 'sync' || ownerId === GUEST) return;
     isOwed = true;
+    if (!store.getState().hasNewChanges) publish({ hasNewChanges: true });
     rounds.runSoon();
   });
 

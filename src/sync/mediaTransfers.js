@@ -27,12 +27,14 @@ async function transferEach(queue, signal, transfer) {
  * so a file that it has lost is sent again like any other. Gives whether to try again later.
  */
 export async function uploadMissing({ media, api, signal, status }) {
+  status.setState({ isSending: true });
   const reply = await api.reconcile({ signal });
   const waiting = await media.find(reply.missing);
   const earlier = status.getState().refused;
   const refusedForGood = waiting.filter(({ id }) => FINAL_REFUSALS.includes(earlier[id]));
   const refused = Object.fromEntries(refusedForGood.map(({ id }) => [id, earlier[id]]));
   let { freeBytes } = reply;
+  status.setState({ toSend: waiting.length });
 
   async function send(file) {
     if (refused[file.id]) return;
@@ -43,6 +45,7 @@ export async function uploadMissing({ media, api, signal, status }) {
     try {
       await api.upload(file, { signal });
       freeBytes -= file.bytes;
+      status.setState(({ toSend }) => ({ toSend: toSend - 1 }));
     } catch (error) {
       if (!FINAL_REFUSALS.includes(error.code)) throw error;
       refused[file.id] = error.code;
@@ -50,7 +53,9 @@ export async function uploadMissing({ media, api, signal, status }) {
   }
 
   try {
-    return await transferEach(waiting, signal, send);
+    const hasFailed = await transferEach(waiting, signal, send);
+    status.setState({ isSending: hasFailed });
+    return hasFailed;
   } finally {
     status.setState({ refused });
   }
@@ -66,7 +71,7 @@ function* onScreenFirst(files, heldIds) {
 }
 
 /** Fetches the files that items use and this device lacks. Gives whether any are still to come. */
-export async function downloadAbsent({ media, api, signal, heldIds }) {
+export async function downloadAbsent({ media, api, signal, status, heldIds }) {
   const absent = await media.listAbsent();
   const offered = [];
   for (let start = 0; start < absent.length; start += MEDIA_LOOKUP_IDS) {
@@ -76,8 +81,10 @@ export async function downloadAbsent({ media, api, signal, heldIds }) {
   offered.sort((first, second) => first.bytes - second.bytes);
 
   const queue = onScreenFirst(new Map(offered.map((file) => [file.id, file])), heldIds);
-  const hasFailed = await transferEach(queue, signal, (file) =>
-    media.add(file, (name) => api.download({ ...file, name }, { signal })),
-  );
+  status.setState({ toFetch: offered.length });
+  const hasFailed = await transferEach(queue, signal, async (file) => {
+    await media.add(file, (name) => api.download({ ...file, name }, { signal }));
+    status.setState(({ toFetch }) => ({ toFetch: toFetch - 1 }));
+  });
   return hasFailed || offered.length < absent.length;
 }

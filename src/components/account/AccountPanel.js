@@ -17,7 +17,8 @@ import { Panel } from '../Panel.js';
 import { TextField } from '../TextField.js';
 import { PasswordDialog } from './PasswordDialog.js';
 import { SignInButtons } from './SignInButtons.js';
-import { SignInBanner, SyncDetails } from './SyncStatus.js';
+import { SignInBanner } from './SyncNotices.js';
+import { SyncDetails } from './SyncStatus.js';
 
 function DisplayName({ displayName }) {
   const { t } = useTranslation();

@@ -31,12 +31,16 @@ export function SignInButtons({ onLeave }) {
 }
 
 /** Asks for an account before something that needs one. Signing in comes back to the same screen. */
-export function SignInDialog({ message, onClose }) {
+export function SignInDialog({ message, onSignIn, onClose }) {
   const { t } = useTranslation();
+  function leave() {
+    onSignIn?.();
+    onClose();
+  }
   return (
     <Dialog title={t('account.needed')} onClose={onClose}>
       <AppText>{message}</AppText>
-      <SignInButtons onLeave={onClose} />
+      <SignInButtons onLeave={leave} />
     </Dialog>
   );
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsSignedIn, useUser } from '../../state/account/account.js';
+import { useIsSignedIn } from '../../state/account/account.js';
 import { useIsLibraryPartial } from '../../state/library/collections.js';
 import { catchUp, useSync } from '../../state/account/connection.js';
+import { useStanding } from '../../state/account/syncStatus.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Button, IconButton } from '../Button.js';
@@ -15,14 +16,15 @@ import { Notice } from '../Notice.js';
 const ICONS = {
   idle: 'cloud-check-outline',
   syncing: 'cloud-sync-outline',
+  waiting: 'cloud-sync-outline',
+  stale: 'cloud-clock-outline',
   offline: 'cloud-off-outline',
   failed: 'cloud-alert-outline',
   refused: 'cloud-alert-outline',
+  appBehind: 'cloud-alert-outline',
+  serverBehind: 'cloud-alert-outline',
 };
 const REFUSALS_SHOWN = 10;
-
-const useStanding = () =>
-  useSync(({ status, refused }) => (status === 'idle' && refused.length > 0 ? 'refused' : status));
 
 /** The quiet sign in Home's header. It leads to the details in Profile. */
 export function SyncIndicator() {
@@ -59,39 +61,41 @@ export function SyncProgress() {
   );
 }
 
-export function SignInBanner() {
+/** What waits, in either direction, and when the last sync was. */
+function SyncFacts() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const user = useUser();
-  if (useIsSignedIn() || !user) return null;
-  return (
-    <Notice message={t('sync.signInToSync')}>
-      <Button label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />
-    </Notice>
-  );
+  const { pending, scores, syncedAt } = useSync();
+  const { toSend, toFetch } = useMediaStatus();
+  const lines = Object.entries({ pending, scores, toSend, toFetch })
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => t(`sync.${name}`, { count }));
+  lines.push(syncedAt === null ? t('sync.never') : t('sync.last', { date: new Date(syncedAt) }));
+  return lines.map((line) => (
+    <AppText key={line} variant="caption">
+      {line}
+    </AppText>
+  ));
 }
 
 export function SyncDetails() {
   const { t } = useTranslation();
   const standing = useStanding();
-  const pending = useSync((sync) => sync.pending);
   const refused = useSync((sync) => sync.refused);
+  const refusals = new Set(refused.map(({ label, code }) => t(`sync.refusal.${code}`, { label })));
   return (
     <>
       <View style={layout.row}>
         <Icon name={ICONS[standing]} tone="figure" />
         <View style={layout.fill}>
           <AppText>{t(`sync.${standing}`)}</AppText>
-          {pending > 0 && (
-            <AppText variant="caption">{t('sync.pending', { count: pending })}</AppText>
-          )}
+          <SyncFacts />
         </View>
         <Button kind="quiet" label={t('sync.now')} onPress={catchUp} />
       </View>
       <SyncProgress />
       <MediaNotice />
-      {refused.slice(0, REFUSALS_SHOWN).map(({ kind, id, label, code }) => (
-        <Notice key={`${kind} ${id}`} kind="error" message={t(`sync.refusal.${code}`, { label })} />
+      {[...refusals].slice(0, REFUSALS_SHOWN).map((message) => (
+        <Notice key={message} kind="error" message={message} />
       ))}
     </>
   );

@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RANKED_MINIMUM_QUESTIONS } from '../../rules/study/scoring.js';
 import { useUser } from '../../state/account/account.js';
-import { useLeaderboard } from '../../state/courses/leaderboards.js';
-import { changeSettings } from '../../state/ui/settings.js';
+import { rememberBoard, useLeaderboard } from '../../state/courses/leaderboards.js';
 import { Notice } from '../Notice.js';
 
 /** Where a finished course session stands on the weekly board, or why it is not on it. */
@@ -12,7 +11,7 @@ export function RankLine({ record: { courseId, mode, total, ranked, submitted } 
   const isGuest = useUser() === null;
   const { data } = useLeaderboard({ courseId, mode, period: 'week' }, { enabled: submitted });
   useEffect(() => {
-    if (ranked) changeSettings({ board: { courseId, mode } });
+    if (ranked) rememberBoard({ courseId, mode });
   }, [ranked, courseId, mode]);
 
   if (data?.own)

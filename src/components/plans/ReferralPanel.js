@@ -1,11 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REFERRAL_DAYS } from '../../rules/plans.js';
-import { useIsSignedIn, useUser } from '../../state/account/account.js';
+import { useUser } from '../../state/account/account.js';
+import { useReferral } from '../../state/plans/useReferral.js';
 import { errorMessage } from '../../state/ui/errorMessage.js';
-import { redeem } from '../../state/account/profile.js';
-import { showToast } from '../../state/ui/toast.js';
-import { useAction } from '../../state/ui/useAction.js';
 import { SignInDialog } from '../account/SignInButtons.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';
@@ -15,16 +12,7 @@ import { TextField } from '../TextField.js';
 export function ReferralPanel() {
   const { t } = useTranslation();
   const user = useUser();
-  const isSignedIn = useIsSignedIn();
-  const [code, setCode] = useState('');
-  const [isAskingToSignIn, setAskingToSignIn] = useState(false);
-  const redemption = useAction(redeem, {
-    onDone() {
-      setCode('');
-      showToast(t('referral.redeemed', { days: REFERRAL_DAYS }));
-    },
-  });
-  const submit = () => (isSignedIn ? redemption.run(code) : setAskingToSignIn(true));
+  const { code, setCode, submit, ...redemption } = useReferral();
 
   return (
     <Panel title={t('referral.title')}>
@@ -53,10 +41,11 @@ export function ReferralPanel() {
           />
         }
       />
-      {isAskingToSignIn && (
+      {redemption.isAskingToSignIn && (
         <SignInDialog
           message={t('referral.needsAccount')}
-          onClose={() => setAskingToSignIn(false)}
+          onSignIn={redemption.redeemAfterSignIn}
+          onClose={redemption.stopAsking}
         />
       )}
     </Panel>

@@ -47,11 +47,23 @@ export default {
   sync: {
     idle: 'Up to date',
     syncing: 'Syncing…',
+    waiting: 'Waiting to sync',
+    stale: 'Not synced lately',
+    appBehind: '$t(errors.appBehind) Your work is saved on this device.',
+    serverBehind: '$t(errors.serverBehind) Your work is saved on this device.',
     offline: 'Offline. Your work is saved on this device.',
     failed: 'Sync ran into a problem, and will try again.',
     refused: 'Some changes could not be synced.',
     pending_one: '{{count, number}} change is waiting',
     pending_other: '{{count, number}} changes are waiting',
+    scores_one: '{{count, number}} score is waiting',
+    scores_other: '{{count, number}} scores are waiting',
+    toSend_one: '{{count, number}} picture or video has not been sent',
+    toSend_other: '{{count, number}} pictures or videos have not been sent',
+    toFetch_one: '{{count, number}} picture or video has not arrived',
+    toFetch_other: '{{count, number}} pictures or videos have not arrived',
+    last: 'Last synced {{date, datetime(day: numeric; month: short; hour: numeric; minute: 2-digit)}}',
+    never: 'No sync has finished yet',
     now: 'Sync now',
     long: 'Syncing your library. You can study meanwhile.',
     partial: 'Some of your library has not reached this device yet. It comes with the next sync.',
@@ -62,11 +74,16 @@ export default {
     signInToSync: 'Sign in to sync',
     recoveredTitle: 'Recovered items',
     recovered: 'That collection was deleted, so the item is in “Recovered items”.',
+    recoveredNews:
+      'A collection was deleted on one device while another still had new items for it. Those items are safe in “Recovered items”.',
+    showRecovered: 'Show them',
     openRecovered: 'Open “Recovered items”',
     refusal: {
       invalid:
         '“{{label}}” is on this device only: the server did not accept it. Edit it to try again.',
       collectionFull: '“{{label}}” is on this device only: its collection is full on the server.',
+      accountFull:
+        'Your account is full, so your newest work is on this device only. Delete a collection or some items to make room.',
     },
   },
   errors: {

@@ -47,7 +47,9 @@ export default {
     field: 'Redeem referral code',
     redeem: 'Redeem',
     redeemed: 'You have {{days}} days of Study',
-    needsAccount: 'A referral code is redeemed on an account. Your code will be waiting here.',
+    redeemedForLater: 'You have {{days}} days of Study, from the end of your plan',
+    needsAccount:
+      'A referral code needs an account. Yours is redeemed as soon as you have signed in.',
   },
   errors: {
     purchaseFailed: 'The purchase did not go through. Your plan has not changed.',

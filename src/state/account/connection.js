@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create, createStore, useStore } from 'zustand';
 import { i18n } from '../../locales/i18n.js';
+import { BEFORE_SYNC } from '../../rules/sync/standing.js';
 import { createSyncEngine } from '../../sync/createSyncEngine.js';
 import { useAccount } from './account.js';
 import { apiWith } from './api.js';
@@ -14,12 +15,7 @@ import { useSettings } from '../ui/settings.js';
 // A slider reports many values on its way to the one that is meant.
 const RATE_SETTLE_MS = 1000;
 
-const NOT_SYNCING = createStore(() => ({
-  status: 'idle',
-  pending: 0,
-  progress: null,
-  refused: [],
-}));
+const NOT_SYNCING = createStore(() => BEFORE_SYNC);
 
 /** The background work for the open library. `engine` is null while the user must sign in again. */
 const useConnection = create(() => ({ engine: null, media: null }));
@@ -45,7 +41,11 @@ export function reconnect() {
   const syncStore = engine?.store ?? NOT_SYNCING;
   const media = startMediaUpkeep({ library, getToken: token && (() => token), syncStore });
   useConnection.setState({ engine, media });
-  syncStore.subscribe(({ error }, before) => before.error && !error && refreshProfileQuietly());
+  syncStore.subscribe(({ error, entitlements }, before) => {
+    if (before.error && !error) refreshProfileQuietly();
+    const known = Math.max(before.entitlements, useAccount.getState().entitlements.length);
+    if (entitlements > known) catchUp();
+  });
   refreshProfileQuietly();
 }
 

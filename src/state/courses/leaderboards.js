@@ -1,6 +1,17 @@
 import { useIsSignedIn } from '../account/account.js';
 import { useServerQuery } from '../account/serverQuery.js';
+import { currentLibrary, useLibrary } from '../library/library.js';
 import { useLibraryQuery } from '../library/queries.js';
+import { changeSettings, useSettings } from '../ui/settings.js';
+
+/** The `{ courseId, mode }` that whoever is studying last looked at or played. */
+export function useLastBoard() {
+  const ownerId = useLibrary()?.ownerId;
+  return useSettings(({ boards, board }) => boards[ownerId] ?? board);
+}
+
+export const rememberBoard = (board) =>
+  changeSettings(({ boards }) => ({ boards: { ...boards, [currentLibrary().ownerId]: board } }));
 
 const countWaiting = async (library) => (await library.sessions.toSubmit()).length;
 

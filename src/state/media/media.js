@@ -1,6 +1,7 @@
 import { createMediaApi } from '../../api/createMediaApi.js';
 import { API_URL } from '../../config.js';
 import { mediaFiles } from '../../platform/mediaFiles';
+import { NO_TRANSFERS } from '../../rules/sync/standing.js';
 import { createMediaUpkeep } from '../../sync/createMediaUpkeep.js';
 import { mediaStoreOf, useMediaStatus } from './mediaStore.js';
 
@@ -13,7 +14,7 @@ export function startMediaUpkeep({ library, getToken, syncStore }) {
     wake: upkeep.wake,
     stop() {
       unsubscribe();
-      useMediaStatus.setState({ refused: {} });
+      useMediaStatus.setState(NO_TRANSFERS);
       return upkeep.stop();
     },
   };

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { mediaFiles } from '../../platform/mediaFiles';
 import { newId } from '../../platform/newId.js';
+import { NO_TRANSFERS } from '../../rules/sync/standing.js';
 import { createMediaStore } from '../../storage/media.js';
 import { useLibraryStore } from '../library/library.js';
 
@@ -13,5 +14,4 @@ export function mediaStoreOf(database = useLibraryStore.getState().database) {
   return stores.get(database);
 }
 
-/** `refused` says why each file that the server would not take stays on this device, by id. */
-export const useMediaStatus = create(() => ({ refused: {} }));
+export const useMediaStatus = create(() => NO_TRANSFERS);

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { MODES } from '../../rules/study/modes.js';
-import { missingTier } from '../../rules/plans.js';
+import { missingTier, planCovers } from '../../rules/plans.js';
 import { Refusal } from '../../rules/Refusal.js';
 import { awaitsItems } from '../../rules/sync/syncRows.js';
+import { briefly } from '../account/briefly.js';
 import { catchUp } from '../account/connection.js';
+import { refreshProfile } from '../account/profile.js';
 import { currentLibrary } from '../library/library.js';
 import { currentPlan } from './plan.js';
 import { dismissError, dismissGoodNews, showError } from '../ui/toast.js';
@@ -69,10 +71,22 @@ export function offerPlan(open, error, carryOn) {
   return true;
 }
 
+/** The plan may have been bought on another device since this one last heard. */
+async function underLatestPlan(action, values) {
+  try {
+    return await action(...values);
+  } catch (error) {
+    if (error.code !== 'needsPlan') throw error;
+    await briefly(refreshProfile());
+    if (!planCovers(currentPlan(), error.details.tier)) throw error;
+    return action(...values);
+  }
+}
+
 /** Like useAction, but a plan's refusal opens the Paywall, and a purchase runs the action again. */
 export function usePlanAction(action, { onDone } = {}) {
   const navigation = useNavigation();
-  const planAction = useAction(action, {
+  const planAction = useAction((...values) => underLatestPlan(action, values), {
     onDone(...values) {
       dismissError();
       onDone?.(...values);

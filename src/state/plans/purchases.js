@@ -17,10 +17,9 @@ export function useProducts() {
 
 async function grant(purchases) {
   takeInPurchases(purchases);
-  // The plan holds on this device at once. Offline, the server hears of it on a later round.
-  await refreshProfile().catch((error) => {
-    if (currentPlan() === 'free') throw error;
-  });
+  // The plan holds on this device at once, and the server hears of it when it can. Only one that was
+  // bought elsewhere has to be waited for.
+  if (currentPlan() === 'free') await refreshProfile();
   catchUp();
 }
 

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { planCovers } from '../../rules/plans.js';
 import { takeAfterPurchase } from './access.js';
 import { useIsSignedIn } from '../account/account.js';
+import { catchUp } from '../account/connection.js';
 import { currentPlan, usePlan } from './plan.js';
 import { buy, restorePurchases } from './purchases.js';
 import { useAction } from '../ui/useAction.js';
@@ -17,6 +18,9 @@ export function usePaywall(neededTier) {
   const [outcome, setOutcome] = useState(null);
   const [isAskingToSignIn, setAskingToSignIn] = useState(false);
   const hasLeft = useRef(false);
+
+  // Another device may have bought a plan or used the trial.
+  useEffect(() => void catchUp(), []);
 
   const action = useAction(async (productId) => {
     setOutcome(null);
