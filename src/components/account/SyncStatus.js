@@ -100,3 +100,5 @@ export function SyncDetails() {
     </>
   );
 }
+
+export { SyncNotices as SignInBanner } from './SyncNotices.js';

@@ -50,6 +50,9 @@ export async function requireAccess(screen, params = {}) {
   }
   const collection = await requireCollection(library, params.collectionId);
   if (action === 'edit' && collection.source !== 'own') throw new Refusal('readOnly');
+  if (action === 'edit' && collection.isRecovered && !params.itemId) {
+    throw new Refusal('recoveredOnly');
+  }
   if (action === 'read') return requireReadable(library, collection);
   if (action !== 'manage') requirePlan({ action, collection });
 }
