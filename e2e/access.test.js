@@ -2,14 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
 import { describeApp, SCREENS } from './support/app.js';
-import {
-  enterAsGuest,
-  modeButton,
-  numberedPairs,
-  openTab,
-  press,
-  startWith,
-} from './support/learner.js';
+import { enterAsGuest, modeButton, numberedPairs, openTab, press } from './support/learner.js';
 import { tour } from './support/tour.js';
 
 async function axeFindings(page) {
@@ -78,8 +71,7 @@ describeApp('Usable by everyone', (app) => {
   });
 
   test('a screen reader gets the side in view and never the other', async (t) => {
-    const page = await app.visit(t);
-    await startWith(page, numberedPairs(1));
+    const page = await app.openCollection(t, numberedPairs(1));
     await modeButton(page, 'Flashcards').click();
     const heard = () => page.getByRole('main').ariaSnapshot();
     await press(page, 'Flip');

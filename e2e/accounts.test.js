@@ -16,7 +16,6 @@ import {
   modeButton,
   numberedPairs,
   openTab,
-  pasteItems,
   press,
   rateCard,
   see,
@@ -24,6 +23,7 @@ import {
   signUp,
   startWith,
 } from './support/learner.js';
+import { stockedAccount } from './support/stockedAccount.js';
 
 const syncStates = async (page) =>
   (await queryDevice(page, 'SELECT sync_state FROM items')).map((row) => row.sync_state);
@@ -87,9 +87,8 @@ describeApp('Accounts and sync', (app) => {
   });
 
   test('signing out keeps unsynced work, and the next sign-in sends it', async (t) => {
-    const page = await app.visit(t);
-    const account = await signUp(page);
-    await createCollection(page);
+    const page = await app.openCollection(t);
+    const { account } = page;
     await page.context().setOffline(true);
     await addItem(page, 'uno', 'one');
     await press(page, 'Back');
@@ -102,9 +101,8 @@ describeApp('Accounts and sync', (app) => {
   });
 
   test('a changed password signs another device out; it studies on, and syncs after signing in', async (t) => {
-    const [phone, tablet] = [await app.visit(t), await app.visit(t)];
-    const account = await signUp(phone);
-    await createCollection(phone);
+    const [phone, tablet] = [await app.openCollection(t), await app.visit(t)];
+    const { account } = phone;
     await signIn(tablet, { ...account, email: ` ${account.email.toUpperCase()}` });
     await openTab(tablet, 'Profile');
     await press(tablet, 'Change password');
@@ -126,9 +124,8 @@ describeApp('Accounts and sync', (app) => {
   });
 
   test('the display name and the speech rate follow the account', async (t) => {
-    const phone = await app.visit(t);
-    const account = await signUp(phone);
-    await openTab(phone, 'Profile');
+    const account = await stockedAccount(app.server);
+    const phone = await app.visit(t, { as: account, at: '/profile' });
     await field(phone, 'Display name').fill('Al');
     await press(phone, 'Save');
     await see(phone, 'Use at least 3 characters');
@@ -150,10 +147,8 @@ describeApp('Accounts and sync', (app) => {
   });
 
   test('deleting an account needs a connection, and then leaves nothing', async (t) => {
-    const page = await app.visit(t);
-    const account = await signUp(page);
-    await createCollection(page);
-    await pasteItems(page, numberedPairs(2));
+    const page = await app.openCollection(t, numberedPairs(2));
+    const { account } = page;
     await press(page, 'Back');
     await openTab(page, 'Profile');
     await press(page, 'Delete account');
@@ -214,9 +209,8 @@ describeApp('Accounts and sync', (app) => {
   });
 
   test('deleting an account that is already gone says so, and the next finds clean tabs', async (t) => {
-    const page = await app.visit(t);
-    const account = await signUp(page);
-    await openTab(page, 'Profile');
+    const account = await stockedAccount(app.server);
+    const page = await app.visit(t, { as: account, at: '/profile' });
     await see(page, 'Up to date');
     await field(page, 'Redeem referral code').fill('SECRET');
     await press(page, 'Delete account');
@@ -233,8 +227,7 @@ describeApp('Accounts and sync', (app) => {
   });
 
   test('a tab that was waiting does not undo a sign-out', async (t) => {
-    const first = await app.visit(t);
-    await signUp(first);
+    const first = await app.visit(t, { as: await stockedAccount(app.server) });
     await see(first, 'No collections yet');
     const second = await first.context().newPage();
     await second.goto('/');

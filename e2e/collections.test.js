@@ -7,7 +7,6 @@ import {
   addItem,
   button,
   chooseLanguage,
-  createCollection,
   enterAsGuest,
   eventually,
   field,
@@ -37,9 +36,7 @@ describeApp('Collections and items', (app) => {
   });
 
   test('Acceptance check 3: a wrong answer equal to the answer is not saved', async (t) => {
-    const page = await app.visit(t);
-    await enterAsGuest(page);
-    await createCollection(page);
+    const page = await app.openCollection(t);
     await press(page, 'Add item');
     await field(page, 'Prompt').fill('gatto');
     await field(page, 'Answer').fill('cat');
@@ -51,8 +48,7 @@ describeApp('Collections and items', (app) => {
   });
 
   test('Acceptance check 6: three items leave the choice modes disabled', async (t) => {
-    const page = await app.visit(t);
-    await startWith(page, numberedPairs(3));
+    const page = await app.openCollection(t, numberedPairs(3));
     for (const name of ['Multiple Choice', 'Quick Pick', 'Millionaire', 'Invaders', 'Flappy']) {
       assert.ok(await modeButton(page, name).isDisabled(), name);
       assert.match(await modeButton(page, name).textContent(), /Add at least 4 items/);
@@ -63,9 +59,7 @@ describeApp('Collections and items', (app) => {
   });
 
   test('languages carry over, a double tap saves once, and items can be found, edited and deleted', async (t) => {
-    const page = await app.visit(t);
-    await enterAsGuest(page);
-    await createCollection(page);
+    const page = await app.openCollection(t);
     await press(page, 'Add item');
     await chooseLanguage(page, 'Prompt language', 'Italian');
     await field(page, 'Prompt').fill('città');
@@ -95,9 +89,7 @@ describeApp('Collections and items', (app) => {
   });
 
   test('leaving an edit asks first, by the button and by the browser’s Back', async (t) => {
-    const page = await app.visit(t);
-    await enterAsGuest(page);
-    await createCollection(page);
+    const page = await app.openCollection(t);
     await press(page, 'Add item');
     await field(page, 'Prompt').fill('gatto');
     const address = page.url();

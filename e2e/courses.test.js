@@ -15,8 +15,8 @@ import {
   press,
   rateCard,
   see,
-  signUp,
 } from './support/learner.js';
+import { stockedAccount } from './support/stockedAccount.js';
 
 const ITALIAN = 'Italian for beginners';
 
@@ -74,8 +74,9 @@ describeApp('Courses and leaderboards', (app) => {
   });
 
   test('Acceptance check 12: a finished course session is on the weekly board', async (t) => {
-    const page = await app.visit(t);
-    const { displayName } = await signUp(page);
+    const account = await stockedAccount(app.server);
+    const { displayName } = account;
+    const page = await app.visit(t, { as: account });
     await addCourse(page, ITALIAN);
     await playTenCards(page, 8);
     await see(page, 'Your rank this week: 1');
@@ -90,8 +91,7 @@ describeApp('Courses and leaderboards', (app) => {
   });
 
   test('when the server vanishes in a session, the rank is pending until it is back', async (t) => {
-    const page = await app.visit(t);
-    await signUp(page);
+    const page = await app.visit(t, { as: await stockedAccount(app.server) });
     await addCourse(page, 'German for beginners');
     await app.server.stop();
     await playTenCards(page, 10);

@@ -5,14 +5,12 @@ import { describeApp } from './support/app.js';
 import { queryDevice } from './support/deviceDatabase.js';
 import {
   button,
-  createCollection,
   enterAsGuest,
   field,
   masteryBar,
   numberedPairs,
   press,
   see,
-  startWith,
 } from './support/learner.js';
 
 const storedItems = (page, title) =>
@@ -42,9 +40,7 @@ async function addItems(page) {
 }
 
 async function openImport(app, t, options) {
-  const page = await app.visit(t, options);
-  await enterAsGuest(page);
-  await createCollection(page);
+  const page = await app.openCollection(t, [], options);
   await press(page, 'Import');
   return page;
 }
@@ -134,12 +130,11 @@ describeApp('import, export and print', (app) => {
   });
 
   test('on A4 and Letter, each back lies behind its front and holds its text', async (t) => {
-    const page = await app.visit(t);
     const longest = [
       ['W'.repeat(300), 'a few words '.repeat(25)],
       ['=1+1', '<b>two</b>'],
     ];
-    await startWith(page, [...longest, ...numberedPairs(7)]);
+    const page = await app.openCollection(t, [...longest, ...numberedPairs(7)]);
     await press(page, 'Print');
     await see(page, '9 cards on 2 sheets');
     await press(page, 'Print cards');

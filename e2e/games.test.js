@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { describeApp, SCREENS } from './support/app.js';
 import { queryDevice } from './support/deviceDatabase.js';
 import { button, eventually, modeButton, press, promptText, see } from './support/learner.js';
-import { ANIMALS, isBelowGap, placeOf, rightOption, unlockGames } from './support/player.js';
+import { ANIMALS, isBelowGap, placeOf, rightOption } from './support/player.js';
 import { endUtterance, installSteppedSpeech, utterance } from './support/steppedSpeech.js';
 
 const FRAME_MS = 200;
@@ -87,11 +87,11 @@ const flyByKeys = (page) => fly(page, () => page.keyboard.press('Space'));
 
 describeApp('the four games', (app) => {
   async function open(t, mode, { beforeLoad, ...options } = {}) {
-    const page = await app.visit(t, {
+    const page = await app.openCollection(t, ANIMALS, {
       ...options,
+      plan: 'study',
       beforeLoad: (blank) => Promise.all([blank.clock.install(), beforeLoad?.(blank)]),
     });
-    await unlockGames(page);
     await start(page, mode);
     return page;
   }
@@ -141,13 +141,8 @@ describeApp('the four games', (app) => {
 
   test('Quick Pick waits for the voice, pauses, times out, and takes one answer a tap', async (t) => {
     const page = await open(t, 'Quick Pick', {
-      async beforeLoad(blank) {
-        await installSteppedSpeech(blank);
-        await blank.addInitScript(() => {
-          const settings = { state: { autoRead: 'prompt' }, version: 0 };
-          globalThis.localStorage.setItem('settings', JSON.stringify(settings));
-        });
-      },
+      beforeLoad: installSteppedSpeech,
+      settings: { autoRead: 'prompt' },
     });
     await pass(page, 2);
     assert.equal((await utterance(page)).text, await promptText(page));

@@ -6,8 +6,6 @@ import { describeApp } from './support/app.js';
 import { queryDevice } from './support/deviceDatabase.js';
 import {
   button,
-  createCollection,
-  enterAsGuest,
   eventually,
   field,
   masteryBar,
@@ -17,7 +15,6 @@ import {
   rateCard,
   see,
   signIn,
-  signUp,
 } from './support/learner.js';
 import { drawImage, recordVideo, slowedDown } from './support/sampleMedia.js';
 import { installSteppedSpeech, utterance } from './support/steppedSpeech.js';
@@ -87,9 +84,8 @@ async function studyBoth(page) {
 
 describeApp('media', (app) => {
   test('survives a reload, works offline, and reaches its owner’s other device alone', async (t) => {
-    const phone = await app.visit(t);
-    const account = await signUp(phone);
-    await createCollection(phone);
+    const phone = await app.openCollection(t);
+    const { account } = phone;
     await addItemWith(phone, 'sun', await drawImage(phone));
     await addItemWith(phone, 'box', await recordVideo(phone));
     await phone.reload();
@@ -116,9 +112,8 @@ describeApp('media', (app) => {
   });
 
   test('a file that arrives late moves nothing on the card, and a tap on it flips', async (t) => {
-    const phone = await app.visit(t);
-    const account = await signUp(phone);
-    await createCollection(phone);
+    const phone = await app.openCollection(t);
+    const { account } = phone;
     await addItemWith(phone, 'tall', await drawImage(phone, { width: 300, height: 1200 }));
 
     let letThrough;
@@ -147,9 +142,7 @@ describeApp('media', (app) => {
   });
 
   test('the editor refuses what is past a limit, and tidies only once it is left', async (t) => {
-    const page = await app.visit(t);
-    await enterAsGuest(page);
-    await createCollection(page);
+    const page = await app.openCollection(t);
     await beginItem(page, 'sun');
     const image = await drawImage(page);
     await choose(page, await drawImage(page, { width: 50, height: 50 }));
@@ -174,9 +167,7 @@ describeApp('media', (app) => {
   });
 
   test('video and speech stop each other, and a turned card stops its video', async (t) => {
-    const page = await app.visit(t, { beforeLoad: installSteppedSpeech });
-    await enterAsGuest(page);
-    await createCollection(page);
+    const page = await app.openCollection(t, [], { beforeLoad: installSteppedSpeech });
     await addItemWith(page, 'box', await recordVideo(page));
     await modeButton(page, 'Flashcards').click();
     await page.locator('video').evaluate((video) => (video.loop = true));

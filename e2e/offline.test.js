@@ -48,7 +48,7 @@ async function serveReleases(t) {
   return { url: server.url, release };
 }
 
-describeApp('the installed web app', (app) => {
+function defineTests(app) {
   async function visitThroughWire(t) {
     const wire = await tapWire(app.server.url);
     t.after(wire.close);
@@ -145,4 +145,7 @@ describeApp('the installed web app', (app) => {
     await page.locator('html[data-version="2"]').waitFor();
     await masteryBar(page).waitFor();
   });
-});
+}
+
+// Only the whole browser can say whether an app may be installed.
+describeApp('the installed web app', defineTests, { browser: { bare: false } });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FORCED_OUTCOME_KEY } from '../src/billing/localBilling.js';
 import { DAY } from '../src/rules/time.js';
+import { numberedItems } from '../src/storage/testing/testLibrary.js';
 import { describeApp } from './support/app.js';
 import { queryDevice } from './support/deviceDatabase.js';
 import {
@@ -15,15 +16,14 @@ import {
   modeButton,
   numberedPairs,
   openTab,
-  pasteItems,
   press,
   rateCard,
   see,
   signIn,
   signUp,
   startWith,
-  subscribe,
 } from './support/learner.js';
+import { accountWithDecks, GUEST, stockedAccount } from './support/stockedAccount.js';
 
 const paywall = (page) => modeButton(page, 'Buy Premium').waitFor();
 const highlighted = (page) =>
@@ -62,10 +62,7 @@ describeApp('Plans and referral', (app) => {
   });
 
   test('Acceptance check 7: a locked mode opens the Paywall, and starts after the purchase', async (t) => {
-    const page = await app.visit(t);
-    await signUp(page);
-    await createCollection(page);
-    await pasteItems(page, numberedPairs(4));
+    const page = await app.openCollection(t, numberedPairs(4));
     await modeButton(page, 'Invaders').click();
     assert.equal(await highlighted(page), 'tier-study');
     await see(page, '7-day free trial');
@@ -97,10 +94,8 @@ describeApp('Plans and referral', (app) => {
   });
 
   test('Acceptance check 8: a premium course shows a Study user the Paywall with Premium highlighted', async (t) => {
-    const page = await app.visit(t);
-    const account = await signUp(page);
-    await subscribe(page, 'Study');
-    await openTab(page, 'Courses');
+    const account = await stockedAccount(app.server, { plan: 'study' });
+    const page = await app.visit(t, { as: account, at: '/courses' });
     await modeButton(page, 'World capitals').click();
     assert.equal(await highlighted(page), 'tier-premium');
     assert.equal(await page.getByText('7-day free trial').filter({ visible: true }).count(), 0);
@@ -116,16 +111,13 @@ describeApp('Plans and referral', (app) => {
   });
 
   test('after a lapse, extra collections keep Flashcards and export, and a premium course locks', async (t) => {
-    const page = await app.visit(t);
-    await signUp(page);
-    await subscribe(page, 'Premium');
+    const account = await accountWithDecks(app.server, 4, numberedItems(4), { plan: 'premium' });
+    const page = await app.visit(t, { as: account });
     await addCourse(page, 'World capitals');
     const course = page.url();
     await press(page, 'Back');
     await openTab(page, 'Home');
-    await createCollections(page, ['One', 'Two', 'Three']);
-    await createCollection(page, 'Four');
-    await pasteItems(page, numberedPairs(4));
+    await modeButton(page, 'Deck 4').click();
 
     await page.clock.setFixedTime(Date.now() + 7 * DAY + 1000);
     for (const locked of [modeButton(page, 'Multiple Choice'), button(page, 'Add item')]) {
@@ -135,7 +127,7 @@ describeApp('Plans and referral', (app) => {
     }
     const download = page.waitForEvent('download');
     await press(page, 'Export');
-    assert.equal((await download).suggestedFilename(), 'Four.csv');
+    assert.equal((await download).suggestedFilename(), 'Deck 4.csv');
     await modeButton(page, 'Flashcards').click();
     await rateCard(page);
 
@@ -146,18 +138,14 @@ describeApp('Plans and referral', (app) => {
   });
 
   test('Acceptance check 10: a code is redeemed once, and own and invalid codes say so', async (t) => {
-    const friend = await app.visit(t);
-    await signUp(friend);
-    await openTab(friend, 'Profile');
+    const friend = await app.visit(t, { as: await stockedAccount(app.server), at: '/profile' });
     const code = await friend.getByTestId('referral-code').textContent();
     await redeem(friend, code);
     await see(friend, 'You cannot redeem your own code');
     await redeem(friend, 'NOSUCH00');
     await see(friend, 'That is not a valid code');
 
-    const page = await app.visit(t);
-    await enterAsGuest(page);
-    await openTab(page, 'Profile');
+    const page = await app.visit(t, { as: GUEST, at: '/profile' });
     await redeem(page, ` ${code.toLowerCase()} `);
     await press(page.getByRole('dialog'), 'Sign up');
     await completeSignUp(page);

@@ -4,7 +4,6 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { describeApp, launchApp } from './support/app.js';
 import { needsBrowser } from './support/browser.js';
 import {
-  addItem,
   button,
   chooseLanguage,
   createCollection,
@@ -19,7 +18,6 @@ import {
   promptText,
   rateCard,
   see,
-  startWith,
 } from './support/learner.js';
 import { needsSpeechEngine, startSpeechEngine } from './support/speechEngine.js';
 import {
@@ -28,6 +26,7 @@ import {
   reachWord,
   utterance,
 } from './support/steppedSpeech.js';
+import { GUEST } from './support/stockedAccount.js';
 
 const toggle = (page, name) => page.getByRole('switch', { name, exact: true }).click();
 const notice = (page) => page.getByRole('region', { name: 'Speech' });
@@ -105,13 +104,10 @@ describe('the real speech engine', { skip: needsBrowser.skip || needsSpeechEngin
 });
 
 describeApp('speech', (app) => {
-  const visit = (t) => app.visit(t, { beforeLoad: installSteppedSpeech });
+  const open = (t, rows) => app.openCollection(t, rows, { beforeLoad: installSteppedSpeech });
 
   test('with no engine the button explains, and studying goes on, By ear too', async (t) => {
-    const page = await app.visit(t);
-    await enterAsGuest(page);
-    await createCollection(page);
-    await addItem(page, 'ciao', 'hello');
+    const page = await app.openCollection(t, [['ciao', 'hello']]);
     await toggle(page, 'By ear');
     await modeButton(page, 'Flashcards').click();
     assert.equal(await promptText(page), 'ciao');
@@ -123,8 +119,7 @@ describeApp('speech', (app) => {
   });
 
   test('a missing voice is noticed once, also after a reload', async (t) => {
-    const page = await visit(t);
-    await startWithItem(page, { prompt: '猫', language: 'Japanese', answer: 'cat' });
+    const page = await open(t, [['猫', 'cat', { promptLang: 'ja' }]]);
     await modeButton(page, 'Flashcards').click();
     await press(page, 'Speak');
     await notice(page).getByText('no Japanese voice').waitFor();
@@ -135,8 +130,7 @@ describeApp('speech', (app) => {
   });
 
   test('marks each word, and stops on a second tap, a flip and leaving', async (t) => {
-    const page = await visit(t);
-    await startWithItem(page, { prompt: '[m.] il gatto', language: 'Italian', answer: 'the cat' });
+    const page = await open(t, [['[m.] il gatto', 'the cat']]);
     await modeButton(page, 'Flashcards').click();
     await press(page, 'Speak');
     await expectSaying(page, 'il gatto');
@@ -152,9 +146,8 @@ describeApp('speech', (app) => {
   });
 
   test('By ear hides the prompt, the options are read in turn, and moving on waits', async (t) => {
-    const page = await visit(t);
     const pairs = numberedPairs(4);
-    await startWith(page, pairs);
+    const page = await open(t, pairs);
     await inProfile(page, async () => {
       await page.getByRole('radio', { name: 'Prompt and answer' }).click();
       await toggle(page, 'Read the options');
@@ -179,9 +172,11 @@ describeApp('speech', (app) => {
   });
 
   test('the rate is set by keyboard, and a sample is read at it', async (t) => {
-    const page = await visit(t);
-    await enterAsGuest(page);
-    await openTab(page, 'Profile');
+    const page = await app.visit(t, {
+      as: GUEST,
+      at: '/profile',
+      beforeLoad: installSteppedSpeech,
+    });
     const slider = page.getByRole('slider', { name: 'Speech rate' });
     for (const [key, rate] of Object.entries({ ArrowRight: 1.1, End: 2, Home: 0.5 })) {
       await slider.press(key);
@@ -192,8 +187,7 @@ describeApp('speech', (app) => {
   });
 
   test('Listen plays prompt, pause and answer, and grades nothing', async (t) => {
-    const page = await visit(t);
-    await startWithItem(page, { prompt: 'ciao', language: 'Italian', answer: 'hello' });
+    const page = await open(t, [['ciao', 'hello']]);
     await modeButton(page, 'Listen').click();
     await expectSaying(page, 'ciao');
     await page.getByRole('slider', { name: 'Time to think' }).press('Home');

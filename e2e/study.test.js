@@ -59,8 +59,7 @@ describeApp('Studying', (app) => {
   });
 
   test('closing the tab after 4 of 10 answers keeps those 4 box moves', async (t) => {
-    const page = await app.visit(t);
-    await startWith(page, numberedPairs(10));
+    const page = await app.openCollection(t, numberedPairs(10));
     const address = page.url();
     await modeButton(page, 'Flashcards').click();
     for (let card = 0; card < 4; card += 1) await rateCard(page);
@@ -73,8 +72,7 @@ describeApp('Studying', (app) => {
   });
 
   test('Flashcards: keys, swipes, a double tap and Undo, with the answer never early', async (t) => {
-    const page = await app.visit(t);
-    await startWith(page, numberedPairs(4));
+    const page = await app.openCollection(t, numberedPairs(4));
     await modeButton(page, 'Flashcards').click();
     const first = await promptText(page);
     const answersInPage = () =>
@@ -110,9 +108,8 @@ describeApp('Studying', (app) => {
   });
 
   test('Multiple Choice by keyboard alone: a miss waits, and a right answer moves on', async (t) => {
-    const page = await app.visit(t);
     const pairs = numberedPairs(4);
-    await startWith(page, pairs);
+    const page = await app.openCollection(t, pairs);
     const isFocused = (locator) => locator.evaluate((node) => node === document.activeElement);
     for (let tabs = 0; !(await isFocused(modeButton(page, 'Multiple Choice'))); tabs += 1) {
       assert.ok(tabs < 20);
@@ -135,8 +132,7 @@ describeApp('Studying', (app) => {
   });
 
   test('Reverse asks the answer, and the session length is kept', async (t) => {
-    const page = await app.visit(t);
-    await startWith(page, numberedPairs(30));
+    const page = await app.openCollection(t, numberedPairs(30));
     await page.getByRole('radio', { name: '15' }).click();
     await page.getByRole('switch', { name: 'Reverse' }).press('Space');
     await page.reload();
@@ -146,10 +142,9 @@ describeApp('Studying', (app) => {
   });
 
   test('300 characters of right-to-left text leave the controls on every screen size', async (t) => {
-    const page = await app.visit(t);
     const long = (number) => `${number} ${'שלום עולם '.repeat(30)}`.slice(0, 299);
-    await startWith(
-      page,
+    const page = await app.openCollection(
+      t,
       [1, 2, 3, 4].map((number) => [long(number), long(number + 4)]),
     );
     await modeButton(page, 'Flashcards').click();
@@ -169,8 +164,10 @@ describeApp('Studying', (app) => {
   });
 
   test('the second half of a double tap never lands on the screen that the first opened', async (t) => {
-    const page = await app.visit(t, { viewport: SCREENS.narrow, hasTouch: true });
-    await startWith(page, numberedPairs(4));
+    const page = await app.openCollection(t, numberedPairs(4), {
+      viewport: SCREENS.narrow,
+      hasTouch: true,
+    });
     await modeButton(page, 'Multiple Choice').click();
     const option = await page.getByTestId('option').nth(1).boundingBox();
     const spot = [option.x + 20, option.y + option.height / 2];
@@ -194,12 +191,11 @@ describeApp('Studying', (app) => {
   });
 
   test('with long options on a small phone, Continue is in view and each question starts at its prompt', async (t) => {
-    const page = await app.visit(t, { viewport: SCREENS.narrow });
     const pairs = numberedPairs(4).map(([prompt, answer]) => [
       prompt,
       `${answer} `.repeat(20).trim(),
     ]);
-    await startWith(page, pairs);
+    const page = await app.openCollection(t, pairs, { viewport: SCREENS.narrow });
     await page.getByRole('switch', { name: 'Due' }).click();
     await page.setViewportSize(SCREENS.landscape);
     await page.getByRole('switch', { name: 'Due', checked: true }).click();

@@ -15,16 +15,20 @@ const USUAL_PLACES = [
 ];
 const MISSING = 'No browser found. Install Chromium or Chrome, or set CHROME_PATH to its program.';
 
-const onPath = (process.env.PATH ?? '')
-  .split(path.delimiter)
-  .flatMap((folder) => PROGRAMS.map((program) => path.join(folder, program)));
-const executablePath = process.env.CHROME_PATH ?? [...onPath, ...USUAL_PLACES].find(existsSync);
+const chosen = process.env.CHROME_PATH;
+const folders = (process.env.PATH ?? '').split(path.delimiter);
+const onPath = (...programs) =>
+  folders.flatMap((folder) => programs.map((name) => path.join(folder, name)));
+const wholeBrowser = chosen ?? [...onPath(...PROGRAMS), ...USUAL_PLACES].find(existsSync);
+// The same engine with no window around it, which opens a page for a third of the work.
+const bareBrowser = chosen ?? onPath('chromium-headless-shell').find(existsSync);
 
 /** Options for `describe`: skips where there is no browser, except in CI, where the suite fails. */
-export const needsBrowser = { skip: !executablePath && !process.env.CI && MISSING };
+export const needsBrowser = { skip: !wholeBrowser && !process.env.CI && MISSING };
 
-export function launchOptions({ args = [], ...options } = {}) {
-  if (!executablePath) throw new Error(MISSING);
+export function launchOptions({ args = [], bare = false, ...options } = {}) {
+  if (!wholeBrowser) throw new Error(MISSING);
+  const executablePath = (bare && bareBrowser) || wholeBrowser;
   return { executablePath, args: ['--disable-gpu', '--disable-quic', ...args], ...options };
 }
 
