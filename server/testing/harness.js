@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe } from 'node:test';
 import { startServer } from '../start.js';
-import { postgresMissing, startPostgres } from './postgres.js';
+import { postgresForTests, postgresMissing } from './postgres.js';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -88,7 +88,7 @@ export function onEachEngine(title, define) {
 
   describe(`${title}, on PostgreSQL`, { skip: !process.env.CI && postgresMissing }, () => {
     let postgres;
-    before(async () => void (postgres = await startPostgres()));
+    before(async () => void (postgres = await postgresForTests()));
     after(() => postgres?.stop());
     define(engine('postgres', () => postgres.createDatabase()));
   });

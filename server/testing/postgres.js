@@ -1,4 +1,5 @@
 import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
@@ -43,6 +44,16 @@ function whenReady(child) {
   });
 }
 
+/** Gives the address of a new, empty database on the server at `serverUrl`. */
+async function createDatabase(serverUrl) {
+  const name = `study_${randomUUID().replaceAll('-', '')}`;
+  const admin = new pg.Client(`${serverUrl}/postgres`);
+  await admin.connect();
+  await admin.query(`CREATE DATABASE ${name}`);
+  await admin.end();
+  return `${serverUrl}/${name}`;
+}
+
 /** A throwaway PostgreSQL on loopback. `durable` keeps fsync on, as a benchmark needs. */
 export async function startPostgres({ durable = false } = {}) {
   if (postgresMissing) throw new Error(postgresMissing);
@@ -74,18 +85,10 @@ export async function startPostgres({ durable = false } = {}) {
   process.once('exit', quit);
   await whenReady(child);
 
-  const urlOf = (database) => `postgres://test@127.0.0.1:${port}/${database}`;
-  let count = 0;
+  const url = `postgres://test@127.0.0.1:${port}`;
   return {
-    /** Gives the address of a new, empty database. */
-    async createDatabase() {
-      const name = `study_${++count}`;
-      const admin = new pg.Client(urlOf('postgres'));
-      await admin.connect();
-      await admin.query(`CREATE DATABASE ${name}`);
-      await admin.end();
-      return urlOf(name);
-    },
+    url,
+    createDatabase: () => createDatabase(url),
     async stop() {
       process.off('exit', quit);
       quit();
@@ -93,4 +96,10 @@ export async function startPostgres({ durable = false } = {}) {
       await rm(folder, { recursive: true, force: true });
     },
   };
+}
+
+/** The PostgreSQL that `npm test` starts for all files, or a new one for a file that runs alone. */
+export function postgresForTests() {
+  const url = process.env.FLASHCARD_TEST_POSTGRES;
+  return url ? { createDatabase: () => createDatabase(url), stop() {} } : startPostgres();
 }
