@@ -1,10 +1,11 @@
 import { existsSync, statSync } from 'node:fs';
 import { copyFile, cp, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import Sqlite from './database/Sqlite.js';
 import { DAY } from '../src/rules/time.js';
+import { carryOverAccounts } from './accounts/carryOver.js';
 import { startNewEpoch } from './database/epoch.js';
 import { openDatabase } from './database/openDatabase.js';
+import Sqlite from './database/Sqlite.js';
 import { databaseFile, mediaFolder, prepareDataFolder } from './dataFolder.js';
 import { OperatorError } from './OperatorError.js';
 
@@ -109,43 +110,58 @@ const listsMedia = (file) =>
   withSqlite(file, {}, (database) => database.prepare('SELECT 1 FROM media_files').get());
 
 /** SQLite leaves its write-ahead mode only when nobody else has the database open. */
-function isInUse(file) {
+function refuseIfInUse(dataDir) {
   try {
-    withSqlite(file, { timeout: 0 }, (database) => database.pragma('journal_mode = DELETE'));
-    return false;
+    const leaveLog = (database) => database.pragma('journal_mode = DELETE');
+    withSqlite(databaseFile(dataDir), { timeout: 0 }, leaveLog);
   } catch (error) {
     // Any other error means a missing or damaged database, which is what a restore is for.
-    return error.code === 'SQLITE_BUSY';
+    if (error.code !== 'SQLITE_BUSY') return;
+    throw new OperatorError(`Stop the server that is using ${dataDir} first.`);
   }
 }
 
-/** Restores a backup, or the newest in a folder of them, under a new epoch. Gives its path. */
+async function stageBackup(backup, staging) {
+  await copyFile(databaseFile(backup), databaseFile(staging));
+  if (!isSound(databaseFile(staging))) throw new OperatorError(`The backup ${backup} is damaged.`);
+  if (listsMedia(databaseFile(staging)) && !existsSync(mediaFolder(backup))) {
+    throw new OperatorError(
+      `The folder ${mediaFolder(backup)} is missing. Put it back, or make an empty one to restore without the media.`,
+    );
+  }
+  await mkdir(mediaFolder(staging));
+  await copyMedia(backup, staging);
+}
+
+/**
+ * Restores a backup, or the newest in a folder of them, under a new epoch. Gives its `path`, and in
+ * `unreadable` the reason if the replaced database's deletions and passwords could not be kept.
+ */
 export async function restoreBackup(path, dataDir, { replace = false } = {}) {
   const backup = await findBackup(path);
   const target = databaseFile(dataDir);
-  if (existsSync(target) && !replace) {
+  const replaces = existsSync(target);
+  if (replaces && !replace) {
     throw new OperatorError(`${dataDir} already has a database. Add --replace to overwrite it.`);
   }
   await prepareDataFolder(dataDir);
+  refuseIfInUse(dataDir);
 
+  let unreadable;
   await inStagingFolder(dataDir, async (staging) => {
-    await copyFile(databaseFile(backup), databaseFile(staging));
-    if (!isSound(databaseFile(staging)))
-      throw new OperatorError(`The backup ${backup} is damaged.`);
+    await stageBackup(backup, staging);
     const db = await openDatabase({ dataDir: staging });
-    await startNewEpoch(db).finally(() => db.destroy());
-    if (listsMedia(databaseFile(staging)) && !existsSync(mediaFolder(backup))) {
-      throw new OperatorError(
-        `The folder ${mediaFolder(backup)} is missing. Put it back, or make an empty one to restore without the media.`,
-      );
+    try {
+      await startNewEpoch(db);
+      if (replaces) unreadable = await carryOverAccounts({ dataDir }, db, staging);
+    } finally {
+      await db.destroy();
     }
-    await mkdir(mediaFolder(staging));
-    await copyMedia(backup, staging);
 
-    if (isInUse(target)) throw new OperatorError(`Stop the server that is using ${dataDir} first.`);
+    refuseIfInUse(dataDir);
     for (const old of [`${target}-wal`, `${target}-shm`, mediaFolder(dataDir)]) await remove(old);
     await rename(mediaFolder(staging), mediaFolder(dataDir));
     await rename(databaseFile(staging), target);
   });
-  return backup;
+  return { path: backup, unreadable };
 }

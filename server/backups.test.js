@@ -3,9 +3,18 @@ import { mkdirSync, readdirSync, rmSync, truncateSync, utimesSync, writeFileSync
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
 import { DAY } from '../src/rules/time.js';
+import { resetPassword } from './accounts/accounts.js';
 import { createBackup, restoreBackup } from './backups.js';
 import { databaseFile, mediaFolder, userMediaFolder } from './dataFolder.js';
-import { fillAccount, PICTURE, PICTURE_ID, push, syncBody } from './testing/fixtures.js';
+import { signIn } from './testing/attempts.js';
+import {
+  fillAccount,
+  PICTURE,
+  PICTURE_ID,
+  push,
+  rowsMentioning,
+  syncBody,
+} from './testing/fixtures.js';
 import { PASSWORD, startTestServer, temporaryFolder } from './testing/harness.js';
 
 async function backedUpServer(t) {
@@ -27,12 +36,10 @@ test('a restore brings back the rows and files of a running server, under a new 
 
   await restoreBackup(folder, server.dataDir, { replace: true });
   const { request } = await startTestServer(t, server.storage);
-  const signIn = ({ email }) =>
-    request('POST', '/api/auth/sign-in', { body: { email, password: PASSWORD } });
   assert.equal((await request('GET', '/api/account', { token: user.token })).status, 401);
-  assert.equal((await signIn(latecomer)).body.code, 'wrongCredentials');
+  assert.equal((await signIn({ request }, latecomer.email)).body.code, 'wrongCredentials');
 
-  const { token, account } = (await signIn(user)).body;
+  const { token, account } = (await signIn({ request }, user.email)).body;
   const after = (await request('POST', '/api/sync', { token, body: syncBody() })).body;
   assert.equal(account.plan, 'study');
   assert.notEqual(after.position.epoch, before.position.epoch);
@@ -42,6 +49,36 @@ test('a restore brings back the rows and files of a running server, under a new 
     (await request('GET', `/api/media/files/${PICTURE_ID}`, { token })).body,
     String(PICTURE),
   );
+});
+
+test('deleted accounts stay deleted and passwords stay changed, whatever is restored', async (t) => {
+  const { server, user, path: older } = await backedUpServer(t);
+  const [leaver, latecomer] = [await server.signUp(), await server.signUp()];
+  await fillAccount(server, leaver);
+  const { path: newer } = await createBackup(server.dataDir, temporaryFolder());
+  const newPassword = 'a new password';
+  await user.call('PUT', '/api/account/password', { currentPassword: PASSWORD, newPassword });
+  await leaver.call('DELETE', '/api/account');
+  await server.close();
+
+  for (const path of [older, newer]) await restoreBackup(path, server.dataDir, { replace: true });
+  const restored = await startTestServer(t, server.storage);
+  assert.equal((await signIn(restored, user.email)).status, 403);
+  assert.equal((await signIn(restored, user.email, newPassword)).status, 200);
+  assert.equal((await signIn(restored, latecomer.email)).status, 200);
+  assert.deepEqual(await rowsMentioning(restored.db, leaver.id), []);
+  assert.deepEqual(readdirSync(mediaFolder(server.dataDir)), [user.id]);
+});
+
+test('a restore over an older copy keeps the later password, which is in the backup', async (t) => {
+  const { server, user, path } = await backedUpServer(t);
+  const dataDir = temporaryFolder();
+  await restoreBackup(path, dataDir);
+  await resetPassword(server.db, user.email, 'a new password');
+  const later = await createBackup(server.dataDir, temporaryFolder());
+  await restoreBackup(later.path, dataDir, { replace: true });
+  const copy = await startTestServer(t, { dataDir });
+  assert.equal((await signIn(copy, user.email, 'a new password')).status, 200);
 });
 
 test('a restore changes nothing unasked, under a running server, or from a damaged backup', async (t) => {
@@ -69,7 +106,8 @@ test('a restore replaces a damaged database', async (t) => {
   const { path, user } = await backedUpServer(t);
   const dataDir = temporaryFolder();
   writeFileSync(databaseFile(dataDir), 'noise '.repeat(1000));
-  await restoreBackup(path, dataDir, { replace: true });
+  const { unreadable } = await restoreBackup(path, dataDir, { replace: true });
+  assert.match(unreadable, /not a database/);
   const { db } = await startTestServer(t, { dataDir });
   assert.deepEqual(await db.selectFrom('users').select('id').execute(), [{ id: user.id }]);
 });

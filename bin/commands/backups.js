@@ -22,15 +22,30 @@ async function backup(folder, options) {
 async function restore(path, options) {
   const dataDir = embeddedDataDir(options, 'use pg_restore, then `flashcard-study new-epoch`.');
   const { restoreBackup } = await import('../../server/backups.js');
-  console.log(`Restored ${await restoreBackup(path, dataDir, options)}\n${AFTER_RESTORE}`);
+  const { path: restored, unreadable } = await restoreBackup(path, dataDir, options);
+  console.log(`Restored ${restored}\n${AFTER_RESTORE}`);
+  if (unreadable) {
+    console.error(
+      `The replaced database could not be read (${unreadable}). Accounts that were deleted and passwords that were changed since the backup may be back.`,
+    );
+  }
 }
 
-async function newEpoch(options) {
+async function newEpoch({ replaces, ...options }) {
+  const { carryOverAccounts } = await import('../../server/accounts/carryOver.js');
   const { startNewEpoch } = await import('../../server/database/epoch.js');
+  const { dataDir } = readSettings(options);
   await withDatabase(options, async (db, name) => {
+    const failure = replaces && (await carryOverAccounts({ databaseUrl: replaces }, db, dataDir));
+    if (failure) throw new OperatorError(`Cannot read the replaced database: ${failure}.`);
     await startNewEpoch(db);
     console.log(`Started a new epoch in ${name}.\n${AFTER_RESTORE}`);
   });
+}
+
+function parseDatabaseUrl(text) {
+  if (/^postgres(ql)?:\/\//.test(text)) return text;
+  throw new OperatorError('--replaces takes a postgres:// address.');
 }
 
 export function addBackups(program) {
@@ -51,6 +66,11 @@ export function addBackups(program) {
     .command('new-epoch')
     .description(
       'after restoring PostgreSQL: sign out every device and have it send its data again',
+    )
+    .option(
+      '--replaces <url>',
+      'the database that was in use: its deletions of accounts and its passwords are kept',
+      parseDatabaseUrl,
     )
     .addOption(dataOption())
     .action(newEpoch);

@@ -12,9 +12,10 @@ const wantedStamp = () =>
     .update(process.versions.modules)
     .digest('hex');
 
-/** Records a finished install, unless it left out the development packages. */
+/** Records a finished install, unless it left out the development packages or SQLite. */
 export function markInstalled() {
-  if (existsSync(path.join(ROOT, 'node_modules/expo'))) writeFileSync(STAMP, wantedStamp());
+  const has = (name) => existsSync(path.join(ROOT, 'node_modules', name));
+  if (has('expo') && has(SQLITE_PACKAGE)) writeFileSync(STAMP, wantedStamp());
 }
 
 /** Installs the locked packages, unless they are there for this lock file and this Node. */

@@ -1,8 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
 import { hash, verify } from '@node-rs/argon2';
 import { Refusal } from '../../src/rules/Refusal.js';
-import { userMediaFolder } from '../dataFolder.js';
 import { clearAttempts } from './throttle.js';
 import { issueToken, revokeOtherTokens } from './tokens.js';
 import { withUser } from './withUser.js';
@@ -13,7 +11,7 @@ const CODE_SYMBOLS = '23456789BCDFGHJKMNPQRSTVWXZ';
 const newReferralCode = () =>
   Array.from({ length: 8 }, () => CODE_SYMBOLS[randomInt(CODE_SYMBOLS.length)]).join('');
 
-const findUser = (db, column, value) =>
+export const findUser = (db, column, value) =>
   db.selectFrom('users').selectAll().where(column, '=', value).executeTakeFirst();
 
 export async function requireUser(db, userId) {
@@ -51,30 +49,30 @@ async function withPassword(db, user, password, refusalCode, work) {
   });
 }
 
-export async function signIn(db, { email, password }, now) {
-  const user = await findUser(db, 'email', email);
-  const issue = (trx) => issueToken(trx, user.id, now);
-  return { user, token: await withPassword(db, user, password, 'wrongCredentials', issue) };
-}
+/** Gives a new token. `user` is undefined for an unknown email. */
+export const signIn = (db, user, password, now) =>
+  withPassword(db, user, password, 'wrongCredentials', (trx) => issueToken(trx, user.id, now));
 
-async function storePassword(trx, userId, passwordHash, keptToken) {
-  await trx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+async function storePassword(trx, userId, { keptToken, ...password }) {
+  await trx.updateTable('users').set(password).where('id', '=', userId).execute();
   await revokeOtherTokens(trx, userId, keptToken);
 }
 
-export async function changePassword(db, user, { currentPassword, newPassword }, keptToken) {
+export async function changePassword(db, user, { currentPassword, newPassword, keptToken }, now) {
   const passwordHash = await hash(newPassword);
   await withPassword(db, user, currentPassword, 'wrongPassword', (trx) =>
-    storePassword(trx, user.id, passwordHash, keptToken),
+    storePassword(trx, user.id, { passwordHash, passwordChangedAt: now, keptToken }),
   );
 }
 
 /** The operator's reset: signs out every device, and lifts a lock-out. False for no such user. */
-export async function resetPassword(db, email, password) {
+export async function resetPassword(db, email, password, now = Date.now()) {
   const user = await findUser(db, 'email', email);
   if (!user) return false;
   const passwordHash = await hash(password);
-  await withUser(db, user.id, (trx) => storePassword(trx, user.id, passwordHash));
+  await withUser(db, user.id, (trx) =>
+    storePassword(trx, user.id, { passwordHash, passwordChangedAt: now }),
+  );
   await clearAttempts(db, 'password', email);
   return true;
 }
@@ -82,16 +80,4 @@ export async function resetPassword(db, email, password) {
 export async function updateAccount(db, userId, changes) {
   if (Object.keys(changes).length === 0) return;
   await db.updateTable('users').set(changes).where('id', '=', userId).execute();
-}
-
-/**
- * Every table of an account's data cascades from `users`. Files go first, so that a failure leaves
- * an account that can try again, and once more after, for an upload that was still running.
- */
-export async function deleteAccount(db, dataDir, userId) {
-  const removeFiles = () =>
-    rm(userMediaFolder(dataDir, userId), { recursive: true, force: true, maxRetries: 3 });
-  await removeFiles();
-  await db.deleteFrom('users').where('id', '=', userId).execute();
-  await removeFiles();
 }

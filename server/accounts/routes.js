@@ -1,22 +1,39 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { accountChanges, passwordForm, signInForm, signUpForm } from '../../src/rules/account.js';
+import { backgroundTask } from '../backgroundTask.js';
 import { noContent } from '../http/schemas.js';
 import * as accounts from './accounts.js';
 import { accountView, viewAccount } from './accountView.js';
+import { closeAccount, eraseClosedAccounts } from './deletion.js';
+import { isDeviceProof, issueDeviceProof } from './deviceProofs.js';
 import { countAttempt } from './throttle.js';
 import { revokeToken } from './tokens.js';
 
-const signedIn = z.object({ token: z.string(), account: accountView });
+// Most accounts are erased by then. Nobody has to wait for a larger one.
+const ERASING_AWAITED_MS = 1000;
+
+const deviceProof = z
+  .string()
+  .max(100)
+  .describe("Sent with this device's next sign-in, so that others' guesses do not lock it out");
+const signInRequest = signInForm.extend({ deviceProof: deviceProof.optional().catch(undefined) });
+const signedIn = z.object({ token: z.string(), deviceProof, account: accountView });
 
 export async function accountRoutes(app) {
   const { db, now, settings } = app;
   const open = { auth: 'none' };
   const welcome = async ({ user, token }) => ({
     token,
+    deviceProof: await issueDeviceProof(db, user.id),
     account: await viewAccount(db, user, now()),
   });
   const ownAccount = async ({ userId }) =>
     viewAccount(db, await accounts.requireUser(db, userId), now());
+  const erase = backgroundTask(app, 'erasing accounts', (signal) =>
+    eraseClosedAccounts(db, settings.dataDir, signal),
+  );
+  app.addHook('onListen', async () => void erase());
 
   app.post('/auth/sign-up', {
     config: open,
@@ -30,12 +47,15 @@ export async function accountRoutes(app) {
 
   app.post('/auth/sign-in', {
     config: open,
-    schema: { summary: 'Get a token', body: signInForm, response: { 200: signedIn } },
+    schema: { summary: 'Get a token', body: signInRequest, response: { 200: signedIn } },
     async handler(request) {
-      const forgive = await countAttempt(request, 'password', request.body.email);
-      const result = await accounts.signIn(db, request.body, now());
+      const { email, password, deviceProof: proof } = request.body;
+      const user = await accounts.findUser(db, 'email', email);
+      const device = (await isDeviceProof(db, user?.id, proof)) ? proof : undefined;
+      const forgive = await countAttempt(request, 'password', { account: email, device });
+      const token = await accounts.signIn(db, user, password, now());
       await forgive();
-      return welcome(result);
+      return welcome({ user, token });
     },
   });
 
@@ -71,9 +91,13 @@ export async function accountRoutes(app) {
       response: noContent,
     },
     async handler(request, reply) {
-      const user = await accounts.requireUser(db, request.userId);
-      const forgive = await countAttempt(request, 'password', user.email);
-      await accounts.changePassword(db, user, request.body, request.token);
+      const { userId, token, body } = request;
+      const user = await accounts.requireUser(db, userId);
+      const forgive = await countAttempt(request, 'password', {
+        account: user.email,
+        device: token,
+      });
+      await accounts.changePassword(db, user, { ...body, keptToken: token }, now());
       await forgive();
       return reply.code(204).send();
     },
@@ -82,7 +106,8 @@ export async function accountRoutes(app) {
   app.delete('/account', {
     schema: { summary: 'Delete the account and all its data', response: noContent },
     async handler({ userId }, reply) {
-      await accounts.deleteAccount(db, settings.dataDir, userId);
+      await closeAccount(db, userId);
+      await Promise.race([erase(), sleep(ERASING_AWAITED_MS, null, { ref: false })]);
       return reply.code(204).send();
     },
   });

@@ -1,7 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
+import { hashOf } from '../hashOf.js';
 
 // A token is 256 random bits, so a fast hash is enough to make a stolen table useless.
-const hashOf = (token) => createHash('sha256').update(token).digest('base64url');
 
 export const MOST_TOKENS = 100;
 

@@ -17,7 +17,12 @@ const PRAGMAS = [
 /** A connection that prepares each statement once. `execute` gives a result as Kysely expects it. */
 export function connectToSqlite(file) {
   const database = new Sqlite(file);
-  for (const pragma of PRAGMAS) database.pragma(pragma);
+  try {
+    for (const pragma of PRAGMAS) database.pragma(pragma);
+  } catch (error) {
+    database.close();
+    throw error;
+  }
   const statements = new Map();
 
   function prepare(text) {

@@ -2,10 +2,11 @@ import fastifyStatic from '@fastify/static';
 import { z } from 'zod';
 import { MEDIA_LOOKUP_IDS } from '../../src/rules/media.js';
 import { Refusal } from '../../src/rules/Refusal.js';
+import { backgroundTask } from '../backgroundTask.js';
 import { noContent } from '../http/schemas.js';
 import { accountFiles } from './files.js';
 import { receiveUpload, refuseOversize } from './receiveUpload.js';
-import { scheduleSweeps } from './sweepMedia.js';
+import { sweepMedia } from './sweepMedia.js';
 
 const DEFAULT_QUOTA_BYTES = 2 * 1024 ** 3;
 // Unfinished uploads are outside the quota, so their number is what bounds them.
@@ -61,7 +62,9 @@ export async function mediaRoutes(app) {
   const { dataDir, mediaQuotaBytes = DEFAULT_QUOTA_BYTES } = app.settings;
   const settings = { dataDir, mediaQuotaBytes };
   const filesOf = ({ userId }) => accountFiles(app.db, settings, userId);
-  scheduleSweeps(app, settings);
+  backgroundTask(app, 'media sweep', (signal) =>
+    sweepMedia(app.db, settings, { now: app.now(), signal }),
+  );
   await app.register(fastifyStatic, { serve: false, cacheControl: false, contentType: false });
   await app.register(uploadRoute, { filesOf });
 

@@ -24,20 +24,3 @@ export async function sweepMedia(db, settings, { now, signal }) {
     if (user) await accountFiles(db, settings, id).reconcile();
   }
 }
-
-/** Sweeps every hour while the app runs. Several processes may do so at once. */
-export function scheduleSweeps(app, settings) {
-  const closing = new AbortController();
-  let running = null;
-  const timer = setInterval(() => {
-    running ??= sweepMedia(app.db, settings, { now: app.now(), signal: closing.signal })
-      .catch((error) => app.log.error({ err: error }, 'media sweep failed'))
-      .finally(() => (running = null));
-  }, HOUR).unref();
-
-  app.addHook('onClose', async () => {
-    clearInterval(timer);
-    closing.abort();
-    await running;
-  });
-}

@@ -28,7 +28,7 @@ export async function planRoutes(app) {
       response: { 200: accountView },
     },
     async handler(request) {
-      const forgive = await countAttempt(request, 'referral', request.userId);
+      const forgive = await countAttempt(request, 'referral', { account: request.userId });
       const user = await redeemReferral(db, request.userId, request.body.code, now());
       await forgive();
       return viewAccount(db, user, now());

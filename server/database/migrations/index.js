@@ -3,6 +3,7 @@ import * as sync from './002-sync.js';
 import * as media from './003-media.js';
 import * as coursesByCollectionId from './004-courses-by-collection-id.js';
 import * as answers from './005-answers.js';
+import * as accounts from './006-accounts.js';
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations = {
@@ -11,4 +12,5 @@ export const migrations = {
   '003-media': media,
   '004-courses-by-collection-id': coursesByCollectionId,
   '005-answers': answers,
+  '006-accounts': accounts,
 };

@@ -23,7 +23,7 @@ export function fakeAccounts({ users, tokens, now }) {
   function welcome(user) {
     const token = `token-${++serial}`;
     tokens.set(token, user);
-    return { token, account: view(user) };
+    return { token, deviceProof: `proof-${serial}`, account: view(user) };
   }
 
   function revokeTokens(user, kept) {

@@ -14,6 +14,7 @@ import { NOBODY, useAccount } from './account.js';
 import { apiWith, currentApi } from './api.js';
 import { erasePurchasesOf } from '../plans/billing.js';
 import { disconnect, reconnect } from './connection.js';
+import { eraseDeviceProof } from './deviceProof.js';
 import { useLibraryStore } from '../library/library.js';
 import { eraseMediaOf } from '../media/media.js';
 import { accountState } from './profile.js';
@@ -125,6 +126,7 @@ export async function eraseAccountFromDevice() {
   await eraseMediaOf(database(), user.id);
   await eraseOwner(database(), user.id);
   await erasePurchasesOf(user);
+  await eraseDeviceProof(user);
   await returnToWelcome();
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { GUEST } from '../../storage/library.js';
-import { apiWith } from './api.js';
+import { requestSession } from './deviceProof.js';
 import { currentLibrary } from '../library/library.js';
 import { enterAccount, findAdoptable } from './owner.js';
 import { showError } from '../ui/toast.js';
@@ -32,7 +32,7 @@ export function useSignIn({ isNew }) {
   useEffect(() => () => void leave(), [leave]);
 
   const submission = useAction(async (credentials) => {
-    const session = await apiWith(null)[isNew ? 'signUp' : 'signIn'](credentials);
+    const session = await requestSession(credentials, { isNew });
     const ownerId = await findAdoptable(session);
     if (!ownerId || !navigation.isFocused()) return finish(session, null);
     unanswered.current = session;
