@@ -5,6 +5,6 @@ import { SYNC_PROTOCOL } from './tables.js';
 export function requireSameProtocol({ app, server }) {
   if (app === server) return;
   // Release 1.1 names no version.
-  const isAppBehind = !(app > (server ?? 1));
+  const isAppBehind = !(Number.isInteger(app) && app > (server ?? 1));
   throw new Refusal(isAppBehind ? 'appBehind' : 'serverBehind', { protocol: SYNC_PROTOCOL });
 }
