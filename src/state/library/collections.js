@@ -16,7 +16,8 @@ export const useCollections = () =>
 
 /** Whether some of the account's rows have yet to reach this device; undefined until it is known. */
 export const useIsLibraryPartial = () =>
-  useLibraryQuery(['isPartial'], (library) => library.sync.isPartial()).data;
+  useLibraryQuery(['isPartial'], (library) => library.sync.isPartial(), { follows: 'progress' })
+    .data;
 
 /** The collection with its `figures`; null when it does not exist. */
 export const useCollection = (id) =>
