@@ -5,14 +5,21 @@ import { Icon } from '../../components/Icon.js';
 import { SpokenText } from '../../components/study/SpokenText.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useSpeech } from '../../state/speech/speech.js';
+import { useWindowShape } from '../../state/ui/useWindowShape.js';
 import { styles as optionStyles } from '../../styles/components/study/OptionList.styles.js';
 import { styles } from '../../styles/modes/Arcade.styles.js';
 import { verdictOn } from './verdictOn.js';
 
 const LONGEST_IN_TWO_COLUMNS = 24;
+const LONGEST_ON_ONE_LINE = 32;
 const MARKS = { right: 'check-bold', wrong: 'close-thick' };
 
-function Entry({ option, index, outcome, isHalf, onPress }) {
+const longestIn = ({ options }) => Math.max(...options.map(({ text }) => text.length));
+
+export const needsFourRows = (question) => longestIn(question) > LONGEST_IN_TWO_COLUMNS;
+
+function Entry({ option, index, outcome, isHalf, isLong, onPress }) {
+  const { isLow } = useWindowShape();
   const { t } = useTranslation();
   const speechKey = `option-${index}`;
   const isSpoken = useSpeech((speech) => speech.speakingKey === speechKey);
@@ -44,11 +51,11 @@ function Entry({ option, index, outcome, isHalf, onPress }) {
         </View>
         <SpokenText
           testID="option"
-          variant={option.text.length > 60 ? 'caption' : 'strong'}
+          variant={isLong ? 'caption' : 'strong'}
           tone="text"
           side={option}
           speechKey={speechKey}
-          style={styles.entryText}
+          style={[styles.entryText, isLong && styles.longText, isLong && isLow && styles.smallText]}
         />
       </View>
     </Row>
@@ -57,7 +64,6 @@ function Entry({ option, index, outcome, isHalf, onPress }) {
 
 /** The text of each lettered target. With `onPick`, its rows are buttons. */
 export function AnswerKey({ state: { question, outcome }, onPick }) {
-  const isHalf = question.options.every(({ text }) => text.length <= LONGEST_IN_TWO_COLUMNS);
   return (
     <View style={styles.key}>
       {question.options.map((option, index) => (
@@ -66,7 +72,8 @@ export function AnswerKey({ state: { question, outcome }, onPick }) {
           option={option}
           index={index}
           outcome={outcome}
-          isHalf={isHalf}
+          isHalf={!needsFourRows(question)}
+          isLong={longestIn(question) > LONGEST_ON_ONE_LINE}
           onPress={onPick && (() => onPick(index))}
         />
       ))}

@@ -10,7 +10,7 @@ import { useWindowShape } from '../../state/ui/useWindowShape.js';
 import { layout } from '../../styles/layout.js';
 import { styles } from '../../styles/modes/Arcade.styles.js';
 import { MissNote } from '../MissNote.js';
-import { AnswerKey } from './AnswerKey.js';
+import { AnswerKey, needsFourRows } from './AnswerKey.js';
 import { ArcadeFooter } from './ArcadeFooter.js';
 
 const CARD_HEIGHTS = [
@@ -19,15 +19,14 @@ const CARD_HEIGHTS = [
   [Infinity, 164],
 ];
 const LONGEST_BRIEF_OPTION = 120;
-const LARGEST_TEXT_SHARE = 0.19;
 const MEDIA_SHARE = 0.12;
-const SMALLEST_FIELD_SHARE = 0.28;
+// Of the screen's height: the most that a prompt's text is given, and the least that the field keeps.
+const USUAL_SHARES = { text: 0.19, field: 0.28 };
+const SHARES_BESIDE_LONG_OPTIONS = { text: 0.15, field: 0.22 };
 
-function cardHeightFor({ text, media }, screenHeight) {
+function cardHeightFor({ text, media }, screenHeight, textShare) {
   const [, height] = CARD_HEIGHTS.find(([length]) => text.length <= length);
-  return (
-    Math.min(height, LARGEST_TEXT_SHARE * screenHeight) + (media ? MEDIA_SHARE * screenHeight : 0)
-  );
+  return Math.min(height, textShare * screenHeight) + (media ? MEDIA_SHARE * screenHeight : 0);
 }
 
 function Field({ state, arcade, Scene, style, children }) {
@@ -72,14 +71,19 @@ function Field({ state, arcade, Scene, style, children }) {
 }
 
 /**
- * The reading above the field, or beside it on a screen that is wider than high. Long text scrolls
- * and the field never does. `Scene` draws the round; the children lie over it and take touches.
+ * The reading above the field, or beside it on a screen that is wider than high. The options get
+ * their room first; what is left over scrolls, and the field never does. `Scene` draws the round;
+ * the children lie over it and take touches.
  */
 export function ArcadeLayout({ session, state, narrator, arcade, Scene, onPick, children }) {
-  const { width, height } = useWindowShape();
+  const { width, height, isShort } = useWindowShape();
   const isBeside = width > height;
   const { prompt, options } = state.question;
   const isBrief = options.every(({ text }) => text.length <= LONGEST_BRIEF_OPTION);
+  const isLong = needsFourRows(state.question);
+  const shares = isLong ? SHARES_BESIDE_LONG_OPTIONS : USUAL_SHARES;
+  const details = <CardDetails state={state} narrator={narrator} />;
+  const hasDetailsOverField = isShort && isLong;
   return (
     <View
       style={[
@@ -88,7 +92,7 @@ export function ArcadeLayout({ session, state, narrator, arcade, Scene, onPick, 
         isBeside && isBrief && styles.low,
       ]}
     >
-      <View style={[layout.tightStack, isBeside ? layout.fill : layout.shrink]}>
+      <View style={isBeside ? layout.fill : layout.shrink}>
         <ScrollView
           key={state.turn}
           alwaysBounceVertical={false}
@@ -96,19 +100,20 @@ export function ArcadeLayout({ session, state, narrator, arcade, Scene, onPick, 
           tabIndex={0}
           contentContainerStyle={[layout.grow, layout.tightStack]}
         >
-          <View style={[layout.grow, { minHeight: cardHeightFor(prompt, height) }]}>
+          <View style={[layout.grow, { minHeight: cardHeightFor(prompt, height, shares.text) }]}>
             <CardFrame side={prompt} />
           </View>
           <AnswerKey state={state} onPick={onPick} />
+          {!hasDetailsOverField && details}
         </ScrollView>
-        <CardDetails state={state} narrator={narrator} />
       </View>
       <View style={[layout.tightStack, isBeside ? layout.fill : layout.grow]}>
+        {hasDetailsOverField && details}
         <Field
           state={state}
           arcade={arcade}
           Scene={Scene}
-          style={{ minHeight: height * SMALLEST_FIELD_SHARE }}
+          style={{ minHeight: height * shares.field }}
         >
           {children}
         </Field>
