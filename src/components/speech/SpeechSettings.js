@@ -46,6 +46,7 @@ export function SpeechSettings() {
             value={autoRead}
             onChange={setting('autoRead')}
           />
+          <AppText variant="caption">{t('speech.autoRead.hint')}</AppText>
         </View>
         <SwitchRow
           label={t('speech.readOptions')}

@@ -4,6 +4,7 @@ import { useSpeech } from '../../state/speech/speech.js';
 import { useKeys } from '../../state/ui/useKeys.js';
 import { styles } from '../../styles/components/speech/Speech.styles.js';
 import { IconButton } from '../Button.js';
+import { AutoReadButton } from './AutoReadButton.js';
 
 /** A session's speech buttons and their keys: S speaks, D slowly, O the options and R the prompt. */
 export function SpeechTools({ narrator, state: { question, phase, face } }) {
@@ -25,6 +26,7 @@ export function SpeechTools({ narrator, state: { question, phase, face } }) {
       {speaksAnswer
         ? tool('replay', 'speech.replayPrompt', narrator.replayPrompt)
         : hasOptions && tool('playlist-play', 'study.readOptions', narrator.readOptions)}
+      <AutoReadButton session={narrator.session} question={question} />
       {tool('tortoise', 'study.slowReplay', narrator.replaySlowly)}
       <IconButton
         kind={isSpeaking ? 'primary' : 'secondary'}

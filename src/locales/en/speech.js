@@ -7,6 +7,9 @@ export default {
     sample: 'This is how fast your cards are read.',
     autoRead: {
       label: 'Auto-read',
+      hint: 'A collection can have its own choice, made in any of its sessions.',
+      question: 'What should be read without a tap in this collection?',
+      usual: 'As in Profile',
       off: 'Off',
       prompt: 'Prompt',
       both: 'Prompt and answer',

@@ -1,5 +1,3 @@
-export const AUTO_READ_CHOICES = ['off', 'prompt', 'answer', 'both'];
-
 const OTHER_SIDE = { prompt: 'answer', answer: 'prompt' };
 
 /**

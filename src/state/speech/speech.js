@@ -8,6 +8,7 @@ import { createNarrator } from '../../session/narrator.js';
 import { createEngine } from '../../speech/engine.js';
 import { createSpeaker } from '../../speech/speaker.js';
 import { useSettings } from '../ui/settings.js';
+import { autoReadOf } from './autoRead.js';
 
 // Late enough for the first screen to be drawn before the engine starts.
 const WARM_UP_DELAY_MS = 300;
@@ -55,7 +56,7 @@ const phrase = (name, values) => ({
 
 const NARRATOR_ACTIONS = ['toggle', 'replaySlowly', 'replayPrompt', 'readOptions', 'setHeld'];
 
-/** Narrates a session while its screen is in front. Gives the narrator's actions. */
+/** Narrates a session while its screen is in front. Gives the narrator's actions and its `session`. */
 export function useNarrator(session) {
   const narrator = useRef(null);
 
@@ -66,7 +67,7 @@ export function useNarrator(session) {
         speaker,
         phrase,
         getSettings,
-        getAutoRead: () => session.collection?.autoRead,
+        getAutoRead: () => autoReadOf(session),
         isScreenReaderOn: () => screenReaderIsOn,
       });
       narrator.current = own;
@@ -79,8 +80,8 @@ export function useNarrator(session) {
 
   return useMemo(() => {
     const relay = (name) => [name, (value) => narrator.current?.[name](value)];
-    return Object.fromEntries(NARRATOR_ACTIONS.map(relay));
-  }, []);
+    return { session, ...Object.fromEntries(NARRATOR_ACTIONS.map(relay)) };
+  }, [session]);
 }
 
 /** Stops what is being said under `key`, and leaves any other speech alone. */
