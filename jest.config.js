@@ -9,7 +9,7 @@ const project = (platform) => ({
   // The server chooses its SQLite package with a top-level await, which Jest cannot run.
   moduleNameMapper: { '/database/Sqlite\\.js$': SQLITE_PACKAGE },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|bcp-47|is-|uuid|entities|@exodus|react-error-boundary|p-limit|yocto-queue))',
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|bcp-47|is-|uuid|entities|htmlparser2|dom(elementtype|handler|utils|-serializer)|@exodus|react-error-boundary|p-limit|yocto-queue))',
   ],
 });
 

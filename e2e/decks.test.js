@@ -66,9 +66,8 @@ describeApp('import, export and print', (app) => {
 
     await press(page, 'Import');
     await field(page, 'Paste items').fill('re,king');
-    await press(page, '1 duplicate is skipped');
-    await see(page, 'Line 1: already in this collection');
-    assert.ok(await button(page, 'Add items').isDisabled());
+    await see(page, 'Already up to date');
+    assert.ok(await button(page, 'Update items').isDisabled());
   });
 
   test('a file that cannot be read says why, and an encoding starts a collection', async (t) => {
@@ -95,8 +94,8 @@ describeApp('import, export and print', (app) => {
     await field(page, 'Paste items').fill('<b>two</b>\t=1+1\tthree\tone plus one\n"a, ""b"""\tsì');
     await press(page, 'Swap sides');
     await press(page, 'More settings');
-    await page.getByRole('switch', { name: 'Column 3' }).click();
-    await chooseFrom(page, 'Say the prompt as', 'Column 4');
+    await chooseFrom(page, 'Column 3', 'Wrong answer');
+    await chooseFrom(page, 'Column 4', 'Say the prompt as');
     await addItems(page);
     const items = await storedItems(page, 'Italian');
     assert.deepEqual(Object.values(items[0]), [

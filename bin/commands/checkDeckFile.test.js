@@ -34,7 +34,20 @@ test('--json gives the items of the chosen columns, and each skipped line', asyn
   );
   assert.equal(status, 0);
   assert.deepEqual(JSON.parse(stdout), {
-    items: [{ prompt: 'uno', answer: 'one', distractors: [] }],
+    items: [
+      {
+        prompt: 'uno',
+        answer: 'one',
+        distractors: [],
+        promptLang: 'en',
+        answerLang: 'en',
+        promptSayAs: '',
+        answerSayAs: '',
+        note: '',
+        tags: [],
+        box: null,
+      },
+    ],
     rejected: [
       { line: 2, reason: 'Duplicate of line 1' },
       { line: 3, reason: 'The answer is missing' },

@@ -44,6 +44,7 @@ const withFileOptions = (command) =>
   command
     .option('--prompt-column <n>', 'the column of the prompts, counted from 1', parseColumn)
     .option('--answer-column <n>', 'the column of the answers, counted from 1', parseColumn)
+    .option('--sheet <name>', "a workbook's sheet (default: the first that has rows)")
     .option('--encoding <label>', 'the encoding of a file that is not UTF-8, such as windows-1252');
 
 export function addCourse(program) {
@@ -52,7 +53,7 @@ export function addCourse(program) {
     .description('publish or update a course; what is not given stays as it was')
     .argument(
       '<source>',
-      'a .json course, a CSV or TSV deck with an "id" column, or the id of a course',
+      'a .json course, a spreadsheet with an "id" column, or the id of a course',
     )
     .option('--premium', 'send its items to Premium accounts only')
     .addOption(new Option('--free', 'send its items to anyone').conflicts('premium'))
@@ -79,7 +80,7 @@ export function addCourse(program) {
     .action(list);
   withFileOptions(course.command('check'))
     .description("read a deck with the app's own reader, and save nothing")
-    .argument('<file>', 'CSV, TSV, or a text export from Anki or Quizlet')
+    .argument('<file>', 'a list as text, a workbook or an Anki package')
     .option('--json', 'print every item and rejected row as JSON')
     .action(async (file, options) =>
       (await import('./checkDeckFile.js')).checkDeckFile(file, options),

@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { OperatorError } from '../../server/OperatorError.js';
-import { decodeDeck, ENCODINGS, requireImportSize } from '../../src/rules/deck/decodeDeck.js';
+import { ENCODINGS, requireImportSize } from '../../src/rules/deck/decodeDeck.js';
 import { Refusal } from '../../src/rules/Refusal.js';
 
 const CAUSES = {
@@ -8,6 +8,7 @@ const CAUSES = {
   deckTooLong: ({ limit }) => `it has more rows than the ${limit} items that a collection holds.`,
   deckNotText: () =>
     'this is not a text file. Save a spreadsheet as CSV, or export "Notes in Plain Text" from Anki.',
+  deckNotAList: () => 'it holds millions of quotation marks, and is not a list of items.',
   deckWrongEncoding: ({ encoding }) =>
     `the file is not ${encoding}. Name its encoding with --encoding: ${ENCODINGS.join(', ')}.`,
   deckUnknownEncoding: ({ encoding }) =>
@@ -24,11 +25,11 @@ export const isJsonFile = (file) => /\.json$/i.test(file);
 export const cannotRead = (file, cause) =>
   new OperatorError(printable(`Cannot read ${file}: ${cause}`));
 
-/** Gives `read(text)`, and words whatever the deck reader refuses on the way. */
-export async function withFileText(file, { encoding }, read) {
+/** Gives `read(source)`, and words whatever the deck reader refuses on the way. */
+export async function withDeckFile(file, read) {
   try {
     requireImportSize((await stat(file)).size);
-    return read(decodeDeck(await readFile(file), encoding));
+    return await read({ kind: 'text', bytes: await readFile(file) });
   } catch (error) {
     if (error instanceof Refusal) throw cannotRead(file, CAUSES[error.code](error.details));
     if (!error.syscall) throw error;

@@ -1,7 +1,8 @@
 import { parse } from 'node:path';
 import { OperatorError } from '../../server/OperatorError.js';
+import { decodeDeck } from '../../src/rules/deck/decodeDeck.js';
 import { searchKey } from '../../src/rules/text.js';
-import { cannotRead, isJsonFile, withFileText } from './fileText.js';
+import { cannotRead, isJsonFile, withDeckFile } from './fileText.js';
 import { readCourseSheet } from './readCourseSheet.js';
 
 function parseJson(file, text) {
@@ -22,12 +23,12 @@ function idFromName(file) {
 
 /** The `fields` of a course file or a spreadsheet, unchecked, and the rest of `readCourseSheet`. */
 export const readCourseSource = (file, options) =>
-  withFileText(file, options, (text) => {
-    if (!isJsonFile(file)) {
-      const { items, ...rest } = readCourseSheet(file, text, options);
+  withDeckFile(file, async (source) => {
+    if (!isJsonFile(file) || source.kind !== 'text') {
+      const { items, ...rest } = await readCourseSheet(file, source, options);
       return { fields: { id: options.id ?? idFromName(file), items }, ...rest };
     }
-    const fields = parseJson(file, text);
+    const fields = parseJson(file, decodeDeck(source.bytes, options.encoding));
     if (Array.isArray(fields?.items)) return { fields };
     throw cannotRead(file, 'a course is an object with a list of "items".');
   });

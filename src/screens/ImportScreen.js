@@ -1,47 +1,27 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText.js';
 import { Button } from '../components/Button.js';
+import { ImportForm } from '../components/deck/ImportForm.js';
+import { ImportStatus, savedMessage } from '../components/deck/ImportStatus.js';
 import { DiscardDialog } from '../components/DiscardDialog.js';
-import { DeckPreview } from '../components/deck/DeckPreview.js';
-import { DeckReport } from '../components/deck/DeckReport.js';
-import { DeckSettings } from '../components/deck/DeckSettings.js';
-import { DeckSource } from '../components/deck/DeckSource.js';
-import { ImportStatus } from '../components/deck/ImportStatus.js';
-import { SourceTips } from '../components/deck/SourceTips.js';
 import { MeterBar } from '../components/MeterBar.js';
-import { ErrorNotice, Notice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
-import { TextField } from '../components/TextField.js';
+import { useImport } from '../state/deck/useImport.js';
 import { showToast } from '../state/ui/toast.js';
 import { useDiscardGuard } from '../state/ui/useDiscardGuard.js';
-import { useImport } from '../state/deck/useImport.js';
 import { styles } from '../styles/components/deck/Import.styles.js';
 
-function ImportForm({ importing, needsTitle }) {
+function SavingProgress({ plan, progress }) {
   const { t } = useTranslation();
-  const { source, deck, readError, settings, setSettings, resetSettings } = importing;
-  const editing = { deck, settings, onChange: setSettings };
   return (
-    <>
-      <DeckSource source={source} />
-      <ErrorNotice error={readError} />
-      {readError && resetSettings && (
-        <Button kind="outline" label={t('deck.settings.reset')} onPress={resetSettings} />
-      )}
-      {importing.isFileEmpty && <Notice kind="error" message={t('deck.source.emptyFile')} />}
-      {deck ? (
-        <>
-          {needsTitle && <TextField label={t('collection.title')} {...importing.titleField} />}
-          {importing.foundNoPairs && <Notice message={t('deck.preview.noPairs')} />}
-          <DeckPreview {...editing} />
-          <DeckReport deck={deck} />
-          <DeckSettings source={source} {...editing} />
-        </>
-      ) : (
-        !importing.isReading && <SourceTips />
-      )}
-    </>
+    <View style={styles.progress}>
+      <AppText variant="heading">
+        {plan.isUpdating ? t('deck.updating') : t('deck.adding', { count: plan.added.length })}
+      </AppText>
+      <MeterBar label={t('deck.progress')} percent={Math.round(progress * 100)} />
+    </View>
   );
 }
 
@@ -51,40 +31,54 @@ export function ImportScreen({ navigation, route }) {
   const importing = useImport({
     collectionId,
     defaultTitle: t('deck.defaultTitle'),
-    onAdded(id, count) {
-      showToast(t('deck.added', { count }));
+    onSaved(id, saved) {
+      showToast(savedMessage(saved, t));
       guard.release();
+      guard.stay();
       if (!navigation.isFocused()) return;
       if (collectionId) navigation.goBack();
       else navigation.replace('Collection', { collectionId: id });
     },
   });
-  const { source, adding, progress, deck } = importing;
-  const guard = useDiscardGuard(source.hasText);
+  const { input, saving, deck, plan, reading } = importing;
+  const guard = useDiscardGuard(input.hasText || saving.busy);
+
+  // Going back stops the save first, so Discard is offered only once nothing can be added.
+  useEffect(() => {
+    if (guard.isAsking) saving.cancel();
+  });
 
   const footer = (
     <>
-      <ImportStatus deck={deck} isReading={importing.isReading} />
+      {saving.busy ? (
+        <Button
+          kind="outline"
+          label={t('common.cancel')}
+          onPress={saving.cancel}
+          style={styles.half}
+        />
+      ) : (
+        <ImportStatus deck={deck} plan={plan} reading={reading} />
+      )}
       <Button
-        label={t('deck.add')}
-        disabled={!importing.canAdd}
-        busy={adding.busy}
-        onPress={adding.run}
+        label={t(plan?.isUpdating ? 'deck.update' : 'deck.add')}
+        disabled={!importing.canSave}
+        busy={saving.busy}
+        onPress={saving.run}
         style={styles.half}
       />
     </>
   );
   return (
     <Screen title={t('deck.title')} footer={footer}>
-      {adding.busy ? (
-        <View style={styles.progress}>
-          <AppText variant="heading">{t('deck.adding', { count: deck.items.length })}</AppText>
-          <MeterBar label={t('deck.progress')} percent={Math.round(progress * 100)} />
-        </View>
+      {saving.busy ? (
+        <SavingProgress plan={plan} progress={saving.progress} />
       ) : (
-        <ImportForm importing={importing} needsTitle={!collectionId} />
+        <>
+          <ImportForm importing={importing} needsTitle={!collectionId} />
+          <DiscardDialog guard={guard} />
+        </>
       )}
-      <DiscardDialog guard={guard} />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ENCODINGS } from '../../rules/deck/decodeDeck.js';
 import { styles } from '../../styles/components/deck/Import.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
@@ -10,59 +9,43 @@ import { ConfirmDialog } from '../Dialog.js';
 import { Icon } from '../Icon.js';
 import { ErrorNotice } from '../Notice.js';
 import { TextField } from '../TextField.js';
-import { EncodingField } from './EncodingField.js';
 
-function Attachment({ source }) {
+function Attachment({ input }) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
-  const name = source.file?.name ?? t('deck.source.longPaste');
+  const name = input.file?.name ?? t('deck.source.longPaste');
   return (
     <View style={styles.attachment}>
-      <Icon name={source.file ? 'file-document-outline' : 'clipboard-text-outline'} tone="gold" />
+      <Icon name={input.file ? 'file-document-outline' : 'clipboard-text-outline'} tone="gold" />
       <AppText variant="strong" numberOfLines={2} style={layout.fill}>
         {name}
       </AppText>
       <IconButton
         icon="close"
         label={t('deck.source.remove', { name })}
-        onPress={source.isLongPaste ? () => setAsking(true) : source.detach}
+        onPress={input.isLongPaste ? () => setAsking(true) : input.detach}
       />
       {isAsking && (
         <ConfirmDialog
           title={t('deck.source.discardPaste')}
           confirmLabel={t('common.discard')}
           onCancel={() => setAsking(false)}
-          onConfirm={source.detach}
+          onConfirm={input.detach}
         />
       )}
     </View>
   );
 }
 
-function EncodingOffer({ source }) {
+export function DeckSource({ input }) {
   const { t } = useTranslation();
-  const [likeliest] = ENCODINGS;
-  return (
-    <>
-      <Button
-        kind="secondary"
-        label={t('deck.source.readAs', { encoding: t(`deck.encodings.${likeliest}`) })}
-        onPress={() => source.setEncoding(likeliest)}
-      />
-      <EncodingField source={source} />
-    </>
-  );
-}
-
-export function DeckSource({ source }) {
-  const { t } = useTranslation();
-  const { picker, decodeError } = source;
+  const { picker } = input;
   return (
     <View style={layout.stack}>
-      {source.isAttached ? (
-        <Attachment source={source} />
+      {input.isAttached ? (
+        <Attachment input={input} />
       ) : (
-        <View ref={source.pasteAreaRef}>
+        <View ref={input.pasteAreaRef}>
           <TextField
             multiline
             scrollEnabled
@@ -71,23 +54,19 @@ export function DeckSource({ source }) {
             placeholder={t('deck.source.example')}
             autoCapitalize="none"
             autoCorrect={false}
-            value={source.typed}
-            onChangeText={source.type}
+            value={input.typed}
+            onChangeText={input.type}
             inputStyle={styles.pasteField}
           />
         </View>
       )}
-      <ErrorNotice error={picker.error ?? decodeError} />
-      {decodeError?.code === 'deckWrongEncoding' && <EncodingOffer source={source} />}
+      <ErrorNotice error={picker.error} />
       <Button
-        kind={source.text || source.isAttached ? 'outline' : 'secondary'}
+        kind={input.hasText || input.isAttached ? 'outline' : 'secondary'}
         icon="folder-open-outline"
         label={t('deck.source.chooseFile')}
         onPress={picker.run}
       />
-      {source.file && !decodeError && source.file.encoding !== 'utf-8' && (
-        <EncodingField source={source} />
-      )}
     </View>
   );
 }

@@ -2,20 +2,48 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { styles } from '../../styles/components/deck/Import.styles.js';
 import { AppText } from '../AppText.js';
+import { MeterBar } from '../MeterBar.js';
+import { countToCheck } from './DeckReport.js';
+
+const countsIn = (counts, t) =>
+  Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => t(`deck.status.${kind}`, { count }))
+    .join(' · ');
+
+const updateSummary = ({ added, changed, removed }, t) =>
+  countsIn({ added: added.length, changed: changed.length, removed: removed.length }, t);
+
+export const savedMessage = (plan, t) =>
+  plan.isUpdating
+    ? t('deck.updated', { summary: updateSummary(plan, t) })
+    : t('deck.added', { count: plan.added.length });
+
+function Totals({ deck, plan }) {
+  const { t } = useTranslation();
+  const rejected = deck.rejected.length;
+  const duplicates = deck.duplicates.length + plan.skipped.length;
+  const notes = countsIn({ rejected, duplicates, toCheck: countToCheck(deck) }, t);
+  return (
+    <>
+      <AppText variant="strong">
+        {plan.isUpdating
+          ? updateSummary(plan, t) || t('deck.status.upToDate')
+          : t('deck.status.ready', { count: plan.added.length })}
+      </AppText>
+      {notes !== '' && (
+        <AppText variant="caption" tone={rejected > 0 ? 'wrong' : 'muted'}>
+          {notes}
+        </AppText>
+      )}
+    </>
+  );
+}
 
 /** Stands beside "Add items", so that nothing is left out unseen below the fold. */
-export function ImportStatus({ deck, isReading }) {
+export function ImportStatus({ deck, plan, reading: { isReading, progress } }) {
   const { t } = useTranslation();
   if (!deck && !isReading) return null;
-  const counts = {
-    rejected: deck?.rejected.length,
-    duplicates: deck?.duplicates.length,
-    changed:
-      deck && deck.remarks.extra.length + deck.remarks.joined.length + deck.remarks.media.length,
-  };
-  const notes = Object.entries(counts)
-    .filter(([, count]) => count > 0)
-    .map(([kind, count]) => t(`deck.status.${kind}`, { count }));
   return (
     <View
       role="status"
@@ -23,13 +51,13 @@ export function ImportStatus({ deck, isReading }) {
       aria-busy={isReading}
       style={[styles.half, styles.status]}
     >
-      <AppText variant="strong">
-        {deck ? t('deck.status.ready', { count: deck.items.length }) : t('deck.status.reading')}
-      </AppText>
-      {notes.length > 0 && (
-        <AppText variant="caption" tone={counts.rejected > 0 ? 'wrong' : 'muted'}>
-          {notes.join(' · ')}
-        </AppText>
+      {deck && progress === undefined ? (
+        <Totals deck={deck} plan={plan} />
+      ) : (
+        <>
+          <AppText variant="strong">{t('deck.status.reading')}</AppText>
+          <MeterBar label={t('deck.progress')} percent={Math.round((progress ?? 0) * 100)} />
+        </>
       )}
     </View>
   );

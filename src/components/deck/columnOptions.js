@@ -1,9 +1,12 @@
 const SAMPLE_LENGTH = 60;
 const NAME_LENGTH = 30;
 
+export const columnLabel = ({ index, name }, t) =>
+  name.slice(0, NAME_LENGTH) || t('deck.columns.numbered', { number: index + 1 });
+
 export const columnOptions = (columns, t) =>
-  columns.map(({ index, name, sample }) => ({
-    value: index,
-    label: name.slice(0, NAME_LENGTH) || t('deck.columns.numbered', { number: index + 1 }),
-    hint: sample.slice(0, SAMPLE_LENGTH),
+  columns.map((column) => ({
+    value: column.index,
+    label: columnLabel(column, t),
+    hint: column.sample.slice(0, SAMPLE_LENGTH),
   }));

@@ -57,7 +57,7 @@ export function LanguageDialog({ title, value, onChoose, onClose }) {
   );
 }
 
-export function LanguageField({ label, value, onChange, style }) {
+export function LanguageField({ label, value, placeholder, onChange, style }) {
   const [isOpen, setOpen] = useState(false);
   const choose = (tag) => {
     setOpen(false);
@@ -67,7 +67,7 @@ export function LanguageField({ label, value, onChange, style }) {
     <>
       <PickerField
         label={label}
-        value={describeLanguage(value).name}
+        value={value ? describeLanguage(value).name : placeholder}
         style={style}
         onPress={() => setOpen(true)}
       />

@@ -1,4 +1,4 @@
-import { describeColumnName } from '../deck/header.js';
+import { describeColumnName } from '../deck/table/columnNames.js';
 import { Refusal } from '../Refusal.js';
 
 const NUMBER = /^\d+\.?$/;

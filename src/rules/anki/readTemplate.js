@@ -1,4 +1,4 @@
-import { describeColumnName } from '../deck/header.js';
+import { describeColumnName } from '../deck/table/columnNames.js';
 import { LANGUAGES } from '../speech/languages.js';
 
 const REFERENCE = /\{\{([^#^/{}][^{}]*)\}\}/g;

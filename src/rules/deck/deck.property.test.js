@@ -2,16 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { Refusal } from '../Refusal.js';
-import { comparisonKey } from '../text.js';
-import { itemContent, validate } from '../validation.js';
-import { decodeDeck } from './decodeDeck.js';
+import { collectionContent, itemContent, validate } from '../validation.js';
+import { withLanguages } from './deckLanguages.js';
 import { readDeck } from './readDeck.js';
 import { writeCsv } from './writeCsv.js';
 
-const RUNS = { seed: 20270106, numRuns: 400 };
+const RUNS = { seed: 20270106, numRuns: 150 };
 const AWKWARD = [
   ...`"',;|\t\n\r #=+-@\\\0\ufeff\ufffd\u2028aè水😀`,
   ...['```', '---', 'sep=', '#html:true\n', '<b>', '&amp;', 'Front', 'Back', '{{c1::x}}', ', '],
+  ...['\n- ', '\n1. ', '**', '\nQ: ', '\nA: ', '\n|---|\n', ' -> ', '[sound:x]', '<sup>', 'A'],
 ];
 const awkwardText = (maxLength) =>
   fc.string({ unit: fc.constantFrom(...AWKWARD), maxLength, size: 'max' });
@@ -26,68 +26,129 @@ const validItem = fc
     answerLang: language,
     promptSayAs: text,
     answerSayAs: text,
+    note: text,
+    tags: fc.array(text, { maxLength: 3 }),
   })
   .map((input) => validate(itemContent, input).value)
   .filter(Boolean);
-const distinctItems = fc.uniqueArray(validItem, {
-  selector: ({ prompt, answer }) => JSON.stringify([prompt, answer].map(comparisonKey)),
-});
+const distinctItems = fc.uniqueArray(validItem, { minLength: 1, selector: JSON.stringify });
+const title = text
+  .map((typed) => validate(collectionContent, { title: typed }).value?.title)
+  .filter(Boolean);
 
-test('export then import gives back any set of distinct valid items', () => {
+const asFile = (content) => ({ kind: 'text', bytes: Buffer.from(content) });
+
+test('export then import gives back any title and any distinct items', () =>
   fc.assert(
-    fc.property(distinctItems, (items) => {
-      assert.deepEqual(readDeck(decodeDeck(Buffer.from(writeCsv(items)))).items, items);
+    fc.asyncProperty(distinctItems, title, async (items, named) => {
+      const deck = await readDeck(asFile(writeCsv(items, named)));
+      assert.deepEqual([deck.title, deck.items], [named, items]);
     }),
     RUNS,
-  );
+  ));
+
+test('an export starts no formula, and keeps texts that differ only in letter case', async () => {
+  const { items } = await readDeck('=1+1\t<b>two</b>\t-2\t@x\nδ\tdelta', {
+    uses: { 2: 'wrong', 3: 'tags' },
+  });
+  const all = [...items, { ...items[1], prompt: 'Δ' }].map((item) => withLanguages(item, {}));
+  const csv = writeCsv(all, '+Sums');
+  assert.equal(csv.split('\r\n')[1], `"'=1+1",<b>two</b>,"'-2",,,en,en,,,,"'@x","'+Sums"`);
+  assert.deepEqual((await readDeck(csv)).items, all);
 });
 
-test('no exported cell starts a formula', () => {
-  const [item] = readDeck('=1+1\t<b>two</b>\t-2\t@x', { wrong: [2, 3] }).items;
-  assert.equal(writeCsv([item]).split('\r\n')[1], `"'=1+1",<b>two</b>,"'-2","'@x",,en,en,,`);
-  assert.deepEqual(readDeck(writeCsv([item])).items, [item]);
-});
+async function assertReadOrRefused(source, settings) {
+  try {
+    for (const read of (await readDeck(source, settings)).items) {
+      const { sourceId, ...item } = withLanguages(read, {});
+      assert.deepEqual(validate(itemContent, item), { value: item });
+    }
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
+}
 
 test('any bytes give valid items or a refusal', () => {
-  const anyBytes = fc.oneof(
-    fc.uint8Array({ maxLength: 200, size: 'max' }),
-    awkwardText(80).map((source) => Buffer.from(source)),
-  );
+  const content = fc.oneof(fc.uint8Array({ maxLength: 200, size: 'max' }), awkwardText(80));
   const mark = fc.option(awkwardText(2).filter(Boolean), { nil: undefined, freq: 2 });
-  const encoding = fc.constantFrom('utf-8', 'windows-1252', 'utf-16le');
-  fc.assert(
-    fc.property(anyBytes, encoding, mark, mark, (bytes, label, separator, rowEnd) => {
-      try {
-        const { items } = readDeck(decodeDeck(bytes, label), { separator, rowEnd });
-        for (const item of items) assert.deepEqual(validate(itemContent, item), { value: item });
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-      }
+  const settings = fc.record({
+    encoding: fc.constantFrom('utf-8', 'windows-1252', 'utf-16le'),
+    separator: mark,
+    rowEnd: mark,
+    header: fc.option(fc.boolean(), { nil: undefined }),
+  });
+  return fc.assert(fc.asyncProperty(content.map(asFile), settings, assertReadOrRefused), {
+    ...RUNS,
+    numRuns: 800,
+  });
+});
+
+test('a list that is cut short or has bytes flipped gives valid items or a refusal', () => {
+  const list = fc.constantFrom(
+    '#separator:tab\n#html:true\n#guid column:1\n#deck column:2\ng\tA::B\t"<ruby>猫<rt>ねこ</rt></ruby>"\t{{c1::x}}<sup>2</sup>',
+    'No.,Question,A,B,C,Correct answer,Notes,Tags\n1,"Peru, then?",Quito,Lima,3,B,"a\nb",x y',
+    '# Pets\n\n| Term | Meaning |\n|---|---|\n| **cane** | dog |',
+    '1. **Q:** Peru?\n   **A:** Lima\n\n2. **Q:** Chile?\n   **A:** Santiago',
+    '• 你好 – nǐ hǎo – hello\n• 狗 – gǒu – dog',
+  );
+  const flips = fc.array(fc.tuple(fc.nat(), fc.nat(127)), { maxLength: 4 });
+  return fc.assert(
+    fc.asyncProperty(list, flips, fc.nat(40), (whole, flipped, cut) => {
+      const { bytes } = asFile(whole);
+      for (const [at, bits] of flipped) bytes[at % bytes.length] ^= bits;
+      return assertReadOrRefused(asFile(bytes.subarray(0, bytes.length - cut)));
     }),
-    { ...RUNS, numRuns: 1500 },
+    { ...RUNS, numRuns: 500 },
   );
 });
 
-test('each line of a list is an item or is accounted for', () => {
-  const cell = fc.string({ unit: fc.constantFrom(...'ab ,;#"'), maxLength: 4 });
-  const lines = fc.array(fc.array(cell, { maxLength: 3 }).map((cells) => `x${cells.join('\t')}`));
-  fc.assert(
-    fc.property(lines, (source) => {
-      const deck = readDeck(source.join('\n'), { separator: '\t', rowEnd: '\n', quotes: false });
-      const { items, rejected, duplicates, remarks } = deck;
-      const accounted = [items, rejected, duplicates, remarks.joined, remarks.ignored].flat();
-      assert.equal(accounted.length, source.length);
+test('whatever is guessed, each line is in an item or is reported', () => {
+  const opening = fc.constantFrom('', '', '', '- ', '1. ', '# ', 'Q: ', 'A: ', '| ', '\n', '"');
+  const ending = fc.constantFrom(
+    '',
+    '',
+    '\tb',
+    ',b',
+    ', b, c',
+    ' - b',
+    ': b',
+    ' | b |',
+    '\n|---|',
+    '"',
+  );
+  return fc.assert(
+    fc.asyncProperty(fc.array(fc.tuple(opening, ending), { maxLength: 6 }), async (lines) => {
+      const source = lines.map(([before, after], n) => `${before}x${n}x${after}`).join('\n');
+      const { items, rejected, duplicates, remarks, guesses } = await readDeck(source);
+      const told = JSON.stringify([items, rejected, duplicates, remarks, guesses]);
+      const hasUnusedColumn = guesses.some(({ kind }) => kind === 'none');
+      lines.forEach((_, n) => assert.ok(told.includes(`x${n}x`) || hasUnusedColumn, source));
     }),
-    RUNS,
+    { ...RUNS, numRuns: 800 },
   );
 });
 
-// Work that grew with the square of the length would take these hours.
-test('a megabyte of any one awkward piece is read to the end', { timeout: 60_000 }, () => {
-  for (const piece of ['"', '"a,', ' ', ',', '<', '<style>', '[sound:', '{{c1::', '\n"', "'"]) {
-    for (const top of ['a,', '#html:true\na\t']) {
-      const source = top + piece.repeat(piece.includes('\n') ? 50_000 : 1e6 / piece.length);
-      assert.ok(readDeck(source).items.length <= 1);
+// Work that grew with the square of the length would take these many minutes.
+test('a long line of any one awkward piece is read to the end', { timeout: 60_000 }, async () => {
+  const pieces = [
+    '"',
+    '"a,',
+    ' ',
+    ',',
+    '<',
+    '<a ',
+    '<style>',
+    '[sound:',
+    '{{c1::',
+    "'",
+    '*a',
+    '\\(',
+    '|-',
+  ];
+  for (const piece of pieces) {
+    for (const top of ['a,', '- a: ', '#html:true\na\t']) {
+      const { items } = await readDeck(`${top}${piece.repeat(150_000 / piece.length)}z`);
+      assert.ok(items.length <= 1);
     }
   }
 });

@@ -3,7 +3,8 @@ import { LIMITS } from '../limits.js';
 // File systems allow 255 bytes, and a character takes up to four.
 const FILE_NAME_LENGTH = 60;
 
-const firstCharacters = (text, count) => [...text.slice(0, count * 2)].slice(0, count).join('');
+export const firstCharacters = (text, count) =>
+  [...text.slice(0, count * 2)].slice(0, count).join('');
 
 /** A title for a new collection: the deck's own, or else the file's name. */
 export function suggestedTitle(deckTitle, fileName = '') {

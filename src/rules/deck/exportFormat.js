@@ -1,4 +1,7 @@
-export const EXPORT_HEADER = [
+import Papa from 'papaparse';
+
+// Every release's export has these, so they mark a file as one.
+const FIRST_NAMES = [
   'Prompt',
   'Answer',
   'Wrong answer 1',
@@ -9,6 +12,8 @@ export const EXPORT_HEADER = [
   'Prompt say it as',
   'Answer say it as',
 ];
+
+export const EXPORT_HEADER = [...FIRST_NAMES, 'Note', 'Tags', 'Collection'];
 
 /**
  * A spreadsheet would run such a cell as a formula, so the export puts an apostrophe before it. A
@@ -21,5 +26,16 @@ export const withoutFormulaGuard = (cell) =>
 
 export function isExport(columnNames) {
   const names = columnNames.map((name) => name.toLowerCase());
-  return EXPORT_HEADER.every((name) => names.includes(name.toLowerCase()));
+  return FIRST_NAMES.every((name) => names.includes(name.toLowerCase()));
 }
+
+export const opensLikeExport = (text) => isExport(text.slice(0, 1000).split(/ *[",;\t\n] */));
+
+// A tag may hold a comma, so the cell is a row of CSV itself.
+export const tagsToCell = (tags) =>
+  Papa.unparse([tags], { delimiter: ', ', quotes: (tag) => tag.includes(',') });
+
+export const tagsFromCell = (cell) =>
+  cell.includes('"')
+    ? Papa.parse(cell, { delimiter: ', ', newline: '\n' }).data.flat()
+    : cell.split(',');

@@ -1,83 +1,85 @@
 import { LIMITS } from '../limits.js';
-import { Refusal } from '../Refusal.js';
-import { comparisonKey } from '../text.js';
-import { itemContent, validate } from '../validation.js';
-import { chooseColumns } from './chooseColumns.js';
-import { requireImportSize } from './decodeDeck.js';
-import { draftItems } from './draftItems.js';
-import { readTable } from './readTable.js';
-import { isFilled } from './splitRows.js';
+import { checkDraft } from './checkDraft.js';
+import { matchItems, pairKey } from './matchItems.js';
+import { isFilled, MAX_ROWS, tooManyRows } from './rows.js';
+import { listText, listWorkbook } from './table/listTable.js';
 
-const ROWS_PER_STEP = 200;
+/**
+ * For each kind of source, a function of `(source, settings, remark)` that gives its `drafts` of
+ * items and about their `count`, the `title` and `languages` that it names, its `layout`, and the
+ * `guesses` that were made about it as a whole.
+ */
+const LISTERS = {
+  text: listText,
+  workbook: listWorkbook,
+};
+
+const DRAFTS_PER_STEP = 200;
 const EXCERPT_LENGTH = 120;
-const ENGLISH = { promptLang: 'en', answerLang: 'en' };
 
 const excerptOf = (text) =>
   text.length > EXCERPT_LENGTH ? `${text.slice(0, EXCERPT_LENGTH).trim()}…` : text.trim();
 
-// A comparison key holds no line break.
-const pairKey = ([promptKey, answerKey]) => `${promptKey}\n${answerKey}`;
+const textOf = ({ prompt, answer, cells = [] }) =>
+  excerptOf([prompt, answer].filter(isFilled).join(' → ') || cells.filter(isFilled).join(' '));
 
 /**
- * `readDeck` as a generator that yields the share done, so that a screen can draw between steps.
+ * Reads a source, or just a text, into valid `items` and their `lines`, and accounts for every other
+ * line: as `rejected`, among the `duplicates`, or in the `remarks`, which are listed by kind. `match`
+ * sets the items beside the `existing` ones of the collection that they are for.
+ *
+ * `settings` overrule the guesses: `encoding`, `separator`, `rowEnd`, `quotes`, `twoColumns` and
+ * `tidy` for a text; `sheet`; `header`, `html`, the columns `prompt` and `answer`, counted from 0,
+ * and the `uses` of the others; and `promptLang` and `answerLang`. `onStep` hears the share done,
+ * and is awaited, so that a screen can draw or give up between steps.
  */
-export function* readDeckInSteps(text, settings = {}, collection = {}) {
-  const { keys = [], languages = ENGLISH } = collection;
-  requireImportSize(text.length);
-  const table = readTable(text, settings);
-  yield 0;
-  const layout = chooseColumns(table, settings, languages);
-  const textOf = (row) => excerptOf(row.cells.filter(isFilled).join(table.marks.separator));
+export async function readDeck(given, settings = {}, { existing = [], onStep } = {}) {
+  const source = typeof given === 'string' ? { kind: 'text', text: given } : given;
+  const deck = { items: [], lines: [], rejected: [], duplicates: [], remarks: {} };
+  const remark = (kind, line, text) =>
+    (deck.remarks[kind] ??= []).push({ line, text: excerptOf(text) });
+  const listing = await LISTERS[source.kind](source, settings, remark);
+  const languageOf = (side, draft) =>
+    settings[`${side}Lang`] ?? draft[`${side}Lang`] ?? listing.languages?.[side];
+  // In the app's own export, `δ` and `Δ` were two items.
+  const keyOf = (item) =>
+    listing.isExact ? JSON.stringify(item) : `${pairKey(item)}\n${item.picture}`;
+  const firstLines = new Map();
 
-  const items = [];
-  const rejected = [];
-  const duplicates = [];
-  const remarks = {
-    ignored: table.ignored.map((row) => ({ line: row.line, text: textOf(row) })),
-    joined: [],
-    extra: [],
-    media: [],
-  };
-  const remark = (kind, line, about) => remarks[kind].push({ line, text: excerptOf(about) });
-  const firstLines = new Map(keys.map((key) => [pairKey(key), null]));
+  function take(draft) {
+    const { line } = draft;
+    const { item, remarks, fault } = checkDraft(draft, {
+      promptLang: languageOf('prompt', draft),
+      answerLang: languageOf('answer', draft),
+    });
+    if (fault) return deck.rejected.push({ line, text: textOf(draft), ...fault });
+    const key = keyOf(item);
+    const firstLine = firstLines.get(key);
+    if (firstLine) return deck.duplicates.push({ line, text: textOf(item), firstLine });
+    firstLines.set(key, line);
+    for (const [kind, text] of remarks) remark(kind, line, text);
+    deck.lines.push(line);
+    return deck.items.push(item);
+  }
 
   let done = 0;
-  for (const { row, draft } of draftItems(table, layout, remark)) {
-    const { line } = row;
-    const { value, errors } = validate(itemContent, draft);
-    if (errors) {
-      const [[path, error]] = Object.entries(errors);
-      rejected.push({ line, text: textOf(row), field: path.split('.')[0], ...error });
-    } else {
-      const key = pairKey([comparisonKey(value.prompt), comparisonKey(value.answer)]);
-      if (firstLines.has(key)) {
-        const pair = excerptOf(`${value.prompt} → ${value.answer}`);
-        duplicates.push({ line, text: pair, firstLine: firstLines.get(key) });
-      } else {
-        firstLines.set(key, line);
-        items.push(value);
-      }
-    }
-    if (keys.length + items.length > LIMITS.itemsPerCollection) {
-      throw new Refusal('deckTooLong', { limit: LIMITS.itemsPerCollection });
-    }
+  for (const draft of listing.drafts) {
+    if (done % DRAFTS_PER_STEP === 0) await onStep?.(Math.min(done / (listing.count || 1), 1));
+    take(draft);
     done += 1;
-    if (done % ROWS_PER_STEP === 0) yield done / table.rows.length;
+    if (deck.items.length > LIMITS.itemsPerCollection || done > MAX_ROWS) throw tooManyRows();
   }
-  return { title: table.title, marks: table.marks, layout, items, rejected, duplicates, remarks };
-}
+  deck.rejected.sort((a, b) => a.line - b.line);
 
-/**
- * Reads pasted or decoded text into valid items, and accounts for every other line: as `rejected`,
- * among the `duplicates` (whose `firstLine` is null if the collection has it), or in `remarks`.
- *
- * `settings` overrule the guesses: `separator`, `rowEnd`, `header`, `quotes`, `twoColumns`; the
- * columns `prompt`, `answer`, `wrong[]`, `promptSayAs` and `answerSayAs`, counted from 0; and
- * `promptLang` and `answerLang`. `collection` has the `keys` and usual `languages` of the target.
- */
-export function readDeck(text, settings, collection) {
-  const steps = readDeckInSteps(text, settings, collection);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  const { title, layout, guesses = [] } = listing;
+  return {
+    ...deck,
+    kind: source.kind,
+    title,
+    layout,
+    guesses: guesses.map((guess) =>
+      guess.text ? { ...guess, text: excerptOf(guess.text) } : guess,
+    ),
+    match: matchItems(deck, existing),
+  };
 }

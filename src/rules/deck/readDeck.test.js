@@ -3,13 +3,12 @@ import { describe, test } from 'node:test';
 import { LIMITS } from '../limits.js';
 import { decodeDeck, ENCODINGS } from './decodeDeck.js';
 import { readDeck } from './readDeck.js';
+import { linesOf, pairsOf, readPairs, testCleanLists } from './testing/decks.js';
 
 const bytes = (text) => Buffer.from(text, 'latin1');
-const pairsOf = ({ items }) => items.map(({ prompt, answer }) => `${prompt} → ${answer}`);
-const linesOf = (rows) => rows.map(({ line }) => line);
 
 describe('text that reads with nothing rejected', () => {
-  const cases = {
+  testCleanLists({
     semicolons: [
       'la mela;der Apfel\nperò;aber, jedoch',
       'la mela → der Apfel',
@@ -72,35 +71,28 @@ describe('text that reads with nothing rejected', () => {
     ],
     'markup and formulas': ['=1+1,<b>two</b> &amp;', '=1+1 → <b>two</b> &amp;'],
     'decomposed accents': ['citta\u0300,city', 'città → city'],
-  };
-  for (const [name, [text, ...pairs]] of Object.entries(cases)) {
-    test(name, () => {
-      const deck = readDeck(text);
-      assert.deepEqual(pairsOf(deck), pairs);
-      assert.deepEqual(deck.rejected, []);
-    });
-  }
+  });
 });
 
 describe('bytes', () => {
-  test('a UTF-8 byte-order mark hides no directive', () => {
+  test('a UTF-8 byte-order mark hides no directive', async () => {
     const text = decodeDeck(bytes('\xEF\xBB\xBF#separator:tab\nsole\tsun'));
-    assert.deepEqual(pairsOf(readDeck(text)), ['sole → sun']);
+    assert.deepEqual(await readPairs(text), ['sole → sun']);
   });
 
-  test('a UTF-16 byte-order mark is honoured', () => {
+  test('a UTF-16 byte-order mark is honoured', async () => {
     const text = decodeDeck(Buffer.from('\ufeffpiù\tmore\r\n', 'utf16le'));
-    assert.deepEqual(pairsOf(readDeck(text)), ['più → more']);
+    assert.deepEqual(await readPairs(text), ['più → more']);
   });
 
-  test('another encoding is refused until it is named', () => {
+  test('another encoding is refused until it is named', async () => {
     const file = bytes('citt\xE0,city\nl\x92acqua,water');
     assert.throws(() => decodeDeck(file), {
       code: 'deckWrongEncoding',
       details: { encoding: 'UTF-8' },
     });
     assert.equal(ENCODINGS[0], 'windows-1252');
-    assert.deepEqual(pairsOf(readDeck(decodeDeck(file, ENCODINGS[0]))), [
+    assert.deepEqual(await readPairs({ kind: 'text', bytes: file }, { encoding: ENCODINGS[0] }), [
       'città → city',
       'l’acqua → water',
     ]);
@@ -119,145 +111,135 @@ describe('bytes', () => {
   });
 });
 
-describe('columns', () => {
-  test('a title and a header give the name and the languages', () => {
-    const deck = readDeck('My verbs\n\nItalian,English\nandare,to go');
-    assert.deepEqual(pairsOf(deck), ['andare → to go']);
-    assert.deepEqual(
-      [deck.title, deck.items[0].promptLang, deck.items[0].answerLang],
-      ['My verbs', 'it', 'en'],
-    );
-    assert.deepEqual(deck.remarks.ignored, [{ line: 1, text: 'My verbs' }]);
-  });
-
-  test('extra columns are offered and remarked on, and become wrong answers on request', () => {
-    const text = 'sì,yes\nno,no,maybe,never,always';
-    const deck = readDeck(text);
-    assert.equal(deck.layout.columns.length, 5);
-    assert.deepEqual(
-      deck.items.map((item) => item.distractors),
-      [[], []],
-    );
-    assert.deepEqual(deck.remarks.extra, [{ line: 2, text: 'maybe,never,always' }]);
-    const asked = readDeck(text, { wrong: [2, 3, 4] });
-    assert.deepEqual(asked.items[1].distractors, ['maybe', 'never', 'always']);
-    assert.deepEqual(asked.remarks.extra, []);
-  });
-
-  test('wrong answers named by the header go only with their own answer', () => {
-    const text = 'Wrong answer 2,wrong_answer_1,Answer,Prompt\nsix,five,one,uno';
-    assert.deepEqual(readDeck(text).items[0].distractors, ['five', 'six']);
-    const [swapped] = readDeck(text, { prompt: 2 }).items;
-    assert.deepEqual([swapped.prompt, swapped.answer, swapped.distractors], ['one', 'uno', []]);
-  });
-
-  test('a wrong answer never stands in for a missing answer column', () => {
-    const deck = readDeck('Prompt,Wrong answer 1\nuno,two');
-    assert.deepEqual([deck.items, deck.rejected[0].field], [[], 'answer']);
-  });
-
-  test('a kana reading is how the word is said, on whichever side the word is', () => {
-    const text = 'expression,reading,meaning,tags\n水,みず,water,N5';
-    const [item] = readDeck(text).items;
-    assert.deepEqual([item.answer, item.promptSayAs, item.promptLang], ['water', 'みず', 'ja']);
-    const [swapped] = readDeck(text, { prompt: 2, answer: 0 }).items;
-    assert.deepEqual(
-      [swapped.promptSayAs, swapped.answerSayAs, swapped.answerLang],
-      ['', 'みず', 'ja'],
-    );
-    assert.equal(readDeck(text, { promptSayAs: null }).items[0].promptSayAs, '');
-  });
-
-  test("the collection's languages stand unless the script rules them out", () => {
-    const languages = { promptLang: 'bg', answerLang: 'de' };
-    const [item] = readDeck('вода,Wasser', {}, { languages }).items;
-    assert.deepEqual([item.promptLang, item.answerLang], ['bg', 'de']);
-    assert.equal(readDeck('물,Wasser', {}, { languages }).items[0].promptLang, 'ko');
-  });
-
-  test('a column that is not there, or is chosen twice, is refused', () => {
-    assert.throws(() => readDeck('a,b', { answer: 4 }), { code: 'deckNoColumn' });
-    assert.throws(() => readDeck('a,b', { prompt: 1, answer: 1 }), { code: 'deckSameColumn' });
-  });
-});
-
 describe('rows', () => {
-  test('a line without a separator joins the answer above', () => {
-    const deck = readDeck('andare\tto go\nto leave\nvenire\tto come');
+  test('a line without a separator joins the answer above', async () => {
+    const deck = await readDeck('andare\tto go\nto leave\nvenire\tto come');
     assert.deepEqual(pairsOf(deck), ['andare → to go\nto leave', 'venire → to come']);
     assert.deepEqual(deck.remarks.joined, [{ line: 2, text: 'to leave' }]);
   });
 
-  test('under a header or after a gap, such a line is rejected instead', () => {
-    assert.deepEqual(linesOf(readDeck('Front,Back\na,b\nc\nd,e').rejected), [3]);
-    assert.deepEqual(linesOf(readDeck('a,b\n\nNouns\nd,e').rejected), [3]);
+  test('under a header or after a gap, such a line is rejected instead', async () => {
+    assert.deepEqual(linesOf((await readDeck('Front,Back\na,b\nc\nd,e')).rejected), [3]);
+    assert.deepEqual(linesOf((await readDeck('a,b\n\nNouns\nd,e')).rejected), [3]);
   });
 
-  test('settings overrule the guesses', () => {
-    const read = (text, settings) => pairsOf(readDeck(text, settings));
-    assert.deepEqual(read('uno,one;due,two;', { rowEnd: ';' }), ['uno → one', 'due → two']);
-    assert.deepEqual(read('a\nb\n\nc\nd\ne', { separator: '\n', rowEnd: '\n\n' }), [
-      'a → b',
-      'c → d\ne',
-    ]);
-    assert.deepEqual(read('front,back', { header: false }), ['front → back']);
-    assert.deepEqual(read('Land,City\nPeru,Lima', { header: true }), ['Peru → Lima']);
-    assert.deepEqual(read('"Ciao"\thi', { quotes: false }), ['"Ciao" → hi']);
-    assert.deepEqual(read('mille,1,000', { twoColumns: true }), ['mille → 1,000']);
+  test('settings overrule the guesses', async () => {
+    for (const [text, settings, ...pairs] of [
+      ['uno,one;due,two;', { rowEnd: ';' }, 'uno → one', 'due → two'],
+      ['a\nb\n\nc\nd\ne', { separator: '\n', rowEnd: '\n\n' }, 'a → b', 'c → d\ne'],
+      ['front,back', { header: false }, 'front → back'],
+      ['up,down\nFront,Back', { header: false }, 'up → down', 'Front → Back'],
+      ['Bone,Limb\nUlna,Arm', { header: true }, 'Ulna → Arm'],
+      ['"Ciao",hi', { quotes: false }, '"Ciao" → hi'],
+      ['"Ciao"\thi', { quotes: true }, 'Ciao → hi'],
+      ['mille,1,000', { twoColumns: true }, 'mille → 1,000'],
+      ['1. a - b', { tidy: false }, '1. a → b'],
+      ['H<sub>2</sub>O,water', { html: true }, 'H₂O → water'],
+    ]) {
+      assert.deepEqual(await readPairs(text, settings), pairs);
+    }
   });
 
-  test('an answer of 301 characters is listed with its line, and the rest import', () => {
-    const deck = readDeck(`a,"b\nc"\n\nlungo,${'x'.repeat(301)}\nd,${'x'.repeat(300)}`);
+  test('an answer of 301 characters is listed with its line, and the rest import', async () => {
+    const deck = await readDeck(`a,"b\nc"\n\nlungo,${'x'.repeat(301)}\nd,${'x'.repeat(300)}`);
     assert.equal(deck.items.length, 2);
     const [{ line, field, code, limit }, ...others] = deck.rejected;
     assert.deepEqual([line, field, code, limit, others], [4, 'answer', 'tooLong', 300, []]);
   });
 
-  test('duplicates ignore case but not accents, in the text and in the collection', () => {
-    const deck = readDeck('e,and\nè,and\nE,AND\nre,King', {}, { keys: [['re', 'king']] });
-    assert.deepEqual(pairsOf(deck), ['e → and', 'è → and']);
-    assert.deepEqual(
-      deck.duplicates.map(({ line, firstLine }) => [line, firstLine]),
-      [
-        [3, 1],
-        [4, null],
-      ],
-    );
+  test('a line of many megabytes is rejected as too long, and the rest import', async () => {
+    for (const piece of ['word ', '"']) {
+      const deck = await readDeck(`a,b\n${piece.repeat(2e6)}\nc,d`);
+      assert.deepEqual(pairsOf(deck), ['a → b', 'c → d']);
+      assert.deepEqual(
+        deck.rejected.map(({ line, code }) => [line, code]),
+        [[2, 'lineTooLong']],
+      );
+    }
   });
 
-  test('more than the collection can hold is refused', () => {
-    const keys = Array.from({ length: LIMITS.itemsPerCollection - 1 }, (_, n) => [`${n}`, 'x']);
-    assert.equal(readDeck('a,b', {}, { keys }).items.length, 1);
-    assert.throws(() => readDeck('a,b\nc,d', {}, { keys }), { code: 'deckTooLong' });
-    assert.throws(() => readDeck('a,b\n'.repeat(300_000)), { code: 'deckTooLong' });
+  test('a note or tags past their limits cost a remark, and not the item', async () => {
+    const tags = [...Array.from({ length: 21 }, (_, n) => `t${n}`), 'x'.repeat(81)].join(' ');
+    const { items, remarks } = await readDeck(
+      `Front,Back,Note,Tags\na,b,${'n'.repeat(999)}end,${tags}`,
+    );
+    assert.deepEqual([items[0].note, items[0].tags.length], [`${'n'.repeat(999)}…`, 20]);
+    assert.deepEqual(remarks, {
+      shortNote: [{ line: 2, text: '…end' }],
+      fewerTags: [{ line: 2, text: `t20, ${'x'.repeat(81)}` }],
+    });
+  });
+
+  test('duplicates ignore case but not accents', async () => {
+    const deck = await readDeck('e,and\nè,and\nE,AND');
+    assert.deepEqual(pairsOf(deck), ['e → and', 'è → and']);
+    assert.deepEqual(deck.duplicates, [{ line: 3, text: 'E → AND', firstLine: 1 }]);
+  });
+
+  test('what no collection could hold is refused', async () => {
+    await assert.rejects(readDeck('a,b\n'.repeat(200_001)), { code: 'deckTooLong' });
+    await assert.rejects(readDeck('\n'.repeat(2e6)), { code: 'deckTooLong' });
+    await assert.rejects(readDeck('"'.repeat(4e6)), { code: 'deckNotAList' });
+  });
+
+  test('a long reading tells its progress, and stops when its step throws', async () => {
+    const shares = [];
+    function onStep(share) {
+      if (shares.push(share) === 3) throw new Error('stopped');
+    }
+    await assert.rejects(readDeck('a,b\n'.repeat(1000), {}, { onStep }), /stopped/);
+    assert.deepEqual(shares, [0, 0.2, 0.4]);
   });
 });
 
 describe("Anki's text export", () => {
   const top = '#separator:tab\n#html:true\n#guid column:1\n#deck column:2\n#tags column:5\n';
 
-  test('fields are the columns that remain, as plain text', () => {
-    const deck = readDeck(
-      `${top}"#x1"\tItalian::Food\t<b>pane</b>[sound:p.mp3]\t"<div>bread&nbsp;&amp;</div><img src=""a.png"">1 &lt; 2"\tfood\n` +
+  test('fields are the columns that remain, as plain text', async () => {
+    const deck = await readDeck(
+      `${top}"#<x1"\tItalian::Food\t<b>pane</b>[sound:p.mp3]\t"<div>bread&nbsp;&amp;</div><img src=""a.png"">1 &lt; 2"\tfood a1\n` +
         '# a comment\nx2\tItalian::Food\t<img src=b.png>\tapple\t',
     );
     assert.deepEqual(pairsOf(deck), ['pane → bread &\n1 < 2']);
-    assert.equal(deck.title, 'Food');
-    assert.deepEqual([deck.remarks.media, deck.remarks.ignored, deck.rejected].map(linesOf), [
+    assert.deepEqual(
+      [deck.title, deck.items[0].sourceId, deck.items[0].tags],
+      ['Food', '#<x1', ['food', 'a1']],
+    );
+    const { picture, sound, ignored, extra } = deck.remarks;
+    assert.deepEqual([picture, sound, ignored, extra, deck.rejected].map(linesOf), [
       [6, 8],
+      [6],
       [7],
+      [],
       [8],
     ]);
-    assert.deepEqual(deck.remarks.extra, []);
   });
 
-  test('a cloze note becomes a gap and its answer', () => {
-    const deck = readDeck(`${top}x\tVerbs\tIo {{c1::parlo::parlare}} italiano\t\t`);
-    assert.deepEqual(pairsOf(deck), ['Io ___ (parlare) italiano → parlo']);
+  test('subdecks become tags', async () => {
+    const deck = await readDeck(`${top}a\tItalian::Food\tpane\tbread\t\nb\tItalian\tre\tking\t`);
+    assert.deepEqual(
+      [deck.title, ...deck.items.map(({ tags }) => tags)],
+      ['Italian', ['Food'], []],
+    );
   });
 
-  test('a file written by hand names its columns, and keeps its tags without #html', () => {
-    const deck = readDeck('#separator:Pipe\n#columns:Back|Front\n<b>|grassetto');
-    assert.deepEqual(pairsOf(deck), ['grassetto → <b>']);
+  test('a cloze note gives an item for each gap number', async () => {
+    const deck = await readDeck(`${top}x\tPlaces\t{{c1::Lima}} is in {{c2::Peru}}\tOn the coast\t`);
+    assert.deepEqual(pairsOf(deck), ['___ is in Peru → Lima', 'Lima is in ___ → Peru']);
+    assert.deepEqual(
+      deck.items.map(({ sourceId, note }) => `${sourceId}: ${note}`),
+      ['x c1: On the coast', 'x c2: On the coast'],
+    );
+  });
+
+  test('a formula stays text, with a remark', async () => {
+    const deck = await readDeck('#html:true\n10<sup>3</sup>\t1000\nsquare\t\\(x^2\\)');
+    assert.deepEqual(pairsOf(deck), ['10³ → 1000', 'square → \\(x^2\\)']);
+    assert.deepEqual(linesOf(deck.remarks.formula), [3]);
+  });
+
+  test('a file written by hand names its columns, and keeps its tags without #html', async () => {
+    const deck = await readDeck('#separator:Pipe\n#tags:a b\n#columns:Back|Front\n<b>|grassetto');
+    assert.deepEqual([pairsOf(deck), deck.items[0].tags], [['grassetto → <b>'], ['a', 'b']]);
   });
 });

@@ -1,5 +1,6 @@
 // Load this with import(), so that a plain list never waits for the parser.
 import { Parser } from 'htmlparser2';
+import { withoutSounds } from './soundTags.js';
 
 export { Parser };
 
@@ -15,7 +16,6 @@ const KEPT_SPACE = '\u00a0';
 // The parser's work grows with the square of the depth.
 const MAX_DEPTH = 500;
 
-const SOUND = /\[sound:([^[\]]*)\]/g;
 const ORDINAL_ENDING = /^(st|nd|rd|th|er|re|ère|ème|eme)$/;
 
 /** Unicode lacks some raised and lowered letters. Those texts are written as `x^(1/q)`. */
@@ -111,10 +111,7 @@ function textOf(html, { pictures, sounds }) {
  * An Anki field as it reads on the card, and the files that it names. Videos count as `sounds`.
  */
 export function readHtml(field) {
-  const media = { pictures: [], sounds: [] };
-  const html = field.replace(SOUND, (_, name) => {
-    media.sounds.push(name);
-    return '';
-  });
+  const { text: html, sounds } = withoutSounds(field);
+  const media = { pictures: [], sounds };
   return { text: /[<&\n\u00a0]/.test(html) ? tidy(textOf(html, media)) : html.trim(), ...media };
 }

@@ -6,7 +6,7 @@ import { PAPERS } from '../../rules/deck/printSheets.js';
 import { writeCsv } from '../../rules/deck/writeCsv.js';
 
 export async function exportCollection(library, { id, title }) {
-  await handOverCsv(fileNameFor(title, 'csv'), writeCsv(await library.items.list(id)));
+  await handOverCsv(fileNameFor(title, 'csv'), writeCsv(await library.items.list(id), title));
 }
 
 /** Prints the cards numbered `first` to `last`. */

@@ -1,39 +1,34 @@
 import { useEffect, useMemo, useState } from 'react';
-import { readDeckInSteps } from '../../rules/deck/readDeck.js';
+import { readDeck } from '../../rules/deck/readDeck.js';
+import { pacer } from './pacer.js';
 
-const SLICE_MS = 12;
-
-/** Reads in slices of about a frame. While `isReading`, `deck` is the one read before. */
-export function useDeckReading(text, settings, collection) {
+/** While `isReading`, `deck` is the one read before, and a long reading has a `progress`. */
+export function useDeckReading(source, settings, existing) {
   const request = useMemo(
-    () => (collection && /\S/.test(text) ? [text, settings, collection] : null),
-    [text, settings, collection],
+    () => (source && existing ? { source, settings, existing } : null),
+    [source, settings, existing],
   );
   const [outcome, setOutcome] = useState({ request: null });
+  const [reached, setReached] = useState({ request: null });
 
   useEffect(() => {
     if (!request) return undefined;
-    const steps = readDeckInSteps(...request);
-    let timer = setTimeout(readSlice);
-    function readSlice() {
-      try {
-        const until = performance.now() + SLICE_MS;
-        let step = steps.next();
-        while (!step.done && performance.now() < until) step = steps.next();
-        if (step.done) setOutcome({ request, deck: step.value });
-        else timer = setTimeout(readSlice);
-      } catch (error) {
-        setOutcome({ request, error });
-      }
-    }
-    return () => {
-      clearTimeout(timer);
-    };
+    const reading = new AbortController();
+    const { signal } = reading;
+    const onStep = pacer({ signal, onProgress: (share) => setReached({ request, share }) });
+    const settle = (result) => signal.aborted || setOutcome({ request, ...result });
+    readDeck(request.source, request.settings, { existing: request.existing, onStep }).then(
+      (deck) => settle({ deck: { ...deck, source: request.source } }),
+      (error) => settle({ error }),
+    );
+    return () => reading.abort();
   }, [request]);
 
   if (!request) {
     if (outcome.request) setOutcome({ request: null });
     return { isReading: false };
   }
-  return { deck: outcome.deck, error: outcome.error, isReading: outcome.request !== request };
+  const isReading = outcome.request !== request;
+  const progress = isReading && reached.request === request ? reached.share : undefined;
+  return { deck: outcome.deck, error: isReading ? undefined : outcome.error, isReading, progress };
 }

@@ -1,58 +1,51 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { catchLongPaste } from '../../platform/longPaste';
-import { pickFile } from '../../platform/pickFile';
-import { decodeDeck, requireImportSize } from '../../rules/deck/decodeDeck.js';
-import { useAction } from '../ui/useAction.js';
+import { isAnotherList } from '../../rules/deck/changeSettings.js';
+import { useDeckFile } from './useDeckFile.js';
 
 const MAX_FIELD_LENGTH = 10_000;
 
 const isLong = (text) => text.length > MAX_FIELD_LENGTH;
 
-function decode({ bytes, encoding }) {
-  try {
-    return { text: decodeDeck(bytes, encoding) };
-  } catch (error) {
-    return { text: '', error };
-  }
-}
-
 /**
- * The text to import. A file, or a paste too long for the field, is `attached` and stands in for
- * what was typed, which comes back when it is detached. `onReplace` hears of each such change.
+ * The `source` to import. A file, or a paste too long for the field, is attached and stands in for
+ * what was typed, which comes back when it is detached. `onReplace` hears of each new list.
  */
 export function useDeckSource(onReplace) {
   const [typed, setTyped] = useState('');
-  const [file, setFile] = useState(null);
   const [longText, setLongText] = useState(null);
-  const decoded = useMemo(() => file && decode(file), [file]);
+  const { file, removeFile, ...choosing } = useDeckFile(onReplace);
 
-  const picker = useAction(async () => {
-    const picked = await pickFile(requireImportSize);
-    if (!picked) return;
-    setFile({ ...picked, encoding: 'utf-8' });
-    onReplace();
-  });
-
+  const attachText = useCallback(
+    (text) => {
+      setLongText(text);
+      onReplace();
+    },
+    [onReplace],
+  );
   const [pasteArea, setPasteArea] = useState(null);
   useEffect(
-    () => (pasteArea ? catchLongPaste(pasteArea, isLong, setLongText) : undefined),
-    [pasteArea],
+    () => (pasteArea ? catchLongPaste(pasteArea, isLong, attachText) : undefined),
+    [pasteArea, attachText],
   );
 
+  const text = longText ?? typed;
+  const hasText = /\S/.test(text);
   return {
-    text: decoded?.text ?? longText ?? typed,
-    decodeError: decoded?.error,
+    ...choosing,
+    source: file?.source ?? (hasText ? text : null),
     typed,
     file,
+    hasText,
     isAttached: file !== null || longText !== null,
     isLongPaste: file === null && longText !== null,
-    hasText: typed.trim() !== '' || longText !== null,
-    picker,
     pasteAreaRef: setPasteArea,
-    type: (text) => (isLong(text) ? setLongText(text) : setTyped(text)),
-    setEncoding: (encoding) => setFile({ ...file, encoding }),
+    type(next) {
+      (isLong(next) ? setLongText : setTyped)(next);
+      if (isAnotherList(typed, next)) onReplace();
+    },
     detach() {
-      if (file) setFile(null);
+      if (file) removeFile();
       else setLongText(null);
       onReplace();
     },

@@ -1,61 +1,57 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { suggestedTitle } from '../../rules/deck/deckNames.js';
+import { planImport } from '../../rules/deck/planImport.js';
+import { tooManyRows } from '../../rules/deck/rows.js';
 import { collectionContent, validate } from '../../rules/validation.js';
-import { requireAccess, usePlanAction } from '../plans/access.js';
-import { fieldMessage } from '../ui/errorMessage.js';
-import { currentLibrary } from '../library/library.js';
-import { useDeckReading } from './useDeckReading.js';
-import { useDeckSource } from './useDeckSource.js';
 import { useLoadedOnce } from '../library/useLoadedOnce.js';
+import { fieldMessage } from '../ui/errorMessage.js';
+import { useDeckLanguages } from './useDeckLanguages.js';
+import { useDeckReading } from './useDeckReading.js';
+import { useDeckSaving } from './useDeckSaving.js';
+import { useDeckSource } from './useDeckSource.js';
 
 const GUESS_ALL = {};
 
-async function readTarget(library, collectionId) {
-  if (!collectionId) return {};
-  const last = await library.items.last(collectionId);
-  return {
-    keys: await library.items.keys(collectionId),
-    languages: last ? { promptLang: last.promptLang, answerLang: last.answerLang } : undefined,
-  };
-}
-
-/** An import into a collection, or without `collectionId` into a new one. */
-export function useImport({ collectionId, defaultTitle, onAdded }) {
+/**
+ * An import into a collection, or without `collectionId` into a new one. `settings` say how the
+ * source is read, and `choices` what becomes of the items that are there already.
+ */
+export function useImport({ collectionId, defaultTitle, onSaved }) {
   const [settings, setSettings] = useState(GUESS_ALL);
+  const [choices, setChoices] = useState(GUESS_ALL);
   const [typedTitle, setTypedTitle] = useState(null);
-  const [progress, setProgress] = useState(0);
-  const resetSettings = useCallback(() => setSettings(GUESS_ALL), []);
+  const guessAfresh = useCallback(() => {
+    setSettings(GUESS_ALL);
+    setChoices(GUESS_ALL);
+  }, []);
 
-  const target = useLoadedOnce((library) => readTarget(library, collectionId));
-  const source = useDeckSource(resetSettings);
-  const { deck, error, isReading } = useDeckReading(source.text, settings, target.data);
-
-  const title = typedTitle ?? (suggestedTitle(deck?.title, source.file?.name) || defaultTitle);
-  const titleError = validate(collectionContent, { title }).errors?.title;
-
-  const adding = usePlanAction(
-    async () => {
-      setProgress(0);
-      await requireAccess('Import', { collectionId });
-      const into = collectionId ? { collectionId } : { collection: { title } };
-      return currentLibrary().items.addMany(into, deck.items, { onProgress: setProgress });
-    },
-    { onDone: (id) => onAdded(id, deck.items.length) },
+  const existing = useLoadedOnce(async ({ items }) =>
+    collectionId ? items.list(collectionId) : [],
   );
+  const input = useDeckSource(guessAfresh);
+  const { deck, ...reading } = useDeckReading(input.source, settings, existing.data);
+  const { guessed, guessing } = useDeckLanguages(deck, existing.data?.at(-1));
+  const plan = useMemo(() => deck && planImport(deck.match, choices), [deck, choices]);
+
+  const title = typedTitle ?? (suggestedTitle(deck?.title, input.file?.name) || defaultTitle);
+  const titleError = !collectionId && validate(collectionContent, { title }).errors?.title;
+  const into = collectionId ? { collectionId } : { collection: { title } };
+  const saving = useDeckSaving({ into, deck, plan, guessing }, onSaved);
 
   return {
-    source,
+    input,
     deck,
-    isReading,
-    readError: error ?? target.error,
-    isFileEmpty: source.file !== null && !source.decodeError && !/\S/.test(source.text),
-    foundNoPairs: deck?.items.length === 0 && deck.duplicates.length === 0,
+    plan,
+    guessedLanguages: guessed,
+    reading,
+    error: reading.error ?? existing.error ?? (plan?.fits === false ? tooManyRows() : null),
     settings,
     setSettings,
-    resetSettings: settings === GUESS_ALL ? undefined : resetSettings,
+    resetSettings: settings === GUESS_ALL ? undefined : guessAfresh,
+    choices,
+    setChoices,
     titleField: { value: title, error: fieldMessage(titleError), onChangeText: setTypedTitle },
-    canAdd: !isReading && deck?.items.length > 0 && !titleError,
-    adding,
-    progress,
+    canSave: Boolean(plan) && !reading.isReading && !plan.isEmpty && plan.fits && !titleError,
+    saving,
   };
 }

@@ -1,0 +1,44 @@
+import { comparisonKey } from '../text.js';
+
+const isSameText = (a, b) => a === b || comparisonKey(a) === comparisonKey(b);
+
+const isSameValue = (a, b) =>
+  Array.isArray(a) ? [...a].sort().join('\0') === [...b].sort().join('\0') : a === b;
+
+/** A header that says "English" is no reason to drop the learner's "English (UK)". */
+const languageAfter = (before, named) =>
+  !named || before.startsWith(`${named}-`) ? before : named;
+
+/**
+ * The fields in which an imported `item` corrects the one stored `before`. What the source leaves
+ * empty may be the learner's own work, and stays unless the new text makes it wrong.
+ */
+export function itemChanges(before, item) {
+  const sayAsAfter = (side) =>
+    item[`${side}SayAs`] || (isSameText(item[side], before[side]) ? before[`${side}SayAs`] : '');
+  const after = {
+    prompt: item.prompt,
+    answer: item.answer,
+    distractors:
+      item.distractors.length > 0
+        ? item.distractors
+        : before.distractors.filter((text) => !isSameText(text, item.answer)),
+    promptLang: languageAfter(before.promptLang, item.promptLang),
+    answerLang: languageAfter(before.answerLang, item.answerLang),
+    promptSayAs: sayAsAfter('prompt'),
+    answerSayAs: sayAsAfter('answer'),
+    note: item.note || before.note,
+    tags: item.tags.length > 0 ? item.tags : before.tags,
+  };
+  const changes = Object.fromEntries(
+    Object.entries(after).filter(([field, value]) => !isSameValue(value, before[field])),
+  );
+
+  if (item.picture && before.mediaType === 'none') {
+    Object.assign(changes, { picture: item.picture, mediaSide: item.mediaSide });
+  }
+  const isUnstudied = before.dueAt === null && !before.setAside;
+  if (item.start && isUnstudied)
+    Object.assign(changes, { start: item.start, setAside: item.setAside });
+  return changes;
+}

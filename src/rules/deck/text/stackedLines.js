@@ -1,0 +1,94 @@
+import { areMost } from '../rows.js';
+
+// Lists whose answers stand under their prompts. Each function takes rows of one line each.
+
+const labelPattern = (names) =>
+  `(${names.split(' ').join('|')}) ?\\d{0,4} ?([:：]|[.)](?=\\s))\\s*`;
+const ASKS = 'q question front term word prompt f frage d domanda p pregunta pergunta 问 問';
+const ANSWERS =
+  'a ans answer back definition meaning antwort r risposta respuesta resposta réponse 答';
+const ASK = new RegExp(`^${labelPattern(ASKS)}`, 'i');
+const ANSWER = new RegExp(`^${labelPattern(ANSWERS)}`, 'i');
+const ANSWER_ON_SAME_LINE = /\s(?=(?:A|Answer):\s)/;
+
+const withText = (row, text) => ({ ...row, cells: [text] });
+
+/** Each line with its `label` taken off. An answer's label is punctuated like the questions'. */
+function readLabels(lines) {
+  const askOf = ({ cells }) => ASK.exec(cells[0]);
+  const firstAsk = lines.find(askOf);
+  const [, askName, punctuation = ':'] = firstAsk ? askOf(firstAsk) : [];
+  return lines
+    .flatMap((row) =>
+      askOf(row) ? row.cells[0].split(ANSWER_ON_SAME_LINE).map((text) => withText(row, text)) : row,
+    )
+    .map((row) => {
+      const [text] = row.cells;
+      const [ask, answer] = [ASK.exec(text), ANSWER.exec(text)];
+      const label =
+        (ask && ask[1] === askName && 'ask') || (answer?.[2] === punctuation && 'answer');
+      return label ? { ...withText(row, text.slice((ask ?? answer)[0].length)), label } : row;
+    });
+}
+
+export const opensWithQuestion = ([first]) => ASK.test(first?.cells[0] ?? '');
+
+/** As in `Q: Capital of Peru?` over `A: Lima`. Questions of one line may go without their label. */
+export function areLabelled(lines) {
+  const labels = readLabels(lines).map(({ label }) => label);
+  const [asks, answers] = ['ask', 'answer'].map(
+    (name) => labels.filter((label) => label === name).length,
+  );
+  if (asks === 0)
+    return (
+      answers >= 2 &&
+      !labels[0] &&
+      Math.abs(lines.length - answers * 2) <= 1 &&
+      !lines.some(({ cells }) => /^\w{1,2}:/.test(cells[0]) && !ANSWER.test(cells[0]))
+    );
+  const comesFirst = labels.indexOf('ask') < labels.indexOf('answer');
+  return comesFirst && answers > asks / 2 && lines.length <= (answers > 1 ? answers * 8 : 3);
+}
+
+/** Further lines of an answer stay rows of their own, which run on as in any other list. */
+export function labelledRows(lines) {
+  const rows = [];
+  for (const { label, ...row } of readLabels(lines)) {
+    const last = rows.at(-1);
+    const awaitsAnswer = last?.cells.length === 1;
+    if (label === 'answer' && awaitsAnswer) {
+      Object.assign(last, { cells: [last.cells[0], row.cells[0]], listed: true });
+    } else if (!label && last?.listed && (awaitsAnswer || last.cells[1] === '')) {
+      last.cells = [...last.cells.slice(0, -1), `${last.cells.at(-1)}\n${row.cells[0]}`];
+    } else rows.push({ ...row, listed: label === 'ask' });
+  }
+  return rows;
+}
+
+function blocksOf(lines) {
+  const blocks = [];
+  for (const row of lines) {
+    if (row.afterGap || blocks.length === 0) blocks.push([]);
+    blocks.at(-1).push(row);
+  }
+  return blocks;
+}
+
+/** Whether empty lines part the items. `fit` is that of the best separator within the lines. */
+export function areBlocks(lines, fit) {
+  const sizes = blocksOf(lines).map((block) => block.length);
+  if (sizes.filter((size) => size > 1).length < 2) return false;
+  if (areMost(sizes, (size) => size === 2)) return fit <= 0.6;
+  return fit <= 0.3 && areMost(sizes, (size) => size === 2 || size === 3);
+}
+
+const paired = (first, second) => ({ ...first, cells: [...first.cells, ...(second?.cells ?? [])] });
+
+export const blockRows = (lines) =>
+  blocksOf(lines).flatMap(([first, second, ...rest]) => [paired(first, second), ...rest]);
+
+/** A last line without a partner stands apart, so that it is rejected and does not run on. */
+export const pairedRows = (lines) =>
+  lines.flatMap((row, index) =>
+    index % 2 === 0 ? { ...paired(row, lines[index + 1]), afterGap: true } : [],
+  );

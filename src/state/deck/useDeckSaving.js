@@ -1,0 +1,27 @@
+import { useRef, useState } from 'react';
+import { currentLibrary } from '../library/library.js';
+import { requireAccess, usePlanAction } from '../plans/access.js';
+import { saveDeck } from './saveDeck.js';
+
+/** Saving a deck as an action that has a `progress`, and that `cancel` ends with nothing saved. */
+export function useDeckSaving({ into, deck, plan, guessing }, onSaved) {
+  const [progress, setProgress] = useState(0);
+  const controller = useRef(null);
+
+  async function save() {
+    setProgress(0);
+    controller.current = new AbortController();
+    const watch = { signal: controller.current.signal, onProgress: setProgress };
+    await requireAccess('Import', into);
+    try {
+      const work = { into, source: deck.source, plan, languages: await guessing };
+      return await saveDeck(currentLibrary(), work, watch);
+    } catch (error) {
+      if (error.code === 'cancelled') return null;
+      throw error;
+    }
+  }
+
+  const action = usePlanAction(save, { onDone: (id) => id && onSaved(id, plan) });
+  return { ...action, progress, cancel: () => controller.current?.abort() };
+}
