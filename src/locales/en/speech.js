@@ -12,6 +12,7 @@ export default {
       usual: 'As in Profile',
       off: 'Off',
       prompt: 'Prompt',
+      answer: 'Answer',
       both: 'Prompt and answer',
     },
     replayPrompt: 'Replay the prompt',
