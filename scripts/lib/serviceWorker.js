@@ -1,6 +1,10 @@
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
+// Large, and of use to few: the language detector, and the readers of packages and workbooks. Expo
+// names a script after the file that `import()` asks for.
+const CACHED_AT_FIRST_USE = ['tinyld', 'openPackage', 'openWorkbook'];
+
 /** Writes the worker that keeps one whole version of the app on the device. It never caches /api. */
 export async function writeServiceWorker(webRoot) {
   const { warnings } = await generateSW({
@@ -8,7 +12,17 @@ export async function writeServiceWorker(webRoot) {
     globDirectory: webRoot,
     // Expo keeps an asset's source path, and the icon font's passes through a hidden folder.
     globPatterns: ['**/*.{html,js,wasm,ttf,svg,webmanifest}', 'assets/.cache/**/*.ttf'],
-    globIgnores: [],
+    globIgnores: CACHED_AT_FIRST_USE.map((name) => `**/${name}*.js`),
+    runtimeCaching: [
+      {
+        urlPattern: /\/_expo\/static\//,
+        handler: 'CacheFirst',
+        options: {
+          cacheName: 'first-use',
+          expiration: { maxEntries: 2 * CACHED_AT_FIRST_USE.length },
+        },
+      },
+    ],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     // These have a hash in their name, so the copy that the page just loaded will do.
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
