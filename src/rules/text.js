@@ -1,6 +1,7 @@
 const LATIN_AND_GREEK_ACCENTS = /[\u0300-\u036f]/g;
 const CURLY_APOSTROPHES = /[‘’ʼ]/g;
-const SIMPLE = /^[\x21-\x7e]+(?: [\x21-\x7e]+)*$/;
+// Matching a plain text word by word instead would overflow the stack on a very long one.
+const NOT_PLAIN = /[^\x20-\x7e]|^ | (?: |$)/;
 
 /**
  * Texts with the same key count as the same text. Letter case, spacing, Unicode form and the shape
@@ -8,7 +9,7 @@ const SIMPLE = /^[\x21-\x7e]+(?: [\x21-\x7e]+)*$/;
  */
 export function comparisonKey(text) {
   const lower = text.toLowerCase();
-  if (SIMPLE.test(lower)) return lower;
+  if (!NOT_PLAIN.test(lower)) return lower;
   return lower
     .replace(CURLY_APOSTROPHES, "'")
     .replace(/ß/g, 'ss')
@@ -21,7 +22,7 @@ export function comparisonKey(text) {
 /** Looser than comparisonKey, so that "citta" finds "città". */
 export function searchKey(text) {
   const key = comparisonKey(text);
-  if (SIMPLE.test(key)) return key;
+  if (!NOT_PLAIN.test(key)) return key;
   return key.normalize('NFD').replace(LATIN_AND_GREEK_ACCENTS, '').normalize('NFC');
 }
 
