@@ -6,6 +6,8 @@ const CARD = { width: 250, height: 156, padding: 14 };
 const LINE_HEIGHT = 1.3;
 const FONT_SIZES = [26, 22, 18, 15, 13, 11, 9.5, 8, 7, 6];
 const MAX_LINES = 8;
+// Under a picture, the text has this much of the card, unless it needs more at its smallest.
+const CAPTION = { share: 0.4, largestSize: 18 };
 
 // The grid is centred across the page, so it falls on itself when the sheet is turned over.
 const STYLES = `
@@ -19,6 +21,8 @@ header bdi { overflow: hidden; text-overflow: ellipsis; margin-right: 12pt }
 .cards { display: flex; flex-wrap: wrap }
 .back .cards { flex-direction: row-reverse }
 .card { width: 50%; height: ${CARD.height}pt; padding: ${CARD.padding}pt; position: relative; display: flex; align-items: center }
+.pictured { flex-direction: column; gap: 4pt }
+.pictured img { flex: 1 1 0; min-height: 0; width: 100%; object-fit: contain }
 .front .card { outline: 0.5pt solid silver; font-weight: 700 }
 .card p { width: 100%; margin: 0; text-align: center; line-height: ${LINE_HEIGHT}; white-space: pre-line; overflow-wrap: anywhere }
 .card small { position: absolute; bottom: 5pt; left: 0; right: 0; text-align: center; font-size: 6pt; font-weight: 400; color: dimgray }
@@ -50,35 +54,47 @@ function countLines(paragraphs, emPerLine) {
   return lines;
 }
 
-function fontSizeFor(text) {
+function fontSizeFor(text, { share = 1, largestSize = Infinity } = {}) {
   const paragraphs = text.split('\n').map((line) => line.split(/[ \t]+/).map(widthOf));
   const longestWord = Math.max(...paragraphs.flat());
   const fits = (size) => {
     const emPerLine = (CARD.width - 2 * CARD.padding) / size;
     const height = countLines(paragraphs, emPerLine) * size * LINE_HEIGHT;
     const breaksAWord = size > 15 && longestWord > emPerLine;
-    return !breaksAWord && height <= CARD.height - 2 * CARD.padding;
+    return (
+      size <= largestSize && !breaksAWord && height <= (CARD.height - 2 * CARD.padding) * share
+    );
   };
   return FONT_SIZES.find(fits) ?? FONT_SIZES[FONT_SIZES.length - 1];
 }
 
-function card(text, lang, number) {
+function card({ text, lang, picture, number }) {
   const shown = text.split('\n').length > MAX_LINES ? text.replace(/\s*\n\s*/g, ' / ') : text;
-  const attributes = `dir="auto" lang="${escapeHtml(lang)}" style="font-size: ${fontSizeFor(shown)}pt"`;
-  return `<div class="card"><p ${attributes}>${escapeHtml(shown)}</p><small>${number}</small></div>`;
+  const size = fontSizeFor(shown, picture && CAPTION);
+  const attributes = `dir="auto" lang="${escapeHtml(lang)}" style="font-size: ${size}pt"`;
+  const opening = picture
+    ? `<div class="card pictured"><img alt="" src="${escapeHtml(picture)}">`
+    : '<div class="card">';
+  return `${opening}<p ${attributes}>${escapeHtml(shown)}</p><small>${number}</small></div>`;
 }
 
 /**
  * Cut-out cards: each page of prompts is followed by its answers, mirrored for printing on both
- * sides along the long edge. `caption(side, sheet)` words the line at the top of a page.
+ * sides along the long edge. `caption(side, sheet)` words the line at the top of a page, and
+ * `pictures` has the address of each by its media id.
  */
-export function printHtml({ title, items, firstNumber = 1, caption }) {
+export function printHtml({ title, items, pictures = new Map(), firstNumber = 1, caption }) {
   const pages = [];
   for (let start = 0; start < items.length; start += CARDS_PER_SHEET) {
     const sheet = items.slice(start, start + CARDS_PER_SHEET);
     for (const [side, field] of Object.entries({ front: 'prompt', back: 'answer' })) {
       const cards = sheet.map((item, index) =>
-        card(item[field], item[`${field}Lang`], firstNumber + start + index),
+        card({
+          text: item[field],
+          lang: item[`${field}Lang`],
+          picture: item.mediaSide === field ? pictures.get(item.mediaId) : undefined,
+          number: firstNumber + start + index,
+        }),
       );
       const note = escapeHtml(caption(side, start / CARDS_PER_SHEET + 1));
       pages.push(

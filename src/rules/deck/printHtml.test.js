@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileNameFor, suggestedTitle } from './deckNames.js';
 import { printHtml } from './printHtml.js';
-import { paperFor, printBatches } from './printSheets.js';
+import { fitForPrint, paperFor, printBatches } from './printSheets.js';
 
 const item = (prompt, answer) => ({ prompt, answer, promptLang: 'it', answerLang: 'en' });
 const caption = (side, sheet) => `${side} ${sheet}`;
@@ -22,6 +22,25 @@ test('markup in a title or an item stays text', () => {
   });
   assert.match(html, />&lt;b&gt;two&lt;\/b&gt;</);
   assert.doesNotMatch(html, /<script|<b>/);
+});
+
+test('a picture prints on its own side, reduced but never enlarged', () => {
+  const items = ['prompt', 'answer'].map((side) => ({
+    ...item('p', 'a'),
+    mediaSide: side,
+    mediaId: side,
+  }));
+  const pictures = new Map([
+    ['prompt', 'data:front'],
+    ['answer', 'data:back'],
+  ]);
+  const pages = printHtml({ title: 'T', items, pictures, caption }).split('<section').slice(1);
+  assert.deepEqual(
+    pages.map((page) => page.match(/data:\w+/g)),
+    [['data:front'], ['data:back']],
+  );
+  assert.deepEqual(fitForPrint({ width: 4000, height: 3000 }), { width: 560, height: 420 });
+  assert.deepEqual(fitForPrint({ width: 40, height: 30 }), { width: 40, height: 30 });
 });
 
 test('a large collection prints in parts that cover it once', () => {

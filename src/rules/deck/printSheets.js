@@ -10,6 +10,16 @@ export const PAPERS = {
   letter: { width: 612, height: 792 },
 };
 
+// About 300 dots an inch, in the room that a card has for a picture.
+const PICTURE_PIXELS = { width: 900, height: 420 };
+
+/** The size to which a picture is reduced, so that hundreds fit in one document. */
+export function fitForPrint({ width, height }) {
+  const scale = Math.min(1, PICTURE_PIXELS.width / width, PICTURE_PIXELS.height / height);
+  const scaled = (length) => Math.max(1, Math.round(length * scale));
+  return { width: scaled(width), height: scaled(height) };
+}
+
 export const paperFor = (locale) => (/-(US|CA|MX|PH|CL|CO|VE)\b/.test(locale) ? 'letter' : 'a4');
 
 /** The parts in which a collection is printed, as card numbers counted from 1. */
