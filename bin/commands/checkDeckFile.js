@@ -1,8 +1,4 @@
-import {
-  FALLBACK_LANGUAGE,
-  guessLanguages,
-  withLanguages,
-} from '../../src/rules/deck/deckLanguages.js';
+import { guessLanguages, withLanguages } from '../../src/rules/deck/deckLanguages.js';
 import { readDeck } from '../../src/rules/deck/readDeck.js';
 import { describeLanguage } from '../../src/rules/speech/languages.js';
 import { placeIn, rejectedLines, remarkLines } from './deckReport.js';
@@ -11,17 +7,15 @@ import { cannotRead, isJsonFile, printable, withDeckFile } from './fileText.js';
 
 const SHOWN_ITEMS = 5;
 
-function languageLines({ items }, guessed) {
-  return ['prompt', 'answer']
-    .filter((side) => items.some((item) => !item[`${side}Lang`]))
-    .map((side) => {
-      const tag = guessed[`${side}Lang`];
-      const { name } = describeLanguage(tag ?? FALLBACK_LANGUAGE);
-      return tag
-        ? `The ${side}s are detected as ${name}`
-        : `The language of the ${side}s is not clear, so ${name} stands in; name it in a header`;
-    });
-}
+const languageLines = (guessed) =>
+  ['prompt', 'answer'].flatMap((side) => {
+    const guess = guessed[`${side}Lang`];
+    if (!guess) return [];
+    const { name } = describeLanguage(guess.tag);
+    return guess.isSure
+      ? `The ${side}s are detected as ${name}`
+      : `The language of the ${side}s is not clear, so ${name} stands in`;
+  });
 
 function summaryLines(deck, rejected) {
   const { items, layout } = deck;
@@ -58,7 +52,7 @@ export async function checkDeckFile(file, options) {
       ? jsonOf(deck, rejected, languages)
       : summaryLines(deck, rejected).map(printable).join('\n'),
   );
-  for (const line of [...remarkLines(deck), ...languageLines(deck, languages)]) {
+  for (const line of [...remarkLines(deck), ...languageLines(languages)]) {
     console.error(printable(line));
   }
   if (deck.items.length > 0) return;

@@ -31,7 +31,7 @@ export function ImportScreen({ navigation, route }) {
   const importing = useImport({
     collectionId,
     defaultTitle: t('deck.defaultTitle'),
-    onSaved(id, saved) {
+    onSaved({ id, ...saved }) {
       showToast(savedMessage(saved, t));
       guard.release();
       guard.stay();

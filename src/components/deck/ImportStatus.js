@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isOpen } from '../../rules/deck/deckLanguages.js';
 import { styles } from '../../styles/components/deck/Import.styles.js';
 import { AppText } from '../AppText.js';
 import { MeterBar } from '../MeterBar.js';
+import { standIns } from './DeckLanguages.js';
 import { countToCheck } from './DeckReport.js';
 
 const countsIn = (counts, t) =>
@@ -14,10 +16,13 @@ const countsIn = (counts, t) =>
 const updateSummary = ({ added, changed, removed }, t) =>
   countsIn({ added: added.length, changed: changed.length, removed: removed.length }, t);
 
-export const savedMessage = (plan, t) =>
-  plan.isUpdating
-    ? t('deck.updated', { summary: updateSummary(plan, t) })
-    : t('deck.added', { count: plan.added.length });
+/** A quick tap comes before the preview can ask about a language, so this tells of it too. */
+export function savedMessage({ plan, unseenGuesses }, t) {
+  if (plan.isUpdating) return t('deck.updated', { summary: updateSummary(plan, t) });
+  const added = t('deck.added', { count: plan.added.length });
+  const language = standIns(unseenGuesses.filter(isOpen), t);
+  return language ? t('deck.languages.stoodIn', { added, language }) : added;
+}
 
 function Totals({ deck, plan }) {
   const { t } = useTranslation();

@@ -79,6 +79,9 @@ export default {
       answerLang: 'Answer language',
       detecting: 'Detecting…',
       choose: 'Choose',
+      usual: 'Languages are as in this collection. Change one if it is not right.',
+      two: '{{first}} and {{second}}',
+      stoodIn: '{{added}}, to be read aloud in {{language}}',
       ask: {
         both: 'Which languages are these? Unless you choose, they are read aloud in {{language}}.',
         promptLang:
@@ -285,6 +288,8 @@ export default {
       share: 'Share PDF',
       front: 'Sheet {{sheet}} · Print on both sides, flipping on the long edge',
       back: 'Back of sheet {{sheet}}',
+      lacksPictures_one: '{{count, number}} picture could not be loaded, and was left out',
+      lacksPictures_other: '{{count, number}} pictures could not be loaded, and were left out',
     },
   },
 };

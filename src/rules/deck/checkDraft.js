@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.js';
-import { isLongerThan } from '../text.js';
+import { comparisonKey, isLongerThan } from '../text.js';
 import { itemContent, optionalText, validate } from '../validation.js';
 import { firstCharacters } from './deckNames.js';
 
@@ -10,6 +10,11 @@ const sourceIdText = optionalText(LIMITS.sourceIdLength);
 
 // Validation copies a text several times. This much of one shows that it is too long.
 const capped = (text = '') => text.trim().slice(0, LIMITS.textLength * 10);
+
+function withoutRepeats(texts = []) {
+  const keys = texts.map(comparisonKey);
+  return texts.filter((_, index) => keys.indexOf(keys[index]) === index);
+}
 
 /** A note or tags past their limits are not worth losing the item for. */
 function fitExtras({ note = '', tags = [] }) {
@@ -40,7 +45,7 @@ export function checkDraft(draft, { promptLang, answerLang }) {
   const { value: item, errors } = validate(itemContent, {
     prompt: capped(draft.prompt),
     answer: capped(draft.answer),
-    distractors: draft.distractors?.map(capped),
+    distractors: withoutRepeats(draft.distractors?.map(capped)),
     promptLang: promptLang ?? ANY_LANGUAGE,
     answerLang: answerLang ?? ANY_LANGUAGE,
     promptSayAs: capped(draft.promptSayAs),

@@ -1,9 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 import { guessLanguages } from '../../rules/deck/deckLanguages.js';
 
+const DETECTOR_WAIT_MS = 10_000;
+
+const noDetector = () => Promise.reject(new Error('The detector did not arrive'));
+
 /**
  * The languages `guessed` for a deck, which are undefined until the first guess is in. The preview
- * does not wait for the detector to load. Saving does, through the promise `guessing`.
+ * does not wait for the detector to load. Saving does, for a while, by `awaitLanguages`.
  */
 export function useDeckLanguages(deck, usual) {
   const guessing = useMemo(() => deck && guessLanguages(deck.items, usual), [deck, usual]);
@@ -15,5 +19,16 @@ export function useDeckLanguages(deck, usual) {
       isCurrent = false;
     };
   }, [guessing]);
-  return { guessed, guessing };
+
+  function awaitLanguages() {
+    let timer;
+    const withoutDetector = new Promise((resolve) => {
+      timer = setTimeout(
+        () => resolve(guessLanguages(deck.items, usual, noDetector)),
+        DETECTOR_WAIT_MS,
+      );
+    });
+    return Promise.race([guessing, withoutDetector]).finally(() => clearTimeout(timer));
+  }
+  return { guessed, awaitLanguages };
 }

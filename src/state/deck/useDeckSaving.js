@@ -4,7 +4,7 @@ import { requireAccess, usePlanAction } from '../plans/access.js';
 import { saveDeck } from './saveDeck.js';
 
 /** Saving a deck as an action that has a `progress`, and that `cancel` ends with nothing saved. */
-export function useDeckSaving({ into, deck, plan, guessing }, onSaved) {
+export function useDeckSaving({ into, deck, plan, awaitLanguages }, onSaved) {
   const [progress, setProgress] = useState(0);
   const controller = useRef(null);
 
@@ -14,14 +14,15 @@ export function useDeckSaving({ into, deck, plan, guessing }, onSaved) {
     const watch = { signal: controller.current.signal, onProgress: setProgress };
     await requireAccess('Import', into);
     try {
-      const work = { into, source: deck.source, plan, languages: await guessing };
-      return await saveDeck(currentLibrary(), work, watch);
+      const languages = await awaitLanguages();
+      const work = { into, source: deck.source, plan, languages };
+      return { languages, id: await saveDeck(currentLibrary(), work, watch) };
     } catch (error) {
       if (error.code === 'cancelled') return null;
       throw error;
     }
   }
 
-  const action = usePlanAction(save, { onDone: (id) => id && onSaved(id, plan) });
+  const action = usePlanAction(save, { onDone: (saved) => saved && onSaved(saved) });
   return { ...action, progress, cancel: () => controller.current?.abort() };
 }

@@ -30,13 +30,15 @@ export function useImport({ collectionId, defaultTitle, onSaved }) {
   );
   const input = useDeckSource(guessAfresh);
   const { deck, ...reading } = useDeckReading(input.source, settings, existing.data);
-  const { guessed, guessing } = useDeckLanguages(deck, existing.data?.at(-1));
+  const { guessed, awaitLanguages } = useDeckLanguages(deck, existing.data?.at(-1));
   const plan = useMemo(() => deck && planImport(deck.match, choices), [deck, choices]);
 
   const title = typedTitle ?? (suggestedTitle(deck?.title, input.file?.name) || defaultTitle);
   const titleError = !collectionId && validate(collectionContent, { title }).errors?.title;
   const into = collectionId ? { collectionId } : { collection: { title } };
-  const saving = useDeckSaving({ into, deck, plan, guessing }, onSaved);
+  const saving = useDeckSaving({ into, deck, plan, awaitLanguages }, ({ id, languages }) =>
+    onSaved({ id, plan, unseenGuesses: guessed ? [] : Object.values(languages) }),
+  );
 
   return {
     input,

@@ -2,6 +2,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readDeck } from '../readDeck.js';
 
+/** Guessed languages, for `withLanguages`. */
+export const ENGLISH = { promptLang: { tag: 'en' }, answerLang: { tag: 'en' } };
+
+export const ITALIAN_LIST = `il formaggio,the cheese
+la famiglia,the family
+lo zucchero,the sugar
+la stazione,the railway station
+gli occhiali,the glasses
+il pomeriggio,the afternoon
+la spiaggia,the beach
+la chiave,the key`;
+
 export const pairsOf = ({ items }) => items.map(({ prompt, answer }) => `${prompt} → ${answer}`);
 
 export const linesOf = (rows = []) => rows.map(({ line }) => line);
