@@ -51,8 +51,10 @@ describeApp('Collections and items', (app) => {
     const page = await app.openCollection(t, numberedPairs(3));
     for (const name of ['Multiple Choice', 'Quick Pick', 'Millionaire', 'Invaders', 'Flappy']) {
       assert.ok(await modeButton(page, name).isDisabled(), name);
-      assert.match(await modeButton(page, name).textContent(), /Add at least 4 items/);
+      assert.match(await modeButton(page, name).getAttribute('aria-label'), /Add at least 4 items/);
     }
+    await see(page, 'Add at least 4 items');
+    await see(page, 'four different answers');
     assert.ok(await modeButton(page, 'Flashcards').isEnabled());
     await addItem(page, 'quattro', 'four');
     await eventually(() => modeButton(page, 'Multiple Choice').isEnabled(), true);
@@ -82,6 +84,7 @@ describeApp('Collections and items', (app) => {
     await press(page, 'Delete');
     await see(page, 'No item matches that.');
 
+    await press(page, 'More actions');
     await press(page, 'Languages');
     await chooseLanguage(page, 'Prompt language', 'French');
     await press(page, 'Apply to all');

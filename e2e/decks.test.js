@@ -134,6 +134,7 @@ describeApp('import, export and print', (app) => {
       ['=1+1', '<b>two</b>'],
     ];
     const page = await app.openCollection(t, [...longest, ...numberedPairs(7)]);
+    await press(page, 'More actions');
     await press(page, 'Print');
     await see(page, '9 cards on 2 sheets');
     await press(page, 'Print cards');

@@ -111,7 +111,7 @@ describeApp('media', (app) => {
     assert.deepEqual(statuses, [200, 404, 401, 200, 404, 401]);
   });
 
-  test('a file that arrives late moves nothing on the card, and a tap on it flips', async (t) => {
+  test('a file that arrives late moves nothing on the card, and a tap opens it large', async (t) => {
     const phone = await app.openCollection(t);
     const { account } = phone;
     await addItemWith(phone, 'tall', await drawImage(phone, { width: 300, height: 1200 }));
@@ -138,7 +138,10 @@ describeApp('media', (app) => {
     assert.deepEqual(await places(), before);
 
     await tablet.getByTestId('media').click();
-    await see(tablet, 'answer to tall');
+    const large = tablet.getByRole('dialog').getByLabel('Image for this item');
+    assert.equal((await large.boundingBox()).height, tablet.viewportSize().height);
+    await press(tablet, 'Close');
+    assert.equal(await tablet.getByTestId('answer').count(), 0);
   });
 
   test('the editor refuses what is past a limit, and tidies only once it is left', async (t) => {

@@ -18,6 +18,7 @@ import {
   promptText,
   rateCard,
   see,
+  switchStudyOption,
 } from './support/learner.js';
 import { needsSpeechEngine, startSpeechEngine } from './support/speechEngine.js';
 import {
@@ -108,7 +109,7 @@ describeApp('speech', (app) => {
 
   test('with no engine the button explains, and studying goes on, By ear too', async (t) => {
     const page = await app.openCollection(t, [['ciao', 'hello']]);
-    await toggle(page, 'By ear');
+    await switchStudyOption(page, 'By ear');
     await modeButton(page, 'Flashcards').click();
     assert.equal(await promptText(page), 'ciao');
     await press(page, 'Dismiss');
@@ -152,7 +153,7 @@ describeApp('speech', (app) => {
       await page.getByRole('radio', { name: 'Prompt and answer' }).click();
       await toggle(page, 'Read the options');
     });
-    await toggle(page, 'By ear');
+    await switchStudyOption(page, 'By ear');
     await modeButton(page, 'Multiple Choice').click();
     await eventually(async () => (await utterance(page))?.voice, 'Alice');
     const prompt = await sayingNow(page);

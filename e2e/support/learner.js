@@ -68,6 +68,13 @@ export async function startWith(page, pairs) {
   await pasteItems(page, pairs);
 }
 
+/** Flips a switch, such as "Reverse", of the open collection. */
+export async function switchStudyOption(page, name) {
+  await modeButton(page, 'Study options').click();
+  await page.getByRole('switch', { name, exact: true }).click();
+  await press(page, 'Close');
+}
+
 export async function rateCard(page, rating = 'Knew it') {
   await press(page, 'Flip');
   await press(page, rating);

@@ -8,6 +8,18 @@ import { comparisonKey, isLongerThan } from './text.js';
 // PostgreSQL stores no NUL, and half a surrogate pair does not survive UTF-8.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const LANGUAGE_TAG = /^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$/;
+const INVISIBLE = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}]*$/u;
+
+const isBlank = (text) => INVISIBLE.test(text);
+
+/** Checked on a whole form and not by its fields, because stored rows must pass those. */
+function refuseBlank(...names) {
+  return (input, context) => {
+    for (const name of names.filter((each) => isBlank(input[each]))) {
+      context.addIssue({ code: 'custom', message: 'required', path: [name] });
+    }
+  };
+}
 
 export const optionalText = (limit) =>
   z
@@ -21,15 +33,17 @@ export const requiredText = (limit) => optionalText(limit).min(1, 'required');
 
 export const languageTag = z.string('language').regex(LANGUAGE_TAG, 'language');
 
-export const collectionContent = z.object({
-  title: requiredText(LIMITS.titleLength),
-  description: optionalText(LIMITS.descriptionLength).default(''),
-});
+export const collectionContent = z
+  .object({
+    title: requiredText(LIMITS.titleLength),
+    description: optionalText(LIMITS.descriptionLength).default(''),
+  })
+  .superRefine(refuseBlank('title'));
 
 /** Of tags that differ only in letter case or spacing, the first spelling stays. */
 function distinctTags(tags) {
   const keys = tags.map(comparisonKey);
-  return tags.filter((tag, index) => tag && keys.indexOf(keys[index]) === index);
+  return tags.filter((tag, index) => !isBlank(tag) && keys.indexOf(keys[index]) === index);
 }
 
 /** What each field must be in any stored item. New input passes `itemContent` too. */
@@ -57,17 +71,29 @@ export const itemFields = {
     .default([]),
 };
 
+function refuseRepeats({ answer, distractors }, context) {
+  if (distractors.length === 0) return;
+  const keys = [answer, ...distractors].map(comparisonKey);
+  distractors.forEach((distractor, index) => {
+    const first = keys.indexOf(keys[index + 1]);
+    if (isBlank(distractor) || first > index) return;
+    const message = first === 0 ? 'sameAsAnswer' : 'sameAsWrongAnswer';
+    context.addIssue({ code: 'custom', message, path: ['distractors', index] });
+  });
+}
+
 export const itemContent = z
   .object(itemFields)
-  .superRefine(({ answer, distractors }, context) => {
-    const answerKey = distractors.length > 0 && comparisonKey(answer);
-    distractors.forEach((distractor, index) => {
-      if (distractor && comparisonKey(distractor) === answerKey) {
-        context.addIssue({ code: 'custom', message: 'sameAsAnswer', path: ['distractors', index] });
-      }
-    });
-  })
-  .overwrite((item) => ({ ...item, distractors: item.distractors.filter(Boolean) }));
+  .superRefine(refuseBlank('prompt', 'answer'))
+  .superRefine(refuseRepeats)
+  .overwrite((item) => ({
+    ...item,
+    distractors: item.distractors.filter((text) => !isBlank(text)),
+  }));
+
+export const addedTags = z.object({
+  tags: itemFields.tags.refine((tags) => tags.length > 0, 'required'),
+});
 
 /** Gives `{ value }`, or `{ errors }` with the first `{ code, limit? }` of each field path. */
 export function validate(schema, input) {

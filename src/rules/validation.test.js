@@ -32,6 +32,22 @@ test('a wrong answer equal to the answer is refused at its own field', () => {
   });
 });
 
+test('wrong answers differ from each other, and an apostrophe’s shape is no difference', () => {
+  assert.deepEqual(check({ answer: "l'acqua", distractors: ['dog', 'l’acqua', 'Dog'] }).errors, {
+    'distractors.1': { code: 'sameAsAnswer' },
+    'distractors.2': { code: 'sameAsWrongAnswer' },
+  });
+});
+
+test('text that shows nothing counts as empty, but a joiner within a word stays', () => {
+  for (const blank of ['\u200b', '\u200d \u2060', '\u00ad\u200e', '\u3164', '\ufe0f']) {
+    assert.deepEqual(check({ prompt: blank }).errors, { prompt: { code: 'required' } });
+    assert.deepEqual(check({ distractors: [blank, blank] }).value.distractors, []);
+    assert.equal(validate(collectionContent, { title: blank }).errors.title.code, 'required');
+  }
+  assert.equal(check({ prompt: 'می\u200cروم' }).value.prompt, 'می\u200cروم');
+});
+
 test('text that a database cannot hold is refused', () => {
   for (const prompt of ['a\0b', 'a\ud83db'])
     assert.equal(check({ prompt }).errors.prompt.code, 'unstorable');

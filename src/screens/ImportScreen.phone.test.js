@@ -58,6 +58,7 @@ test('a picked file becomes a collection, which is shared as CSV and as a PDF', 
   expect(await csv.text()).toContain('città,city,,,,en,en,,');
 
   printToFileAsync.mockResolvedValue({ uri: cachedFile('printed.pdf', '%PDF-').uri });
+  await press('More actions');
   await press('Print');
   await press('A4', 'radio');
   await press('Share PDF');

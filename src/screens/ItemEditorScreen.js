@@ -5,6 +5,7 @@ import { AppText } from '../components/AppText.js';
 import { Button } from '../components/Button.js';
 import { DeleteButton } from '../components/DeleteButton.js';
 import { DiscardDialog } from '../components/DiscardDialog.js';
+import { TagsField } from '../components/library/TagsField.js';
 import { LanguageField } from '../components/speech/LanguageField.js';
 import { MediaField } from '../components/media/MediaField.js';
 import { Panel } from '../components/Panel.js';
@@ -64,6 +65,7 @@ function SideFields({ name, form, autoFocus }) {
         <TextField
           label={t(`item.${name}SayAs`)}
           hint={t('item.sayAsHint')}
+          multiline
           autoCapitalize="none"
           autoCorrect={false}
           {...form.field(`${name}SayAs`)}
@@ -113,13 +115,28 @@ function ItemForm({ navigation, collectionId, item }) {
     <Screen title={t(item.id ? 'item.editTitle' : 'item.newTitle')} footer={footer}>
       <SideFields name="prompt" form={form} autoFocus={!item.id} />
       <SideFields name="answer" form={form} />
-      <MediaField media={sidesOf(form.values).prompt.media} attachment={attachment} />
+      <Panel>
+        <TextField
+          label={t('item.note')}
+          hint={t('item.noteHint')}
+          multiline
+          {...form.field('note')}
+        />
+        <TagsField collectionId={collectionId} multiline {...form.field('tags')} />
+      </Panel>
+      <MediaField
+        media={sidesOf(form.values)[form.values.mediaSide].media}
+        side={form.values.mediaSide}
+        onSide={(side) => form.set('mediaSide', side)}
+        attachment={attachment}
+      />
       <Panel title={t('item.distractors')}>
         <AppText variant="caption">{t('item.distractorsHint')}</AppText>
         {DISTRACTOR_FIELDS.map((name, index) => (
           <TextField
             key={name}
             label={t('item.distractor', { number: index + 1 })}
+            multiline
             autoCapitalize="none"
             autoCorrect={false}
             {...form.field(name)}

@@ -2,33 +2,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsLibraryPartial } from '../../state/library/collections.js';
 import { useExport } from '../../state/deck/useExport.js';
-import { Button } from '../Button.js';
+import { Button, IconButton } from '../Button.js';
 import { ConfirmDialog } from '../Dialog.js';
 import { PrintDialog } from './PrintDialog.js';
 
-export function ExportActions({ collection }) {
+export function ExportButton({ collection }) {
   const { t } = useTranslation();
   const exporting = useExport(collection);
-  const [isPrinting, setPrinting] = useState(false);
   const [isAsking, setAsking] = useState(false);
   const isPartial = useIsLibraryPartial();
-  const isEmpty = collection.figures.itemCount === 0;
   return (
     <>
-      <Button
-        kind="outline"
+      <IconButton
         icon="tray-arrow-up"
         label={t('deck.export')}
-        disabled={isEmpty}
-        busy={exporting.busy}
+        disabled={collection.figures.itemCount === 0 || exporting.busy}
         onPress={isPartial ? () => setAsking(true) : exporting.run}
-      />
-      <Button
-        kind="outline"
-        icon="printer-outline"
-        label={t('deck.print.open')}
-        disabled={isEmpty}
-        onPress={() => setPrinting(true)}
       />
       {isAsking && (
         <ConfirmDialog
@@ -41,9 +30,23 @@ export function ExportActions({ collection }) {
           onConfirm={() => exporting.run().then(() => setAsking(false))}
         />
       )}
-      {isPrinting && !isEmpty && (
-        <PrintDialog collection={collection} onClose={() => setPrinting(false)} />
-      )}
+    </>
+  );
+}
+
+export function PrintButton({ collection, style }) {
+  const { t } = useTranslation();
+  const [isPrinting, setPrinting] = useState(false);
+  return (
+    <>
+      <Button
+        kind="outline"
+        icon="printer-outline"
+        label={t('deck.print.open')}
+        onPress={() => setPrinting(true)}
+        style={style}
+      />
+      {isPrinting && <PrintDialog collection={collection} onClose={() => setPrinting(false)} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Unavailable } from '../Unavailable.js';
 export function CollectionGone() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const recovered = useCollections().data?.find(({ title }) => title === t('sync.recoveredTitle'));
+  const recovered = useCollections().data?.find(({ isRecovered }) => isRecovered);
   return (
     <Unavailable error={new Refusal('collectionGone')}>
       {recovered && (

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { awaitsItems } from '../../rules/sync/syncRows.js';
+import { useLocks } from '../../state/plans/plan.js';
 import { layout } from '../../styles/layout.js';
 import { styles } from '../../styles/screens/Home.styles.js';
 import { AppText } from '../AppText.js';
@@ -27,10 +28,12 @@ export const CollectionTile = memo(function CollectionTile({ collection, onOpen 
   const { t } = useTranslation();
   const { title, source, figures } = collection;
   const isWaiting = awaitsItems(collection);
+  const isLocked = Boolean(useLocks()({ action: 'edit', collection }));
   const facts = [
     source === 'course' && t('home.course'),
     isWaiting ? t('home.notDownloaded') : t('common.items', { count: figures.itemCount }),
     figures.dueCount > 0 && t('home.due', { count: figures.dueCount }),
+    isLocked && t('collection.locked'),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -50,7 +53,7 @@ export const CollectionTile = memo(function CollectionTile({ collection, onOpen 
             <AppText variant="panelTitle">{title}</AppText>
             <AppText variant="caption">{facts}</AppText>
           </View>
-          <Icon name="chevron-right" tone="muted" />
+          <Icon name={isLocked ? 'lock' : 'chevron-right'} tone={isLocked ? 'gold' : 'muted'} />
         </View>
         {!isWaiting && <MasteryLine collection={collection} />}
       </View>

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { removeCollection, useLanguageSample } from '../../state/library/collections.js';
 import { layout } from '../../styles/layout.js';
+import { styles } from '../../styles/screens/Collection.styles.js';
 import { Button } from '../Button.js';
 import { DeleteButton } from '../DeleteButton.js';
-import { ExportActions } from '../deck/ExportActions.js';
+import { PrintButton } from '../deck/ExportActions.js';
 import { LanguagesDialog } from './LanguagesDialog.js';
 
 /** What can be done with a collection's items as a whole. */
@@ -14,18 +15,19 @@ export function CollectionTools({ collection }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [sample, setSample] = useState(null);
-  const { id, title, source, figures } = collection;
+  const { id, title, source } = collection;
   const chooseLanguages = useLanguageSample(collection, setSample);
 
   return (
-    <View style={layout.wrap}>
-      {source === 'own' && <ExportActions collection={collection} />}
-      {source === 'own' && figures.itemCount > 0 && (
+    <View style={source === 'own' && layout.wrap}>
+      {source === 'own' && <PrintButton collection={collection} style={styles.action} />}
+      {source === 'own' && (
         <Button
           kind="outline"
           icon="translate"
           label={t('languages.open')}
           onPress={chooseLanguages.run}
+          style={styles.action}
         />
       )}
       {source === 'course' && (

@@ -12,26 +12,49 @@ import { Touchable } from '../Touchable.js';
 
 const MEDIA_ICONS = { image: 'image-outline', video: 'video-outline' };
 
+function Standing({ item: { setAside, dueAt, box } }) {
+  const { t } = useTranslation();
+  if (setAside) return <AppText variant="caption">{t('list.only.aside')}</AppText>;
+  return Boolean(dueAt) && <AppText variant="figure">{t('collection.box', { box })}</AppText>;
+}
+
 /** A numbered row that plays its prompt. With `onEdit` it opens the item; without, it shows it whole. */
 export const ItemRow = memo(function ItemRow({ item, number, onEdit }) {
   const { t } = useTranslation();
   const { prompt, answer } = item;
   const text = { numberOfLines: onEdit ? 2 : undefined, dir: 'auto', style: layout.startText };
+  // A note can be read in the editor, where there is one.
+  const detail = (onEdit ? item.tags.join(' · ') : item.note) ?? '';
   const content = (
     <View style={styles.content}>
       <AppText variant="figure" style={styles.number}>
         {number}
       </AppText>
       <View style={layout.fill}>
-        <AppText variant="strong" lang={item.promptLang} {...text}>
+        {item.isJustAdded && (
+          <AppText variant="figure" tone="gold">
+            {t('list.justAdded')}
+          </AppText>
+        )}
+        <AppText
+          variant="strong"
+          tone={item.setAside ? 'muted' : 'text'}
+          lang={item.promptLang}
+          {...text}
+        >
           {prompt}
         </AppText>
         <AppText tone="muted" lang={item.answerLang} {...text}>
           {answer}
         </AppText>
+        {detail !== '' && (
+          <AppText variant="caption" {...text} style={[layout.startText, styles.detail]}>
+            {detail}
+          </AppText>
+        )}
       </View>
       {item.mediaId && <Icon name={MEDIA_ICONS[item.mediaType]} tone="muted" />}
-      {item.dueAt && <AppText variant="figure">{t('collection.box', { box: item.box })}</AppText>}
+      <Standing item={item} />
     </View>
   );
   return (

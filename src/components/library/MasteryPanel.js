@@ -4,16 +4,20 @@ import { styles } from '../../styles/components/library/MasteryPanel.styles.js';
 import { boxColors } from '../../styles/theme.js';
 import { AppText } from '../AppText.js';
 import { MeterBar } from '../MeterBar.js';
-import { Panel } from '../Panel.js';
 
-const TALLEST = 36;
-const SHORTEST = 4;
+const TALLEST = 24;
+const SHORTEST = 3;
+
+const small = { maxFontSizeMultiplier: 1.2, style: styles.small };
 
 function BoxChart({ boxCounts }) {
   const { t } = useTranslation();
   const most = Math.max(1, ...boxCounts);
   return (
     <View style={styles.chart}>
+      <AppText aria-hidden variant="caption" {...small}>
+        {t('collection.boxAxis')}
+      </AppText>
       {boxCounts.map((count, box) => (
         <View
           key={box}
@@ -22,7 +26,7 @@ function BoxChart({ boxCounts }) {
           aria-label={t('collection.boxCount', { box, count })}
           style={styles.box}
         >
-          <AppText variant="figure" maxFontSizeMultiplier={1.2}>
+          <AppText variant="figure" {...small}>
             {t('common.number', { value: count })}
           </AppText>
           <View
@@ -32,8 +36,8 @@ function BoxChart({ boxCounts }) {
               count > 0 && { backgroundColor: boxColors[box] },
             ]}
           />
-          <AppText variant="caption" style={styles.boxName}>
-            {t('collection.box', { box })}
+          <AppText variant="caption" {...small}>
+            {box}
           </AppText>
         </View>
       ))}
@@ -41,19 +45,21 @@ function BoxChart({ boxCounts }) {
   );
 }
 
-export function MasteryPanel({ figures: { mastery, boxCounts, dueCount, newCount } }) {
+export function MasteryPanel({ figures: { mastery, itemCount, boxCounts, dueCount, newCount } }) {
   const { t } = useTranslation();
   return (
-    <Panel>
+    <View style={styles.panel}>
       <View style={styles.figures}>
         <AppText variant="title" tone="title">
           {t('common.percent', { value: mastery })}
           <AppText variant="strong"> {t('collection.mastered')}</AppText>
         </AppText>
-        <AppText variant="figure">{t('collection.dueAndNew', { dueCount, newCount })}</AppText>
+        <MeterBar label={t('collection.mastery')} percent={mastery} height={8} />
+        <AppText variant="figure" style={styles.counts}>
+          {t('collection.dueAndNew', { dueCount, newCount })}
+        </AppText>
       </View>
-      <MeterBar label={t('collection.mastery')} percent={mastery} />
-      <BoxChart boxCounts={boxCounts} />
-    </Panel>
+      {itemCount > 0 && <BoxChart boxCounts={boxCounts} />}
+    </View>
   );
 }

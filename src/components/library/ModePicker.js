@@ -1,136 +1,71 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { MODES, needsOptions, SESSION_LENGTHS } from '../../rules/study/modes.js';
-import { OPTION_COUNT } from '../../rules/study/options.js';
-import { awaitsItems } from '../../rules/sync/syncRows.js';
-import { useGuardedNavigate } from '../../state/plans/access.js';
-import { useCanFormOptions } from '../../state/library/collections.js';
-import { useLocks } from '../../state/plans/plan.js';
-import { changeSettings, useSettings } from '../../state/ui/settings.js';
-import { useStartStudy } from '../../state/study/study.js';
-import { rememberStudyChoices, useStudyChoices } from '../../state/study/studyChoices.js';
-import { toStudyParams } from '../../state/study/studyRequest.js';
+import { useWindowDimensions, View } from 'react-native';
+import { MODES } from '../../rules/study/modes.js';
+import { LISTEN } from '../../state/library/useModeStarts.js';
+import { useWindowShape } from '../../state/ui/useWindowShape.js';
 import { styles } from '../../styles/components/library/ModePicker.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
-import { Segments, SwitchChip } from '../Choice.js';
-import { Icon } from '../Icon.js';
-import { Touchable } from '../Touchable.js';
+import { GameTile, LISTEN_ICON, ModeTile } from './ModeTile.js';
 
-/** `obstacle` says why the mode cannot start, and comes before `lockedBy`, a plan's tier. */
-function ModePanel({ id, icon, obstacle, lockedBy, onPress }) {
+// Below this width the names no longer fit side by side.
+const NARROW = 350;
+
+/** `modes` is the registry of views, by mode id. Listen alone follows the `list`'s filter. */
+export function ModePicker({ modes, starts, list: { filter, tally } }) {
   const { t } = useTranslation();
-  const name = t(`modes.${id}.name`);
-  const line = obstacle ? t(`errors.${obstacle}`) : t(`modes.${id}.line`);
-  const isLocked = !obstacle && Boolean(lockedBy);
-  const canStart = !obstacle && !lockedBy;
-  const label = t(isLocked ? 'modes.lockedLabel' : 'modes.label', {
-    name,
-    line,
-    plan: isLocked && t(`plans.names.${lockedBy}`),
+  const { width, isWide, isShort } = useWindowShape();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = width / (isWide ? 2 : 1) / fontScale < NARROW;
+  const across = isNarrow || (isWide && !isShort);
+  const ids = Object.keys(modes);
+  // Whatever stops any mode stops this one too, so it is said once for them all.
+  const { obstacle } = starts.statusOf('multiple');
+  const showsNothingToStudy = tally && tally.itemCount === tally.asideCount;
+  const propsOf = (mode) => ({
+    ...starts.statusOf(mode),
+    mode,
+    icon: modes[mode].icon,
+    onPress: () => starts.start({ mode }),
   });
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={Boolean(obstacle)}
-      onPress={onPress}
-      style={styles.mode}
-    >
-      <View style={styles.content}>
-        <Icon name={icon} size={28} tone={obstacle ? 'muted' : 'figure'} />
-        <View style={layout.fill}>
-          <AppText variant="panelTitle" tone={obstacle ? 'muted' : undefined}>
-            {name}
-          </AppText>
-          <AppText variant="caption">{line}</AppText>
-        </View>
-        <View style={[styles.start, !canStart && styles.noStart]}>
-          <Icon name={isLocked ? 'lock' : 'play'} size={26} tone={canStart ? 'ink' : 'muted'} />
-        </View>
-      </View>
-    </Touchable>
-  );
-}
-
-/** `modes` is the registry of views, by mode id. */
-export function ModePicker({ collection, modes, dueOnly, onDueOnly }) {
-  const { t } = useTranslation();
-  const { id: collectionId, figures } = collection;
-  const lockOn = useLocks();
-  const length = useSettings((settings) => settings.sessionLength);
-  const { reverse, byEar } = useStudyChoices(collectionId);
-  const canFormOptions = useCanFormOptions(collectionId, reverse);
-  const start = useStartStudy();
-  const open = useGuardedNavigate();
-
-  function obstacleTo({ choices, drawsAll }) {
-    // Only the plan keeps these items away, so the lock is what to show.
-    if (awaitsItems(collection) && lockOn({ action: 'read', collection })) return null;
-    if (awaitsItems(collection)) return 'notDownloaded';
-    if (choices && (figures.itemCount < OPTION_COUNT || !canFormOptions)) return 'tooFewItems';
-    if (figures.itemCount === 0) return 'noItems';
-    return dueOnly && !drawsAll && figures.dueCount === 0 ? 'nothingDue' : null;
-  }
-
-  const panels = Object.entries(modes).map(([mode, { icon }]) => (
-    <ModePanel
-      key={mode}
-      id={mode}
-      icon={icon}
-      obstacle={obstacleTo({ choices: needsOptions(mode), drawsAll: MODES[mode].rungs })}
-      lockedBy={lockOn({ action: 'study', collection, mode })}
-      onPress={() => start({ collectionId, mode, length, dueOnly, reverse, byEar })}
-    />
-  ));
-  const freeCount = Object.keys(modes).filter((mode) => MODES[mode].free).length;
 
   return (
     <View style={layout.tightStack}>
-      <View style={[layout.wrap, layout.spread]}>
-        <AppText variant="heading" level={2}>
-          {t('collection.study')}
-        </AppText>
-        <View style={layout.wrap}>
-          <AppText variant="caption">{t('collection.perSession')}</AppText>
-          <Segments
-            label={t('collection.sessionLength')}
-            options={SESSION_LENGTHS.map((value) => ({ value, label: String(value) }))}
-            value={length}
-            onChange={(sessionLength) => changeSettings({ sessionLength })}
-          />
+      <View style={styles.tiles}>
+        {ids
+          .filter((mode) => MODES[mode].free)
+          .map((mode) => (
+            <ModeTile key={mode} across={across} {...propsOf(mode)} />
+          ))}
+        <ModeTile
+          {...starts.statusOf(LISTEN)}
+          {...(showsNothingToStudy && { obstacle: 'nothingToStudy' })}
+          mode={LISTEN}
+          icon={LISTEN_ICON}
+          across={across}
+          note={filter && t('collection.listensToShown')}
+          onPress={() => starts.start({ mode: LISTEN, ...filter })}
+        />
+      </View>
+      <View style={styles.games}>
+        {ids
+          .filter((mode) => !MODES[mode].free)
+          .map((mode) => (
+            <GameTile key={mode} isHalf={isNarrow} {...propsOf(mode)} />
+          ))}
+      </View>
+      {obstacle && (
+        <View>
+          <AppText variant="figure" style={layout.centreText}>
+            {t(`errors.${obstacle}`)}
+          </AppText>
+          {obstacle === 'tooFewItems' && (
+            <AppText variant="caption" style={layout.centreText}>
+              {t('collection.needsFourAnswers')}
+            </AppText>
+          )}
         </View>
-      </View>
-      <View style={layout.wrap}>
-        <SwitchChip
-          icon="clock-outline"
-          label={t('collection.due')}
-          value={dueOnly}
-          onChange={onDueOnly}
-        />
-        <SwitchChip
-          icon="swap-horizontal"
-          label={t('collection.reverse')}
-          value={reverse}
-          onChange={(value) => rememberStudyChoices(collectionId, { reverse: value })}
-        />
-        <SwitchChip
-          icon="ear-hearing"
-          label={t('collection.byEar')}
-          value={byEar}
-          onChange={(value) => rememberStudyChoices(collectionId, { byEar: value })}
-        />
-      </View>
-      <View style={styles.grid}>
-        {panels.slice(0, freeCount)}
-        <ModePanel
-          id="listen"
-          icon="headphones"
-          obstacle={obstacleTo({})}
-          lockedBy={lockOn({ action: 'read', collection })}
-          onPress={() => open('Listen', toStudyParams({ collectionId, dueOnly, reverse }))}
-        />
-        {panels.slice(freeCount)}
-      </View>
+      )}
     </View>
   );
 }

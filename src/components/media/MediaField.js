@@ -6,13 +6,16 @@ import { styles } from '../../styles/components/media/Media.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';
+import { Segments } from '../Choice.js';
 import { Notice } from '../Notice.js';
 import { Panel } from '../Panel.js';
 import { MediaNotice } from './MediaNotice.js';
 import { MediaView } from './MediaView.js';
 
+const SIDES = ['prompt', 'answer'];
+
 /** The editor's panel for an item's `media`. `attachment` comes from `useMediaAttachment`. */
-export function MediaField({ media, attachment: { attach, clear, busy, error } }) {
+export function MediaField({ media, side, onSide, attachment: { attach, clear, busy, error } }) {
   const { t } = useTranslation();
   const action = { kind: 'outline', style: layout.grow };
   return (
@@ -21,6 +24,14 @@ export function MediaField({ media, attachment: { attach, clear, busy, error } }
         <MediaView media={media} style={styles.preview} />
       ) : (
         <AppText variant="caption">{t('media.hint')}</AppText>
+      )}
+      {media && (
+        <Segments
+          label={t('media.side')}
+          options={SIDES.map((value) => ({ value, label: t(`media.sides.${value}`) }))}
+          value={side}
+          onChange={onSide}
+        />
       )}
       {/* Above the buttons, since what is below them may be off the screen. */}
       {error && (

@@ -70,7 +70,7 @@ export function Picture({ uri, isInView, onError }) {
         aria-label={t('media.enlarge')}
         disabled={!isInView}
         onPress={() => setEnlarged(true)}
-        style={[styles.corner, layout.shrink]}
+        style={[styles.content, styles.corner]}
       >
         <View style={styles.cornerBadge}>
           <Icon name="arrow-expand" size={18} />

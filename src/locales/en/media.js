@@ -1,7 +1,9 @@
 export default {
   media: {
     title: 'Image or video',
-    hint: 'Optional. Shown with the prompt: an image up to 10 MB, or a video up to a minute and 50 MB.',
+    hint: 'Optional. An image up to 10 MB, or a video up to a minute and 50 MB.',
+    side: 'Where it shows',
+    sides: { prompt: 'With the prompt', answer: 'With the answer' },
     choose: 'Choose image or video',
     replace: 'Replace',
     replaceLabel: 'Replace image or video',

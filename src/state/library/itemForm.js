@@ -1,10 +1,12 @@
 import { i18n } from '../../locales/i18n.js';
 import { LIMITS } from '../../rules/limits.js';
 import { Refusal } from '../../rules/Refusal.js';
+import { readTags, writeTags } from '../../rules/tags.js';
 import { itemContent } from '../../rules/validation.js';
 import { requireAccess, usePlanAction } from '../plans/access.js';
 import { showToast } from '../ui/toast.js';
 import { useForm } from '../ui/useForm.js';
+import { noteJustAdded } from './itemList.js';
 import { useLibrary } from './library.js';
 import { useLoadedOnce } from './useLoadedOnce.js';
 
@@ -25,16 +27,20 @@ function toValues(item) {
     ),
     promptSayAs: item.promptSayAs ?? '',
     answerSayAs: item.answerSayAs ?? '',
+    note: item.note ?? '',
+    tags: writeTags(item.tags ?? []),
     promptLang: item.promptLang,
     answerLang: item.answerLang,
     mediaType: item.mediaType ?? 'none',
     mediaId: item.mediaId ?? null,
+    mediaSide: item.mediaSide ?? 'prompt',
   };
 }
 
 const toInput = (values) => ({
   ...values,
   distractors: DISTRACTOR_FIELDS.map((name) => values[name]),
+  tags: readTags(values.tags),
 });
 
 const blankAfter = (item) => ({
@@ -57,7 +63,7 @@ async function saveItem(library, { collectionId, itemId }, input, changes) {
   try {
     await requireAccess('ItemEditor', { collectionId });
     if (itemId) await library.items.update(itemId, changes, input);
-    else await library.items.add(collectionId, input);
+    else noteJustAdded(await library.items.add(collectionId, input));
     return { isRecovered: false };
   } catch (error) {
     if (error.code !== 'collectionGone') throw error;
@@ -72,7 +78,8 @@ export function useItemForm(collectionId, item, { onSaved }) {
 
   const saving = usePlanAction(
     (content) => {
-      const input = { ...content, mediaType: form.values.mediaType, mediaId: form.values.mediaId };
+      const { mediaType, mediaId, mediaSide } = form.values;
+      const input = { ...content, mediaType, mediaId, mediaSide };
       return saveItem(library, { collectionId, itemId: item.id }, input, form.changesIn(input));
     },
     {
@@ -80,7 +87,8 @@ export function useItemForm(collectionId, item, { onSaved }) {
         const addAnother = options.addAnother && !isRecovered;
         if (isRecovered) showToast(i18n.t('sync.recovered'));
         if (addAnother) {
-          form.reset(toValues(blankAfter(content)));
+          const kept = { tags: content.tags, mediaSide: form.values.mediaSide };
+          form.reset(toValues({ ...blankAfter(content), ...kept }));
           form.focus('prompt');
         }
         onSaved({ addAnother });

@@ -1,8 +1,33 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../theme.js';
+import { colors, radius, size, space } from '../theme.js';
 
 export const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  pane: { padding: space.md, paddingTop: space.sm },
-  listHeader: { gap: space.md, marginBottom: 12 },
+  pane: { padding: space.md, paddingTop: 0 },
+  aboveRows: { gap: space.sm, marginBottom: space.sm },
+  description: { minHeight: size.target, justifyContent: 'center', borderRadius: radius.small },
+  options: {
+    flexShrink: 1,
+    minHeight: size.control,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: radius.control,
+  },
+  summary: { flexShrink: 1, textAlign: 'right' },
+  listHeader: { gap: space.xs },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: size.control,
+  },
+  actions: {
+    gap: space.sm,
+    marginBottom: space.sm,
+    padding: 12,
+    borderRadius: radius.panel,
+    backgroundColor: colors.panelDeep,
+  },
+  action: { flexGrow: 1, minWidth: '40%' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../theme.js';
+import { colors, space } from '../../theme.js';
 
 export const styles = StyleSheet.create({
   row: {
@@ -16,5 +16,6 @@ export const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  detail: { fontSize: 13, lineHeight: 18, color: colors.figure },
   number: { minWidth: 20 },
 });

@@ -2,15 +2,17 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme.js';
 
 export const styles = StyleSheet.create({
-  figures: {
+  panel: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+    rowGap: space.sm,
     columnGap: space.md,
   },
-  chart: { flexDirection: 'row', gap: space.sm, marginTop: space.xs },
-  box: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  figures: { flexGrow: 1, flexBasis: 156 },
+  counts: { marginTop: space.xs },
+  chart: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
+  box: { flexGrow: 1, alignItems: 'center', gap: 1 },
   column: { alignSelf: 'stretch', borderRadius: radius.small / 2, backgroundColor: colors.track },
-  boxName: { fontSize: 12, lineHeight: 16, textAlign: 'center' },
+  small: { minWidth: 16, fontSize: 12, lineHeight: 18, textAlign: 'center' },
 });
