@@ -2,7 +2,7 @@ import { courseFile } from '../../server/courses/courseFile.js';
 import { OperatorError } from '../../server/OperatorError.js';
 import { LIMITS } from '../../src/rules/limits.js';
 import { validate } from '../../src/rules/validation.js';
-import { FAULTS } from './checkDeckFile.js';
+import { FAULTS } from './deckReport.js';
 import { printable } from './fileText.js';
 
 const SHOWN_FAULTS = 20;

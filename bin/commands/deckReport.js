@@ -20,6 +20,7 @@ export const FAULTS = {
   noSuchOption: () => 'is none of the options',
   unstorable: () => 'has a NUL or a broken character; check the encoding',
   sameAsAnswer: () => 'is the same as the answer',
+  sameAsWrongAnswer: () => 'is given twice',
   language: () => 'is neither a language name nor a tag such as pt-BR',
 };
 
@@ -33,6 +34,11 @@ const REMARKS = {
   formula: 'Formulas are kept as text, and are not typeset',
   picture: 'Picture left out',
   sound: 'Sound left out',
+  occlusion: 'Image occlusion left out',
+  unusedField: 'A field that the card does not show is left out',
+  otherCard: 'Extra card left out',
+  picturePrompt: 'Only a picture on the front',
+  pictureAnswer: 'Only a picture on the back',
 };
 
 const GUESSES = {
