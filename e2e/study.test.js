@@ -54,7 +54,7 @@ describeApp('Studying', (app) => {
     await eventually(() => mastery(page), 45);
 
     await press(page, 'Back');
-    await press(page, 'Review due (1)');
+    await press(page, 'Study today: 1 due, 0 new');
     assert.equal(await promptText(page), prompt);
   });
 
@@ -190,7 +190,7 @@ describeApp('Studying', (app) => {
     await page.getByRole('button', { name: /the right answer/ }).waitFor();
   });
 
-  test('with long options on a small phone, Continue is in view and each question starts at its prompt', async (t) => {
+  test('with long options on a small phone, the right one and Continue are in view, and each question starts at its prompt', async (t) => {
     const pairs = numberedPairs(4).map(([prompt, answer]) => [
       prompt,
       `${answer} `.repeat(20).trim(),
@@ -201,9 +201,18 @@ describeApp('Studying', (app) => {
     await page.getByRole('switch', { name: 'Due', checked: true }).click();
     await page.setViewportSize(SCREENS.narrow);
     await modeButton(page, 'Multiple Choice').click();
-    await chooseOption(page, pairs, { rightly: false });
+    const answer = new Map(pairs).get(await promptText(page));
+    const place = (await page.getByTestId('option').allTextContents()).indexOf(answer);
+    await page
+      .getByTestId('option')
+      .nth(place < 2 ? 3 : 0)
+      .click();
     const { y, height } = await button(page, 'Continue').boundingBox();
     assert.ok(y + height <= SCREENS.narrow.height);
+    await eventually(async () => {
+      const right = await button(page, `${answer}, the right answer`).boundingBox();
+      return right.y > 50 && right.y + right.height <= y;
+    }, true);
     await page.getByTestId('option').last().scrollIntoViewIfNeeded();
     await page.waitForTimeout(200);
     await press(page, 'Continue');

@@ -12,6 +12,7 @@ import media from './en/media.js';
 import plans from './en/plans.js';
 import speech from './en/speech.js';
 import study from './en/study.js';
+import today from './en/today.js';
 
 export const i18n = createInstance();
 
@@ -27,12 +28,24 @@ i18n.use(initReactI18next).init({
 const numberFormat = new Intl.NumberFormat(i18n.language);
 i18n.services.formatter.add('number', (value) => numberFormat.format(value));
 
+const DATE_FORMATS = {
+  weekday: { weekday: 'short' },
+  monthDay: { month: 'short', day: 'numeric' },
+};
+for (const [name, options] of Object.entries(DATE_FORMATS)) {
+  let dateFormat;
+  i18n.services.formatter.add(name, (time) =>
+    (dateFormat ??= new Intl.DateTimeFormat(i18n.language, options)).format(time),
+  );
+}
+
 for (const area of [
   common,
   errors,
   library,
   collection,
   study,
+  today,
   account,
   plans,
   courses,

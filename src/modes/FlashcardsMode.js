@@ -6,7 +6,8 @@ import { CardDetails } from '../components/study/CardDetails.js';
 import { FlipCard } from '../components/study/FlipCard.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { hasKeyboard } from '../platform/keyboard';
-import { daysUntilDue, nextBox } from '../rules/study/leitner.js';
+import { daysUntilDue, nextBox, TOP_BOX } from '../rules/study/leitner.js';
+import { canUndo } from '../session/moves.js';
 import { useIsConcealed } from '../state/speech/useIsConcealed.js';
 import { useKeys } from '../state/ui/useKeys.js';
 import { layout } from '../styles/layout.js';
@@ -15,6 +16,7 @@ import { styles } from '../styles/modes/Flashcards.styles.js';
 function Rating({ knewIt, state, onRate }) {
   const { t } = useTranslation();
   const days = daysUntilDue(nextBox(state.question.box, knewIt));
+  const rests = knewIt && state.question.box === TOP_BOX;
   return (
     <View style={styles.rating}>
       <Button
@@ -27,7 +29,7 @@ function Rating({ knewIt, state, onRate }) {
         style={styles.tall}
       />
       <AppText variant="caption" style={layout.centreText}>
-        {t('study.dueIn', { count: days })}
+        {rests ? t('study.rests', { days }) : t('study.dueIn', { count: days })}
       </AppText>
     </View>
   );
@@ -35,7 +37,7 @@ function Rating({ knewIt, state, onRate }) {
 
 export function FlashcardsMode({ session, state, narrator }) {
   const { t } = useTranslation();
-  const { question, face, revealed, turn, answers } = state;
+  const { question, face, revealed, turn } = state;
   const concealed = useIsConcealed(session, state);
   const miss = () => session.rate(false);
   const know = () => session.rate(true);
@@ -67,7 +69,7 @@ export function FlashcardsMode({ session, state, narrator }) {
           icon="undo"
           once
           label={t('study.undo')}
-          disabled={answers.length === 0}
+          disabled={!canUndo(state)}
           onPress={session.undo}
         />
         <Button

@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button.js';
 import { CardDetails } from '../components/study/CardDetails.js';
 import { CardFrame } from '../components/study/CardFrame.js';
+import { CardNote } from '../components/study/CardNote.js';
 import { OptionList } from '../components/study/OptionList.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { Verdict } from '../components/study/Verdict.js';
+import { canUndo } from '../session/moves.js';
 import { useIsConcealed } from '../state/speech/useIsConcealed.js';
 
 export function MultipleChoiceMode({ session, state, narrator }) {
   const { t } = useTranslation();
   const concealed = useIsConcealed(session, state);
+  // A note keeps a right answer in view for longer.
+  const moveOnEarly = state.outcome?.correct ? session.next : undefined;
   return (
     <StudyLayout
       tallControls
@@ -17,8 +22,10 @@ export function MultipleChoiceMode({ session, state, narrator }) {
           key={state.turn}
           side={state.question.prompt}
           concealed={concealed}
-          onPress={concealed ? narrator.toggle : undefined}
-        />
+          onPress={concealed ? narrator.toggle : moveOnEarly}
+        >
+          {state.revealed && <CardNote question={state.question} />}
+        </CardFrame>
       }
       details={<CardDetails state={state} narrator={narrator} />}
       turn={state.turn}
@@ -27,8 +34,18 @@ export function MultipleChoiceMode({ session, state, narrator }) {
         <Verdict
           outcome={state.outcome}
           onContinue={session.next}
-          keyHint={t('study.choiceKeys')}
-        />
+          keyHint={!canUndo(state) && t('study.choiceKeys')}
+        >
+          {canUndo(state) && (
+            <Button
+              kind="outline"
+              icon="undo"
+              once
+              label={t('study.undo')}
+              onPress={session.undo}
+            />
+          )}
+        </Verdict>
       }
     />
   );

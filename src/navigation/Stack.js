@@ -7,6 +7,7 @@ import { CourseScreen } from '../screens/CourseScreen.js';
 import { ItemEditorScreen } from '../screens/ItemEditorScreen.js';
 import { ListenScreen } from '../screens/ListenScreen.js';
 import { PaywallScreen } from '../screens/PaywallScreen.js';
+import { ProgressScreen } from '../screens/ProgressScreen.js';
 import { ResultsScreen } from '../screens/ResultsScreen.js';
 import { SignInScreen } from '../screens/SignInScreen.js';
 import { FaultScreen } from '../screens/StartUpScreen.js';
@@ -14,6 +15,7 @@ import { StudyScreen } from '../screens/StudyScreen.js';
 import { WelcomeScreen } from '../screens/WelcomeScreen.js';
 import { useLibrary } from '../state/library/library.js';
 import { useLoadedOnce } from '../state/library/useLoadedOnce.js';
+import { useNewDay } from '../state/study/newDay.js';
 import { useReducedMotion } from '../state/ui/useReducedMotion.js';
 import { guarded } from './guarded.js';
 import { Tabs } from './Tabs.js';
@@ -42,6 +44,7 @@ const LIBRARY_SCREENS = {
   Listen: guarded(ListenScreen),
   Study: StudyScreen,
   Results: ResultsScreen,
+  Progress: ProgressScreen,
   Course: CourseScreen,
   Paywall: PaywallScreen,
 };
@@ -59,6 +62,7 @@ function screenLayout({ navigation, children }) {
 export function Stack() {
   const hasLibrary = useLibrary() !== null;
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
+  useNewDay();
   return (
     <Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false, animation }}>
       {hasLibrary ? (

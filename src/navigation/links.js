@@ -12,6 +12,7 @@ const config = {
     },
     Course: 'courses/:courseId',
     Paywall: 'plans',
+    Progress: 'progress',
     Collection: 'collections/:collectionId',
     CollectionEditor: 'collection-editor/:collectionId?',
     Import: 'import/:collectionId?',
@@ -22,11 +23,11 @@ const config = {
   },
 };
 
-/** After a reload inside a collection, Back leads to that collection rather than to Home. */
+/** After a reload inside a collection, Back leads to that collection. From Today it leads Home. */
 function withCollectionBelow(state) {
   const top = state?.routes.at(-1);
   const collectionId = top?.params?.collectionId;
-  if (!collectionId || top.name === 'Collection') return state;
+  if (!collectionId || top.name === 'Collection' || top.params.chain === 'today') return state;
   const collection = { name: 'Collection', params: { collectionId } };
   const routes = [...state.routes.slice(0, -1), collection, top];
   return { ...state, routes, index: routes.length - 1 };

@@ -1,35 +1,33 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SignInBanner, SyncIndicator, SyncProgress } from '../components/account/SyncStatus.js';
+import { SyncNotices } from '../components/account/SyncNotices.js';
+import { SyncIndicator, SyncProgress } from '../components/account/SyncStatus.js';
 import { AppText } from '../components/AppText.js';
-import { Button } from '../components/Button.js';
+import { Button, IconButton } from '../components/Button.js';
 import { CollectionTile } from '../components/library/CollectionTile.js';
-import { ResumePanel } from '../components/library/ResumePanel.js';
 import { EmptyState, ErrorNotice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
+import { ContinueStudying } from '../components/study/ContinueStudying.js';
 import { SearchField } from '../components/TextField.js';
 import { withTitleMatching } from '../rules/text.js';
 import { useGuardedNavigate } from '../state/plans/access.js';
 import { useCollections, useIsLibraryPartial } from '../state/library/collections.js';
+import { useToday } from '../state/study/today.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/screens/Home.styles.js';
 
 const SEARCH_FROM = 10;
 
-const lastStudied = (collections) =>
-  collections
-    .filter(({ lastStudiedAt, figures }) => lastStudiedAt && figures.itemCount > 0)
-    .sort((a, b) => b.lastStudiedAt - a.lastStudiedAt)[0];
-
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
-  const { data: collections, error, refetch } = useCollections();
+  const { data, error, refetch } = useCollections();
+  const today = useToday();
+  // The list waits for the plan above it, so that it never jumps from under a finger.
+  const collections = today === undefined ? undefined : data;
   const isPartial = useIsLibraryPartial();
   const open = useGuardedNavigate();
   const [search, setSearch] = useState('');
-  // Left out during a search, so that the matches have room above the keyboard.
-  const recent = collections && search === '' && lastStudied(collections);
   const openCollection = useCallback(
     (collectionId) => navigation.navigate('Collection', { collectionId }),
     [navigation],
@@ -63,6 +61,7 @@ export function HomeScreen({ navigation }) {
   const footer = (
     <>
       <Button
+        kind={today?.next ? 'outline' : 'primary'}
         icon="plus"
         label={t('home.create')}
         onPress={() => open('CollectionEditor')}
@@ -76,18 +75,24 @@ export function HomeScreen({ navigation }) {
       />
     </>
   );
+  const actions = (
+    <>
+      <SyncIndicator />
+      <IconButton
+        icon="chart-bar"
+        label={t('progress.title')}
+        onPress={() => navigation.navigate('Progress')}
+      />
+    </>
+  );
   return (
-    <Screen tab title={t('common.appName')} footer={footer} list={list} actions={<SyncIndicator />}>
-      <SignInBanner />
+    <Screen tab title={t('common.appName')} footer={footer} list={list} actions={actions}>
+      <SyncNotices />
       <SyncProgress />
       <ErrorNotice error={error} onRetry={refetch} />
-      {recent && (
-        <View style={layout.tightStack}>
-          <AppText variant="heading" level={2}>
-            {t('home.continueStudying')}
-          </AppText>
-          <ResumePanel collection={recent} />
-        </View>
+      {/* Left out during a search, so that the matches have room above the keyboard. */}
+      {collections && search === '' && (
+        <ContinueStudying today={today} collections={collections} onOpen={openCollection} />
       )}
       {collections && (
         <View style={styles.listHeading}>

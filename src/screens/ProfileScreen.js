@@ -4,6 +4,7 @@ import { PlanPanel } from '../components/plans/PlanPanel.js';
 import { ReferralPanel } from '../components/plans/ReferralPanel.js';
 import { Screen } from '../components/Screen.js';
 import { SpeechSettings } from '../components/speech/SpeechSettings.js';
+import { DailyGoalPanel } from '../components/study/DailyGoalPanel.js';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -11,6 +12,7 @@ export function ProfileScreen() {
     <Screen tab title={t('tabs.Profile')}>
       <AccountPanel />
       <PlanPanel />
+      <DailyGoalPanel />
       <SpeechSettings />
       <ReferralPanel />
       <AccountActions />

@@ -1,120 +1,81 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../components/AppText.js';
 import { Button } from '../components/Button.js';
-import { Icon } from '../components/Icon.js';
 import { RankLine } from '../components/courses/RankLine.js';
-import { Panel } from '../components/Panel.js';
 import { Screen } from '../components/Screen.js';
-import { SpeakButton } from '../components/speech/SpeakButton.js';
+import { MissedList } from '../components/study/MissedList.js';
+import { RoundSummary } from '../components/study/RoundSummary.js';
+import { ChainEnd, ChainPanel, TodayPanel } from '../components/study/TodayPanel.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { Refusal } from '../rules/Refusal.js';
-import { MODES } from '../rules/study/modes.js';
-import { undoFor, useResults, useStartStudy } from '../state/study/study.js';
+import { NEW_AT_A_TIME } from '../rules/study/today.js';
+import { useResults } from '../state/study/results.js';
+import { undoFor, useStartStudy } from '../state/study/study.js';
+import { useStartToday } from '../state/study/today.js';
 import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { layout } from '../styles/layout.js';
-import { styles } from '../styles/screens/Results.styles.js';
 
-function praiseFor({ mode, correct, total }) {
-  if (total - correct === MODES[mode].lives) return 'lost';
-  if (correct === total) return 'perfect';
-  return correct * 2 >= total ? 'good' : 'start';
+function PassPanel({ pass: { answered, right, done, left } }) {
+  const { t } = useTranslation();
+  return left === 0 ? (
+    <ChainEnd title={t('pass.done')} message={t('pass.firstTime', { right, answered })} />
+  ) : (
+    <ChainPanel
+      title={t('pass.title')}
+      figures={t('pass.left', { left })}
+      done={done}
+      left={left}
+    />
+  );
 }
 
-const Stat = ({ value, caption }) => (
-  <Panel style={styles.stat}>
-    <AppText variant="heading">{value}</AppText>
-    <AppText variant="caption">{caption}</AppText>
-  </Panel>
-);
-
-function Missed({ missed }) {
+function NextSteps({ record: { request, today, pass, again, retry }, onBack }) {
   const { t } = useTranslation();
-  return (
-    <View style={layout.tightStack}>
-      <AppText variant="heading" level={2}>
-        {t('results.missed')}
-      </AppText>
-      {missed.map(({ prompt, answer }, index) => (
-        <View key={index} style={styles.missed}>
-          <View style={layout.fill}>
-            <AppText variant="strong" lang={prompt.lang} dir="auto">
-              {prompt.text}
-            </AppText>
-            <AppText tone="muted" lang={answer.lang} dir="auto">
-              {answer.text}
-            </AppText>
-          </View>
-          <SpeakButton
-            speechKey={`missed-${index}`}
-            side={prompt}
-            label={t('collection.playItem', { prompt: prompt.text })}
-          />
-        </View>
-      ))}
-    </View>
-  );
+  const start = useStartStudy({ replace: true });
+  const { learnMore } = useStartToday({ replace: true });
+  const goesOn = Boolean(today?.next) || pass?.left > 0;
+  const steps = [
+    {
+      label: t('common.back'),
+      kind: goesOn || again || retry ? 'outline' : 'primary',
+      onPress: onBack,
+    },
+    again && {
+      label: t('results.playAgain'),
+      icon: 'replay',
+      kind: retry ? 'outline' : 'primary',
+      onPress: () => start(again),
+    },
+    retry && { label: t('results.retry'), icon: 'target', onPress: () => start(retry) },
+    goesOn && { label: t('results.nextRound'), icon: 'play', onPress: () => start(request) },
+    !goesOn &&
+      today?.moreUpTo && {
+        label: t('today.learnMore', { number: NEW_AT_A_TIME }),
+        kind: 'secondary',
+        onPress: () => learnMore(today),
+      },
+  ];
+  return steps.map((step) => step && <Button key={step.label} {...step} style={layout.grow} />);
 }
 
 export function ResultsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { data: record, error } = useResults(route.params);
-  const playAgain = useStartStudy({ replace: true });
   const { isShort } = useWindowShape();
   if (!record) return <Unavailable error={record === null ? new Refusal('resultsGone') : error} />;
 
-  const { mode, score, correct, total, report } = record;
   const undo = undoFor(navigation, record);
-  const footer = (
-    <>
-      <Button
-        kind="outline"
-        label={t('common.back')}
-        onPress={navigation.goBack}
-        style={layout.grow}
-      />
-      <Button
-        icon="replay"
-        label={t('results.playAgain')}
-        onPress={() => playAgain(report.request)}
-        style={layout.grow}
-      />
-    </>
-  );
   return (
     <Screen
       back={false}
       title={t('results.title')}
-      footer={footer}
+      footer={<NextSteps record={record} onBack={navigation.goBack} />}
       actions={undo && <Button kind="quiet" icon="undo" label={t('study.undo')} onPress={undo} />}
     >
-      <Panel style={[styles.summary, isShort && styles.shortSummary]}>
-        <Icon name={correct === total ? 'trophy' : 'star-circle'} size={48} tone="gold" />
-        <AppText variant="heading" style={layout.centreText}>
-          {t(`results.praise.${praiseFor(record)}`)}
-        </AppText>
-        <AppText testID="score" variant="display" tone="title">
-          {t('common.number', { value: score })}
-        </AppText>
-        <AppText variant="caption">
-          {t('results.points', { mode: t(`modes.${mode}.name`) })}
-        </AppText>
-      </Panel>
-      <View style={styles.stats}>
-        <Stat value={t('results.fraction', { correct, total })} caption={t('results.correct')} />
-        <Stat
-          value={t('results.masteryChange', {
-            before: report.masteryBefore,
-            after: report.masteryAfter,
-          })}
-          caption={t('collection.mastery')}
-        />
-      </View>
-      <AppText tone="muted" style={layout.centreText}>
-        {t('results.moves', { up: report.movedUp, reset: report.reset })}
-      </AppText>
+      {record.today && <TodayPanel today={record.today} />}
+      {record.pass && <PassPanel pass={record.pass} />}
+      <RoundSummary record={record} isCompact={isShort || Boolean(record.request.chain)} />
       {record.courseId && <RankLine record={record} />}
-      {record.missed.length > 0 && <Missed missed={record.missed} />}
+      <MissedList title={t('results.missed')} rows={record.missed} />
     </Screen>
   );
 }

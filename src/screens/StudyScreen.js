@@ -5,9 +5,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ConfirmDialog } from '../components/Dialog.js';
 import { ErrorNotice } from '../components/Notice.js';
-import { SessionBar } from '../components/study/SessionBar.js';
+import { SessionBar, SessionCaption } from '../components/study/SessionBar.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { MODE_VIEWS } from '../modes/registry.js';
+import { MODES } from '../rules/study/modes.js';
 import { useNarrator } from '../state/speech/speech.js';
 import { useRouteSession } from '../state/study/study.js';
 import { useLeaveQuestion } from '../state/study/useLeaveQuestion.js';
@@ -24,7 +25,8 @@ function RunningSession({ session }) {
   return (
     <SafeAreaView role="main" style={styles.screen}>
       <View style={styles.page}>
-        <SessionBar state={state} onLeave={leave} />
+        <SessionBar session={session} state={state} onLeave={leave} />
+        {MODES[state.mode].cardActions && <SessionCaption session={session} state={state} />}
         {state.saveError && (
           <View style={styles.alert}>
             <ErrorNotice error={state.saveError} onRetry={session.save} />

@@ -49,11 +49,11 @@ test('stored boxes and due dates weigh the draw', async () => {
 
 test('Due draws only overdue items, with fillers from the whole collection', async () => {
   const { library, collectionId, questionsFor } = await tableOf(numberedItems(9));
-  await assert.rejects(questionsFor({ dueOnly: true }), { code: 'nothingDue' });
+  await assert.rejects(questionsFor({ only: 'due' }), { code: 'nothingToStudy' });
   const [missed, known] = await library.items.list(collectionId);
   await library.progress.recordAnswer(missed.id, false);
   await library.progress.recordAnswer(known.id, true);
-  const questions = await questionsFor({ dueOnly: true });
+  const questions = await questionsFor({ only: 'due' });
   assert.deepEqual(
     questions.map(({ itemId, options }) => [itemId, options.length]),
     [[missed.id, 4]],
@@ -103,7 +103,7 @@ test('fillers are in the answer’s language first, even when it is rare', async
     ...german,
   ]);
   await library.progress.recordAnswer((await library.items.last(collectionId)).id, false);
-  const [question] = await questionsFor({ dueOnly: true });
+  const [question] = await questionsFor({ only: 'due' });
   assert.deepEqual(optionTexts(question).sort(), ['drei', 'eins', 'vier', 'zwei']);
 });
 
@@ -189,7 +189,7 @@ test('another right answer is never offered, though it lies outside the sample o
   const { library, collectionId, questionsFor } = await tableOf([...twins, ...numberedItems(3000)]);
   const [slowly] = await library.items.list(collectionId, { limit: 1 });
   await library.progress.recordAnswer(slowly.id, false);
-  const [question] = await questionsFor({ dueOnly: true });
+  const [question] = await questionsFor({ only: 'due' });
   assert.deepEqual(
     optionTexts(question).filter((text) => !text.startsWith('word')),
     ['slowly'],

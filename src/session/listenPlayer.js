@@ -8,7 +8,7 @@ const BETWEEN_ITEMS_MS = 1200;
 // About half an hour. A player without an end would keep a sleeper's screen lit all night.
 const ROUND_LENGTH = 200;
 
-/** Draws a round by the Leitner weights. Refuses with `noItems` or `nothingDue`. */
+/** Draws a round by the Leitner weights. Refuses as `deal` does. */
 export async function dealListening(library, request, random = Math.random) {
   const round = { ...request, mode: 'flashcards', length: ROUND_LENGTH };
   return (await deal(library, round, random)).questions;

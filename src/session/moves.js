@@ -38,6 +38,7 @@ export function begin(mode, questions) {
     questions,
     length: rungs ?? questions.length,
     turn: 0,
+    dismissals: [],
     paused: false,
     lifelines: { fiftyFifty: Boolean(lifelines), skip: Boolean(lifelines) },
   };
@@ -88,8 +89,57 @@ export const timeUp = (state) => answer(state, { kind: 'timeUp', correct: false 
 /** A crash or a miss in an arcade game says nothing about what the player knows. */
 export const crash = (state) => answer(state, { kind: 'crashed', correct: false });
 
+/**
+ * Takes the card out of the round. If it is unanswered, `spares` (one question or none) join the end;
+ * an answer already given to it stands.
+ */
+export function drop(state, spares) {
+  if (state.phase !== 'asking') return next(state);
+  const questions = [...state.questions.filter((each) => each !== state.question), ...spares];
+  const shorter = { ...state, questions, length: questions.length };
+  const isOver = state.position === questions.length;
+  return isOver ? { ...shorter, phase: 'finished' } : show(shorter, state.position);
+}
+
+/** Drops the card as `known` or as set `aside`, which Undo can take back. */
+export function dismiss(state, kind, spares) {
+  if (state.phase === 'finished') return state;
+  const { question, position, outcome, length, answers, dismissals } = state;
+  const dismissal = { kind, question, position, outcome, length, answerCount: answers.length };
+  return drop({ ...state, dismissals: [...dismissals, dismissal] }, spares);
+}
+
+/** The dismissal that no answer has followed, if there is one. */
+export function latestDismissal({ dismissals, answers }) {
+  const last = dismissals.at(-1);
+  return last?.answerCount === answers.length ? last : null;
+}
+
+function bringBack(state, { question, position, outcome, length }) {
+  const questions = [...state.questions];
+  if (!outcome) questions.splice(position, 0, question);
+  questions.splice(length);
+  const dismissals = state.dismissals.slice(0, -1);
+  const shown = show({ ...state, questions, length: questions.length, dismissals }, position);
+  return outcome ? { ...shown, phase: 'feedback', revealed: true, outcome } : shown;
+}
+
+/** Shows the card as it is after an edit. */
+export function revise(state, question) {
+  const questions = state.questions.map((each) => (each === state.question ? question : each));
+  if (state.phase !== 'feedback') return { ...state, questions, question };
+  const { text } = state.question.options[state.outcome.chosen] ?? {};
+  const chosen = question.options.findIndex((option) => option.text === text);
+  return { ...state, questions, question, outcome: { ...state.outcome, question, chosen } };
+}
+
+export const canUndo = (state) =>
+  latestDismissal(state) !== null || (MODES[state.mode].selfRated && state.answers.length > 0);
+
 export function undo(state) {
-  if (!MODES[state.mode].selfRated || state.answers.length === 0) return state;
+  if (!canUndo(state)) return state;
+  const dismissal = latestDismissal(state);
+  if (dismissal) return bringBack(state, dismissal);
   const answers = state.answers.slice(0, -1);
   return show(withAnswers(state, answers), answers.length);
 }

@@ -1,85 +1,57 @@
 import { createStore } from 'zustand/vanilla';
-import { TOP_BOX } from '../rules/study/leitner.js';
-import { deal } from './deal.js';
+import { deal, dealIfAny } from './deal.js';
 import * as moves from './moves.js';
-import { createSaveQueue } from './saveQueue.js';
+import { createRecorder } from './recorder.js';
 
 /** How long a right answer stays in view before the next question. */
 export const RIGHT_ANSWER_PAUSE_MS = 700;
+const NOTE_MS_PER_CHARACTER = 50;
+const LONGEST_NOTE_PAUSE_MS = 6000;
 
-function reportOn({ answers }) {
-  const missed = answers.filter(({ correct }) => !correct);
-  const graded = answers.filter((answer) => answer.movesBox);
-  return {
-    missed: [...new Set(missed.map(({ question }) => question.itemId))],
-    movedUp: graded.filter(({ correct, question }) => correct && question.box < TOP_BOX).length,
-    reset: graded.filter(({ correct }) => !correct).length,
-  };
+function pauseAfter({ mode, question }) {
+  const reading = mode === 'multiple' ? question.note.length * NOTE_MS_PER_CHARACTER : 0;
+  return RIGHT_ANSWER_PAUSE_MS + Math.min(reading, LONGEST_NOTE_PAUSE_MS);
+}
+
+const optionSource = ({ prompt, answer, distractors }) =>
+  JSON.stringify([prompt.text, answer.text, answer.lang, answer.sayAs, distractors]);
+
+/** An edit leaves a card its box, and its options unless it changed what they are made of. */
+function edited(question, dealtAgain) {
+  const { box, isNew, options, rightIndex } = question;
+  const keepsOptions = optionSource(question) === optionSource(dealtAgain);
+  return { ...dealtAgain, box, isNew, ...(keepsOptions && { options, rightIndex }) };
 }
 
 /**
- * Deals and runs one session of any mode. `store` holds the state of moves.js, plus `saveError`
- * and, once a finished session is stored, its `recordId`.
+ * Deals and runs one session of any mode. `round` is what rounds.js made of the request. `store`
+ * holds the state of moves.js, with the recorder's `saveError` and `recordId`.
  */
-export async function startSession(
-  library,
-  request,
-  { courseId = null, random = Math.random } = {},
-) {
-  const { collectionId, mode } = request;
-  const { questions, masteryBefore } = await deal(library, request, random);
-  const startedAt = library.clock.corrected();
+export async function startSession(library, asked, options = {}) {
+  const { collection = { courseId: null }, round = asked, random = Math.random } = options;
+  const { mode, questions } = await deal(library, round, random);
+  // A chain tries its usual mode again in each round, and a retry leads back to the mode it came from.
+  const request = asked.chain || asked.retry ? asked : { ...asked, mode };
   const store = createStore(() => ({
     ...moves.begin(mode, questions),
     saveError: null,
     recordId: null,
   }));
-  const saves = createSaveQueue((saveError) => {
-    if (saveError !== store.getState().saveError) store.setState({ saveError });
-  });
-  const boxMoves = new Map();
-  let storedId = null;
+  const recorder = createRecorder(library, store, { collection, request });
+  const pauseReasons = new Set();
   let timer = null;
   let whenReady = async () => {};
-
-  function saveAnswer(answer) {
-    if (!answer.movesBox) return;
-    saves.add(async () => {
-      const { question, correct } = answer;
-      boxMoves.set(answer, await library.progress.recordAnswer(question.itemId, correct, mode));
-    });
-  }
-
-  function takeBack(answer) {
-    store.setState({ recordId: null });
-    saves.add(async () => {
-      if (storedId) await library.sessions.remove(storedId);
-      storedId = null;
-      await library.progress.cancelAnswer(boxMoves.get(answer).answerId);
-    });
-  }
-
-  function saveResult(state) {
-    const { score, correct, answers } = state;
-    saves.add(async () => {
-      const { mastery: masteryAfter } = await library.collections.figures(collectionId);
-      const report = { ...reportOn(state), request, masteryBefore, masteryAfter };
-      const result = { score, correct, total: answers.length, report };
-      storedId = await library.sessions.add({ collectionId, courseId, mode, startedAt, ...result });
-      if (store.getState().answers === answers) store.setState({ recordId: storedId });
-    });
-  }
 
   // Every change of state cancels the timer, so an early "next" can never skip a question.
   function scheduleNext() {
     clearTimeout(timer);
     timer = null;
-    const { phase, outcome, paused } = store.getState();
-    if (paused || phase !== 'feedback' || !outcome.correct) return;
+    const state = store.getState();
+    if (state.paused || state.phase !== 'feedback' || !state.outcome.correct) return;
     const own = setTimeout(async () => {
       await whenReady();
       if (timer === own) play(moves.next);
-    }, RIGHT_ANSWER_PAUSE_MS);
+    }, pauseAfter(state));
     timer = own;
   }
 
@@ -88,15 +60,30 @@ export async function startSession(
     const after = move(before, ...values);
     if (after === before) return;
     store.setState(after);
-    if (after.answers.length > before.answers.length) saveAnswer(after.answers.at(-1));
-    if (after.answers.length < before.answers.length) takeBack(before.answers.at(-1));
-    if (after.phase === 'finished' && before.phase !== 'finished') saveResult(after);
+    recorder.record(before, after);
     scheduleNext();
+  }
+
+  /** Gives a `play` that does nothing once the card has changed, for moves that first need a read. */
+  function playOnThisCard() {
+    const { turn } = store.getState();
+    return (...move) => store.getState().turn === turn && play(...move);
+  }
+
+  /** The question that takes the place of the present one, if the round's pool has another. */
+  function dealSpare() {
+    const { question, questions: dealt, dismissals } = store.getState();
+    const without = [...dealt, ...dismissals.map((each) => each.question)].map((q) => q.itemId);
+    const newInRound = dealt.filter((each) => each.isNew && each !== question).length;
+    const newLimit = Math.max(0, (round.newLimit ?? 0) - newInRound);
+    const rest = { mode, length: 1, without, newLimit, fallsBack: false };
+    return dealIfAny(library, { ...round, ...rest }, random);
   }
 
   return {
     store,
     request,
+    collection,
     flip: () => play(moves.flip),
     rate: (knewIt) => play(moves.rate, knewIt),
     undo: () => play(moves.undo),
@@ -108,9 +95,29 @@ export async function startSession(
     fiftyFifty: () => play(moves.fiftyFifty, random),
     skip: () => play(moves.skip),
 
-    /** Paused, a session does not move on by itself. Answers already given are still saved. */
-    setPaused: (paused) =>
-      play((state) => (state.paused === paused ? state : { ...state, paused })),
+    /** Takes the card out of the session, as `known` or as set `aside`. */
+    async dismiss(kind) {
+      const playIfSame = playOnThisCard();
+      playIfSame(moves.dismiss, kind, await dealSpare());
+    },
+
+    /** Reads the card again after an edit. One that was deleted, or lost its options, gives way. */
+    async reread() {
+      const playIfSame = playOnThisCard();
+      const { question } = store.getState();
+      const { collectionId, reverse, aloud } = round;
+      const itself = { collectionId, mode, reverse, aloud, length: 1, among: [question.itemId] };
+      const [dealtAgain] = await dealIfAny(library, itself, random);
+      if (dealtAgain) playIfSame(moves.revise, edited(question, dealtAgain));
+      else playIfSame(moves.drop, await dealSpare());
+    },
+
+    /** While any reason pauses it, a session does not move on by itself. Answers are still saved. */
+    setPaused(isPaused, reason = 'background') {
+      pauseReasons[isPaused ? 'add' : 'delete'](reason);
+      const paused = pauseReasons.size > 0;
+      play((state) => (state.paused === paused ? state : { ...state, paused }));
+    },
 
     /** Moving on by itself first awaits `wait()`, which must always settle. */
     holdNextUntil(wait) {
@@ -118,6 +125,6 @@ export async function startSession(
     },
 
     /** Tries any failed write again. Resolves when the queue is empty or has failed. */
-    save: saves.flush,
+    save: recorder.flush,
   };
 }

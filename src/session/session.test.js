@@ -8,6 +8,7 @@ import { seededRandom } from '../rules/random.js';
 import { isPossibleResult } from '../rules/study/scoring.js';
 import { addCollection, numberedItems, testLibrary } from '../storage/testing/testLibrary.js';
 import { RIGHT_ANSWER_PAUSE_MS, startSession } from './session.js';
+import { answerCard } from './testing/testLearner.js';
 
 async function sessionOf(mode, itemCount) {
   const { library, connection } = await testLibrary();
@@ -23,13 +24,7 @@ async function sessionOf(mode, itemCount) {
     boxes: async () =>
       session.save().then(async () => (await library.collections.figures(collectionId)).boxCounts),
     record: () => session.save().then(() => library.sessions.get(state().recordId)),
-    answer(rightly) {
-      const { rightIndex } = state().question;
-      if (mode === 'quickpick') return session.judge((rightIndex === 0) === rightly);
-      if (mode !== 'flashcards') return session.choose(rightly ? rightIndex : (rightIndex + 1) % 4);
-      session.flip();
-      session.rate(rightly);
-    },
+    answer: (rightly) => answerCard(session, rightly),
   };
 }
 

@@ -1,8 +1,8 @@
-import { summarise } from '../rules/study/mastery.js';
 import { Refusal } from '../rules/Refusal.js';
 import { deletedRow, editedRow, newRow } from '../rules/sync/changeRows.js';
 import { CHILD_KINDS } from '../rules/sync/tables.js';
 import { collectionContent, requireValid } from '../rules/validation.js';
+import { selectFigures, selectWithFigures } from './figures.js';
 import { editRows, findRow, saveRows } from './rows.js';
 
 /** The collections that count towards a plan's limit. */
@@ -19,19 +19,6 @@ const LIVE = `
 
 const FLAGS = ['premium', 'isRecovered', 'reverse', 'byEar', 'inToday'];
 
-const LAST_STUDIED = `
-  (SELECT max(last_seen_at) FROM progress WHERE owner_id = $owner AND collection_id = c.id)`;
-
-// As JSON, so that one query gives every collection's: a query each would hold up the next answer.
-const TALLIES = `
-  (SELECT json_group_array(json_object('box', box, 'count', count, 'seen', seen, 'due', due))
-  FROM (
-    SELECT box, count(*) AS count, count(due_at) AS seen,
-      count(*) FILTER (WHERE due_at <= $now) AS due
-    FROM items INDEXED BY items_by_box
-    WHERE owner_id = $owner AND collection_id = c.id AND deleted_at IS NULL GROUP BY box))`;
-
-const toFigures = (tallies) => summarise(JSON.parse(tallies));
 const toCollection = (row) =>
   row && { ...row, ...Object.fromEntries(FLAGS.map((name) => [name, Boolean(row[name])])) };
 
@@ -96,28 +83,10 @@ export function collectionRepository(scope) {
         ),
       ),
 
-    figures: (id) =>
-      read(async (sql) => {
-        const { tallies } = await sql.first(
-          `SELECT ${TALLIES} AS tallies FROM (SELECT $id AS id) c`,
-          { $owner: ownerId, $id: id, $now: clock.corrected() },
-        );
-        return toFigures(tallies);
-      }),
+    figures: (id) => read((sql) => selectFigures(sql, scope, id)),
 
-    /** Newest first, each with its figures and `lastStudiedAt`. */
-    list: () =>
-      read(async (sql) => {
-        const rows = await sql.all(
-          `SELECT *, ${LAST_STUDIED} AS lastStudiedAt, ${TALLIES} AS tallies
-          FROM (${LIVE}) c ORDER BY createdAt DESC, id DESC`,
-          { $owner: ownerId, $now: clock.corrected() },
-        );
-        return rows.map(({ tallies, ...row }) => ({
-          ...toCollection(row),
-          figures: toFigures(tallies),
-        }));
-      }),
+    /** Newest first, each with its `figures` and what else Today's plan needs. */
+    list: () => read(async (sql) => (await selectWithFigures(sql, scope, LIVE)).map(toCollection)),
 
     countOwn: () =>
       read(async (sql) => {

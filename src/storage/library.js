@@ -6,6 +6,7 @@ import { preferenceRepository } from './preferences.js';
 import { progressRepository } from './progress.js';
 import { sessionRepository } from './sessions.js';
 import { shownRepository } from './shown.js';
+import { statsRepository } from './stats.js';
 import { studyRepository } from './study.js';
 import { syncRepository } from './sync.js';
 import { wholeRowRepository } from './wholeRows.js';
@@ -52,6 +53,7 @@ export async function openLibrary(database, ownerId, { now, newId }) {
     rows: wholeRowRepository(scope),
     sessions: sessionRepository(scope),
     shown: shownRepository(scope),
+    stats: statsRepository(scope),
     study: studyRepository(scope),
     sync: syncRepository(scope),
     subscribe(listener) {

@@ -17,7 +17,10 @@ test('figures follow answers, time, edits and deletes', async () => {
   const figures = {
     itemCount: 4,
     dueCount: 1,
+    missedCount: 1,
+    dueByTomorrow: 2,
     newCount: 2,
+    asideCount: 0,
     boxCounts: [3, 1, 0, 0, 0, 0],
     mastery: 5,
   };

@@ -5,6 +5,7 @@ import { useIsSignedIn } from '../../state/account/account.js';
 import { useIsLibraryPartial } from '../../state/library/collections.js';
 import { catchUp, useSync } from '../../state/account/connection.js';
 import { useStanding } from '../../state/account/syncStatus.js';
+import { useMediaStatus } from '../../state/media/mediaStore.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Button, IconButton } from '../Button.js';
@@ -100,5 +101,3 @@ export function SyncDetails() {
     </>
   );
 }
-
-export { SyncNotices as SignInBanner } from './SyncNotices.js';

@@ -7,6 +7,7 @@ import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Icon } from '../Icon.js';
 import { CardFrame } from './CardFrame.js';
+import { CardNote } from './CardNote.js';
 
 const FLIP_MS = 300;
 const SWIPE_START = 12;
@@ -87,6 +88,7 @@ export function FlipCard({ question, face, revealed, concealed, onFlip, onRate }
             {question.prompt.text}
           </AppText>
         )}
+        {name === 'answer' && <CardNote question={question} />}
       </CardFrame>
     </Animated.View>
   );

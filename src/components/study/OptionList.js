@@ -1,3 +1,4 @@
+import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSpeech } from '../../state/speech/speech.js';
@@ -7,6 +8,7 @@ import { styles } from '../../styles/components/study/OptionList.styles.js';
 import { Icon } from '../Icon.js';
 import { Touchable } from '../Touchable.js';
 import { SpokenText } from './SpokenText.js';
+import { RevealContext } from './StudyLayout.js';
 
 const MARKS = { right: 'check-bold', wrong: 'close-thick' };
 // Drawn as icons, so that an option's text is its answer and nothing else.
@@ -16,8 +18,14 @@ function Option({ option, index, verdict, isOpen, isCompact, onPress }) {
   const { t } = useTranslation();
   const speechKey = `option-${index}`;
   const isSpoken = useSpeech((speech) => speech.speakingKey === speechKey);
+  const row = useRef(null);
+  const reveal = useContext(RevealContext);
+  useEffect(() => {
+    if (verdict === 'right') reveal(row.current);
+  }, [verdict, reveal]);
   return (
     <Touchable
+      ref={row}
       aria-label={verdict ? t(`study.option.${verdict}`, { text: option.text }) : option.text}
       aria-keyshortcuts={String(index + 1)}
       accessibilityLanguage={option.lang}

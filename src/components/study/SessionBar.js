@@ -2,6 +2,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { recoverFocus } from '../../platform/page';
+import { MODES } from '../../rules/study/modes.js';
+import { latestDismissal } from '../../session/moves.js';
 import { useScreenTitle } from '../../state/ui/useScreenTitle.js';
 import { styles } from '../../styles/components/study/StudyLayout.styles.js';
 import { layout } from '../../styles/layout.js';
@@ -9,8 +11,28 @@ import { AppText } from '../AppText.js';
 import { IconButton } from '../Button.js';
 import { Icon } from '../Icon.js';
 import { MeterBar } from '../MeterBar.js';
+import { CardActions } from './CardActions.js';
+import { RoundCaption } from './RoundCaption.js';
 
-export function SessionBar({ state: { mode, answers, phase, length, score, turn }, onLeave }) {
+/** How the round is played or, until the next answer, what a card action has just done. */
+export function SessionCaption({ session: { collection, request }, state }) {
+  const { t } = useTranslation();
+  const dismissal = latestDismissal(state);
+  return (
+    <View style={styles.underBar}>
+      {dismissal ? (
+        <AppText variant="figure" numberOfLines={1} style={layout.centreText}>
+          {t(`study.actions.${dismissal.kind}.done`, dismissal.question.prompt)}
+        </AppText>
+      ) : (
+        <RoundCaption {...request} title={collection.title} mode={state.mode} />
+      )}
+    </View>
+  );
+}
+
+export function SessionBar({ session, state, onLeave }) {
+  const { mode, answers, phase, length, score, turn } = state;
   const { t } = useTranslation();
   const modeName = t(`modes.${mode}.name`);
   const heading = useScreenTitle(modeName);
@@ -29,7 +51,7 @@ export function SessionBar({ state: { mode, answers, phase, length, score, turn 
       </AppText>
       <MeterBar
         label={t('study.progress')}
-        percent={Math.round((100 * answers.length) / length)}
+        percent={Math.round((100 * answers.length) / Math.max(1, length))}
         tone="sky"
         style={layout.fill}
       />
@@ -39,6 +61,7 @@ export function SessionBar({ state: { mode, answers, phase, length, score, turn 
           {t('common.number', { value: score })}
         </AppText>
       </View>
+      {MODES[mode].cardActions && <CardActions session={session} />}
     </View>
   );
 }

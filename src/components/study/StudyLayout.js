@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { createContext, useCallback, useLayoutEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWindowShape } from '../../state/ui/useWindowShape.js';
 import { styles } from '../../styles/components/study/StudyLayout.styles.js';
@@ -7,6 +7,34 @@ import { size } from '../../styles/theme.js';
 
 const SMALLEST_CARD = 112;
 
+/** Gives the controls `reveal(view)`, which scrolls as little as it takes to show one of them. */
+export const RevealContext = createContext(null);
+
+function useScrolling(turn) {
+  const ref = useRef(null);
+  const offset = useRef(0);
+  const scrollTo = useCallback((y) => {
+    if (y !== offset.current) ref.current?.scrollTo({ y, animated: false });
+    offset.current = y;
+  }, []);
+  useLayoutEffect(() => scrollTo(0), [scrollTo, turn]);
+
+  const reveal = useCallback(
+    (view) => {
+      const scroller = ref.current;
+      view.measureLayout(scroller.getInnerViewRef(), (_left, top, _width, height) =>
+        scroller.measureInWindow((_x, _y, _across, room) =>
+          scrollTo(Math.min(top, Math.max(offset.current, top + height - room))),
+        ),
+      );
+    },
+    [scrollTo],
+  );
+
+  const onScroll = ({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y);
+  return { reveal, ref, onScroll, scrollEventThrottle: 16, alwaysBounceVertical: false };
+}
+
 /**
  * Card, details, then controls at the bottom, in thumb reach. On a screen that is too low for that
  * the controls stand beside the card, as do `tallControls` on any that is wider than high. What does
@@ -14,17 +42,8 @@ const SMALLEST_CARD = 112;
  */
 export function StudyLayout({ card, details, controls, foot, turn, tallControls = false }) {
   const { width, height, isShort } = useWindowShape();
-  const scroller = useRef(null);
-  const hasScrolled = useRef(false);
-  useLayoutEffect(() => {
-    if (hasScrolled.current) scroller.current.scrollTo({ y: 0, animated: false });
-  }, [turn]);
-  const scrolling = {
-    ref: scroller,
-    alwaysBounceVertical: false,
-    scrollEventThrottle: 100,
-    onScroll: ({ nativeEvent }) => (hasScrolled.current = nativeEvent.contentOffset.y > 0),
-  };
+  const { reveal, ...scrolling } = useScrolling(turn);
+  const revealable = <RevealContext value={reveal}>{controls}</RevealContext>;
 
   const isSideBySide = isShort || (tallControls && width > height);
   const cardWidth = isSideBySide ? Math.min(width, size.page) / 2 : Math.min(width, size.column);
@@ -43,7 +62,7 @@ export function StudyLayout({ card, details, controls, foot, turn, tallControls 
         </View>
         <View style={styles.half}>
           <ScrollView {...scrolling} style={styles.snug} contentContainerStyle={layout.tightStack}>
-            {controls}
+            {revealable}
           </ScrollView>
           {foot}
         </View>
@@ -57,7 +76,7 @@ export function StudyLayout({ card, details, controls, foot, turn, tallControls 
           {cardSlot}
           {details}
         </View>
-        {controls}
+        {revealable}
       </ScrollView>
       {foot && <View style={styles.foot}>{foot}</View>}
     </View>

@@ -16,7 +16,9 @@ export default {
     tooFewItems: 'Add at least 4 items',
     noItems: 'Add an item to start',
     notDownloaded: 'Waiting for the course’s items',
-    nothingDue: 'Nothing is due right now',
+    allSetAside: 'Every item is set aside',
+    nothingToStudy: 'None of these items is left to study',
+    doneForToday: 'Nothing is left to study today',
     needsPlan: 'Your plan does not include this.',
   },
   fieldErrors: {

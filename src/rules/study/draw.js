@@ -1,5 +1,5 @@
 import { selectionWeight } from './leitner.js';
-import { inRandomOrder, randomIndex } from '../random.js';
+import { inRandomOrder, randomIndex, shuffled } from '../random.js';
 
 /**
  * Yields the members of `{ box, overdue, members }` groups by weighted random choice without
@@ -19,4 +19,11 @@ export function* weightedDraw(groups, random) {
     totalWeight -= urn.weight;
     yield urn.order.next().value;
   }
+}
+
+/** The order in which a round takes a pool's items: misses, then the weighted draw, then new ones. */
+export function* roundOrder({ missed, groups, unseen }, random) {
+  yield* shuffled(missed, random);
+  yield* weightedDraw(groups, random);
+  yield* unseen;
 }

@@ -2,8 +2,8 @@ export const SESSION_LENGTHS = [10, 15, 20];
 
 /** What sets each mode apart. Everything else about a session is shared. */
 export const MODES = {
-  flashcards: { selfRated: true, free: true, byEar: true },
-  multiple: { free: true, byEar: true },
+  flashcards: { selfRated: true, free: true, byEar: true, cardActions: true },
+  multiple: { free: true, byEar: true, cardActions: true },
   quickpick: { pairs: true, secondsToAnswer: 5 },
   millionaire: { rungs: 15, lives: 1, lifelines: true },
   invaders: { lives: 3 },

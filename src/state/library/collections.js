@@ -1,15 +1,15 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { MINUTE } from '../../rules/time.js';
 import { canFormOptions } from '../../session/deal.js';
 import { requirePlan, usePlanAction } from '../plans/access.js';
+import { useSettings } from '../ui/settings.js';
 import { currentLibrary } from './library.js';
 import { useLibraryQuery } from './queries.js';
 
 const FIRST_ROWS = 30;
 
-// Items fall due as time passes, with no write to tell of it.
-const FIGURES = { follows: 'progress', refetchInterval: MINUTE };
+// Every write and every new day refreshes these, so a second screen need not read them again.
+const FIGURES = { follows: 'progress', staleTime: Infinity };
 
 export const useCollections = () =>
   useLibraryQuery(['collections'], (library) => library.collections.list(), FIGURES);
@@ -32,8 +32,11 @@ export const useCollection = (id) =>
 
 /** Whether the choice modes can start. Until that is known, the count of items decides. */
 export function useCanFormOptions(collectionId, reverse) {
-  const read = (library) => canFormOptions(library, collectionId, { reverse });
-  return useLibraryQuery(['canFormOptions', collectionId, reverse], read).data ?? true;
+  const { byEar, figures } = useCollection(collectionId).data ?? {};
+  const aloud = useSettings((settings) => byEar || settings.readOptions);
+  const read = (library) => canFormOptions(library, collectionId, { reverse, aloud });
+  const key = ['canFormOptions', collectionId, reverse, aloud, figures?.asideCount];
+  return useLibraryQuery(key, read).data ?? true;
 }
 
 /** The rows in view of a collection's item list, which grows as it is scrolled. */

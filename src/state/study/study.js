@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { sidesOf } from '../../rules/study/sides.js';
+import { canUndo, latestDismissal } from '../../session/moves.js';
+import { collectionRound, readToday, todaysRound } from '../../session/rounds.js';
 import { startSession } from '../../session/session.js';
+import { currentLibrary } from '../library/library.js';
 import {
   offerPlan,
   requireCollection,
@@ -9,21 +11,29 @@ import {
   requireReadable,
   usePlanAction,
 } from '../plans/access.js';
-import { currentLibrary } from '../library/library.js';
-import { useLibraryQuery } from '../library/queries.js';
-import { rememberStudyChoices } from './studyChoices.js';
-import { toStudyParams, toStudyRequest } from './studyRequest.js';
+import { currentPlan } from '../plans/plan.js';
+import { useSettings } from '../ui/settings.js';
 import { dismissGoodNews } from '../ui/toast.js';
+import { toStudyParams, toStudyRequest } from './studyRequest.js';
+
+async function roundFor(library, asked) {
+  const plan = currentPlan();
+  if (asked.chain === 'today') {
+    return todaysRound(library, asked, await readToday(library, plan, asked));
+  }
+  const collection = await requireCollection(library, asked.collectionId);
+  await requireReadable(library, collection);
+  return collectionRound(library, asked, { collection, plan });
+}
 
 /** Every session starts here, so every one passes the plan's rule. */
-async function openSession(request) {
+async function openSession(params) {
   const library = currentLibrary();
-  const collection = await requireCollection(library, request.collectionId);
-  await requireReadable(library, collection);
+  const { collection, request, round } = await roundFor(library, toStudyRequest(params));
+  const aloud = request.byEar || useSettings.getState().readOptions;
   // Dealt first, so that a mode which cannot start says so rather than asking for money.
-  const session = await startSession(library, request, { courseId: collection.courseId });
-  requirePlan({ action: 'study', collection, mode: request.mode });
-  rememberStudyChoices(request.collectionId, { mode: request.mode });
+  const session = await startSession(library, request, { collection, round: { ...round, aloud } });
+  requirePlan({ action: 'study', collection, mode: session.store.getState().mode });
   return session;
 }
 
@@ -33,6 +43,7 @@ let lastFinished = null;
 
 function showSession(open, session) {
   handedOver = session;
+  lastFinished = null;
   dismissGoodNews();
   open('Study', toStudyParams(session.request));
 }
@@ -40,7 +51,7 @@ function showSession(open, session) {
 export function useStartStudy({ replace = false } = {}) {
   const navigation = useNavigation();
   const onDone = (session) => showSession(navigation[replace ? 'replace' : 'navigate'], session);
-  return usePlanAction((params) => openSession(toStudyRequest(params)), { onDone }).run;
+  return usePlanAction(openSession, { onDone }).run;
 }
 
 /** The Study screen's session: the one handed over, or after a reload or a link, a new one. */
@@ -53,12 +64,13 @@ export function useRouteSession(params) {
     handedOver = null;
     if (session) return undefined;
     let isWanted = true;
-    openSession(toStudyRequest(params)).then(
+    openSession(params).then(
       (opened) => isWanted && setState({ session: opened, error: null }),
       (error) => {
         const carryOn = () => navigation.navigate('Study', params);
         if (!isWanted || offerPlan(navigation.replace, error, carryOn)) return;
-        setState({ session: null, error });
+        if (error.code === 'doneForToday') navigation.goBack();
+        else setState({ session: null, error });
       },
     );
     return () => {
@@ -71,33 +83,20 @@ export function useRouteSession(params) {
 
 export function showResults(navigation, session) {
   lastFinished = session;
+  const { collectionId, chain } = session.request;
   const { recordId } = session.store.getState();
-  navigation.replace('Results', { collectionId: session.request.collectionId, recordId });
+  navigation.replace('Results', toStudyParams({ collectionId, recordId, chain }));
 }
 
-/** Takes back the rating that ended a Flashcards session, if that session is still in memory. */
+/** Takes back the rating or card action that ended a session, if that session is still in memory. */
 export function undoFor(navigation, record) {
   const session = lastFinished;
   const state = session?.store.getState();
-  if (record.mode !== 'flashcards' || state?.recordId !== record.id) return null;
+  if (state?.recordId !== record.id || !canUndo(state)) return null;
   // The board keeps a player's best score, so one that was sent can only be raised.
-  if (record.ranked && state.answers.at(-1).correct) return null;
+  if (record.ranked && state.answers.at(-1).correct && !latestDismissal(state)) return null;
   return () => {
     session.undo();
     showSession(navigation.replace, session);
   };
 }
-
-/** A finished session, with both sides of each missed item that still exists. */
-export const useResults = ({ collectionId, recordId }) =>
-  useLibraryQuery(
-    ['results', recordId],
-    async (library) => {
-      const record = await library.sessions.get(recordId);
-      if (!record) return requireCollection(library, collectionId).then(() => null);
-      const { missed, request } = record.report;
-      const items = await library.items.getMany(missed);
-      return { ...record, missed: items.map((item) => sidesOf(item, request.reverse)) };
-    },
-    { follows: 'sessions' },
-  );

@@ -1,21 +1,32 @@
+import { toItemFilter } from '../../rules/study/itemFilter.js';
 import { MODE_IDS, MODES, SESSION_LENGTHS } from '../../rules/study/modes.js';
 
 // An address carries text, and anyone can type one.
 export const isOn = (value) => value === true || value === 'true';
 
-/** The session that a route's params ask for. */
-export function toStudyRequest({ collectionId, mode, length, dueOnly, reverse, byEar }) {
-  const knownMode = MODE_IDS.includes(mode) ? mode : MODE_IDS[0];
+const wholeNumber = (value) => (/^[1-9]\d{0,14}$/.test(value) ? Number(value) : undefined);
+
+/**
+ * The session that a route's params ask for. `chain` is `today` or `all`, begun at `since`. `upTo` is
+ * the day's number of new items after "Learn 10 more", and `retry` the record whose misses to play.
+ */
+export function toStudyRequest(params) {
+  const { collectionId, length, reverse, byEar, chain, since, upTo, retry } = params;
+  const mode = MODE_IDS.find((id) => id === params.mode);
   return {
     collectionId,
-    mode: knownMode,
+    mode,
     length: SESSION_LENGTHS.includes(Number(length)) ? Number(length) : SESSION_LENGTHS[0],
-    dueOnly: isOn(dueOnly),
     reverse: isOn(reverse),
-    byEar: isOn(byEar) && Boolean(MODES[knownMode].byEar),
+    byEar: isOn(byEar) && Boolean(MODES[mode ?? MODE_IDS[0]].byEar),
+    ...(chain !== 'today' && toItemFilter(params)),
+    chain: ['today', 'all'].find((name) => name === chain),
+    since: wholeNumber(since),
+    upTo: wholeNumber(upTo),
+    retry: retry ? String(retry) : undefined,
   };
 }
 
-/** Leaves out the switches that are off, to keep the address short. */
+/** Leaves out what is off or not in use, to keep the address short. */
 export const toStudyParams = (request) =>
-  Object.fromEntries(Object.entries(request).filter(([, value]) => value !== false));
+  Object.fromEntries(Object.entries(request).filter(([, value]) => value));

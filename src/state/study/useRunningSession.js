@@ -1,13 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 import { i18n } from '../../locales/i18n.js';
 import { announce } from '../../platform/announce';
 import { feelAnswer, feelFlip } from '../../platform/haptics.js';
 import { MODES } from '../../rules/study/modes.js';
+import { isModesOwnDraw } from '../../session/rounds.js';
 import { useSyncHold } from '../account/connection.js';
 import { enlargedImage } from '../media/enlargedImage.js';
 import { showResults } from './study.js';
+import { rememberStudyChoices } from './studyChoices.js';
 import { showError } from '../ui/toast.js';
 import { useAction } from '../ui/useAction.js';
 
@@ -28,6 +30,9 @@ function giveFeedback(state, before, { byEar }) {
     feelAnswer(state.answers.at(-1).correct);
     announce(announcementOf(state.answers.at(-1)));
   }
+  const dismissal = state.dismissals[before.dismissals.length];
+  if (dismissal)
+    announce(i18n.t(`study.actions.${dismissal.kind}.done`, dismissal.question.prompt));
   if (state.turn !== before.turn) {
     const { prompt, options } = state.question;
     if (MODES[state.mode].pairs)
@@ -39,28 +44,49 @@ function giveFeedback(state, before, { byEar }) {
   }
 }
 
-/** Ties a session to its screen: haptics, announcements, pausing in the background, and Results. */
+/** A session waits behind another app, another screen and an enlarged picture. */
+function usePausing(session) {
+  useFocusEffect(
+    useCallback(() => {
+      session.setPaused(false, 'covered');
+      return () => session.setPaused(true, 'covered');
+    }, [session]),
+  );
+
+  useEffect(() => {
+    const watchers = Object.entries(PAUSES).map(([event, isPause]) =>
+      AppState.addEventListener(event, (status) => session.setPaused(isPause(status))),
+    );
+    const stopWaiting = enlargedImage.subscribe(({ isOpen }) =>
+      session.setPaused(isOpen, 'picture'),
+    );
+    return () => {
+      watchers.forEach((watcher) => watcher.remove());
+      stopWaiting();
+    };
+  }, [session]);
+}
+
+/** Ties a session to its screen: haptics, announcements, pausing, and Results. */
 export function useRunningSession(session) {
   const navigation = useNavigation();
   useSyncHold();
+  usePausing(session);
 
   useEffect(() => {
-    session.setPaused(false);
-    const watchers = Object.entries(PAUSES).map(([event, isPause]) =>
-      AppState.addEventListener(event, (status) =>
-        session.setPaused(isPause(status) || enlargedImage.getState().isOpen),
-      ),
-    );
-    const stopWaiting = enlargedImage.subscribe(({ isOpen }) => session.setPaused(isOpen));
+    const { collection, request } = session;
+    if (isModesOwnDraw(request) && request.mode !== collection.mode) {
+      rememberStudyChoices(collection.id, { mode: request.mode });
+    }
+  }, [session]);
+
+  useEffect(() => {
     const unsubscribe = session.store.subscribe((state, before) => {
       giveFeedback(state, before, session.request);
       if (state.recordId && !before.recordId) showResults(navigation, session);
     });
     return () => {
-      watchers.forEach((watcher) => watcher.remove());
-      stopWaiting();
       unsubscribe();
-      session.setPaused(true);
       session.save().then(() => {
         const { saveError } = session.store.getState();
         if (saveError) showError(saveError);

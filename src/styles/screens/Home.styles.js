@@ -16,5 +16,11 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.panel,
     overflow: 'hidden',
   },
-  resume: { borderColor: colors.gold, backgroundColor: colors.panelDeep, gap: 12 },
+  lastStudied: {
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderRadius: radius.control,
+    backgroundColor: colors.field,
+    overflow: 'hidden',
+  },
 });

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  stat: { flexGrow: 1, flexBasis: 130, alignItems: 'center', gap: 0 },
+  stat: { flexGrow: 1, flexBasis: 130, alignItems: 'center', gap: 0, paddingHorizontal: space.xs },
   missed: {
     paddingHorizontal: space.md,
     paddingVertical: 10,
