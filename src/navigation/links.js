@@ -18,6 +18,7 @@ const config = {
     Import: 'import/:collectionId?',
     ItemEditor: 'collections/:collectionId/item/:itemId?',
     Listen: 'collections/:collectionId/listen',
+    ListenToday: 'today/listen',
     Study: 'collections/:collectionId/study/:mode',
     Results: 'collections/:collectionId/results/:recordId',
   },

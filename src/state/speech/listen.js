@@ -9,14 +9,18 @@ import { createListenPlayer, dealListening } from '../../session/listenPlayer.js
 import { ringOverdueAlarms } from '../../speech/alarms.js';
 import { useLoadedOnce } from '../library/useLoadedOnce.js';
 import { toStudyRequest } from '../study/studyRequest.js';
+import { todayQuestions } from '../study/today.js';
 import { useSettings } from '../ui/settings.js';
 import { speaker } from './speech.js';
 
 /** Whether Listen goes on with the screen locked. */
 export const playsInPocket = holdLockScreen !== null;
 
+/** A collection's items as the route's params narrow them, or without a collection Today's. */
 export const useListeningRound = (params) =>
-  useLoadedOnce((library) => dealListening(library, toStudyRequest(params)));
+  useLoadedOnce((library) =>
+    params?.collectionId ? dealListening(library, toStudyRequest(params)) : todayQuestions(library),
+  );
 
 // Each of these two starts the player, and gives the function that lets go of it.
 
