@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../components/Button.js';
 import { CardDetails } from '../components/study/CardDetails.js';
 import { CardFrame } from '../components/study/CardFrame.js';
+import { CardNote } from '../components/study/CardNote.js';
 import { OptionList } from '../components/study/OptionList.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { Verdict } from '../components/study/Verdict.js';
@@ -46,7 +47,11 @@ export function MillionaireMode({ session, state, narrator }) {
       <Ladder state={state} />
       <StudyLayout
         tallControls
-        card={<CardFrame key={state.turn} side={state.question.prompt} />}
+        card={
+          <CardFrame key={state.turn} side={state.question.prompt}>
+            {state.lives === 0 && <CardNote question={state.question} />}
+          </CardFrame>
+        }
         details={<CardDetails state={state} narrator={narrator} />}
         controls={
           <>

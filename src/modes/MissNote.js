@@ -5,10 +5,10 @@ import { SpokenText } from '../components/study/SpokenText.js';
 import { layout } from '../styles/layout.js';
 import { styles } from '../styles/modes/MissNote.styles.js';
 
-/** Why a question was lost, and its right answer. */
+/** Why a question was lost, and its right answer and note. */
 export function MissNote({ state: { mode, outcome }, style }) {
   const { t } = useTranslation();
-  const { answer } = outcome.question;
+  const { answer, note } = outcome.question;
   return (
     <ScrollView
       nestedScrollEnabled
@@ -27,6 +27,11 @@ export function MissNote({ state: { mode, outcome }, style }) {
         speechKey="answer"
         style={layout.centreText}
       />
+      {note ? (
+        <AppText testID="note" variant="caption" dir="auto" style={layout.centreText}>
+          {note}
+        </AppText>
+      ) : null}
     </ScrollView>
   );
 }

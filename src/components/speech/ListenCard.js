@@ -1,6 +1,7 @@
 import { playsInPocket } from '../../state/speech/listen.js';
 import { layout } from '../../styles/layout.js';
 import { CardFrame } from '../study/CardFrame.js';
+import { CardNote } from '../study/CardNote.js';
 import { SpokenText } from '../study/SpokenText.js';
 
 // On iOS a video's player changes the audio session, even at rest, which ends the lock screen's controls.
@@ -27,6 +28,7 @@ export function ListenCard({ state: { question, position, step }, onPress }) {
           style={layout.centreText}
         />
       )}
+      {face === 'answer' && <CardNote question={question} />}
     </CardFrame>
   );
 }
