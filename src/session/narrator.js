@@ -20,7 +20,6 @@ export function createNarrator({ session, speaker, phrase, ...learner }) {
   // What is being read: `{ lines, manner, ended }`, where lines[0] is being said now.
   let reading = null;
   let turnOfOptionsAskedFor = null;
-  let isHeld = false;
 
   async function readThrough(own) {
     while (reading === own && own.lines.length > 0) {
@@ -54,8 +53,8 @@ export function createNarrator({ session, speaker, phrase, ...learner }) {
     return { autoRead, readOptions, isByEar, isListening, phrase };
   }
 
-  function narrate(state = store.getState()) {
-    if (state.paused || isHeld || state.phase === 'finished') hush();
+  function narrate(state) {
+    if (state.paused || state.phase === 'finished') hush();
     else read(automaticLines(state, habitsIn(state)), { automatic: true });
   }
 
@@ -82,7 +81,7 @@ export function createNarrator({ session, speaker, phrase, ...learner }) {
   session.holdNextUntil(async () => {
     while (reading) await reading.ended;
   });
-  narrate();
+  narrate(store.getState());
 
   return {
     toggle: () => (reading ? hush() : read(linesInView(store.getState()))),
@@ -92,13 +91,6 @@ export function createNarrator({ session, speaker, phrase, ...learner }) {
     readOptions() {
       turnOfOptionsAskedFor = store.getState().turn;
       read(optionLines(store.getState()));
-    },
-
-    /** For a game's own pause: it stops the reading, and nothing is read unasked until it ends. */
-    setHeld(isNow) {
-      if (isNow === isHeld) return;
-      isHeld = isNow;
-      narrate();
     },
 
     dispose() {

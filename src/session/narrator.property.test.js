@@ -24,7 +24,6 @@ const ACTIONS = {
   slow: ({ narrator }) => narrator?.replaySlowly(),
   options: ({ narrator }) => narrator?.readOptions(),
   prompt: ({ narrator }) => narrator?.replayPrompt(),
-  hold: (world) => world.narrator?.setHeld((world.isHeld = !world.isHeld)),
   flip: ({ session }) => session.flip(),
   right: (world) => answer(world, true),
   wrong: (world) => answer(world, false),

@@ -52,7 +52,7 @@ export function AutoReadButton({ session, question }) {
 
   function setOpen(isNow) {
     setIsOpen(isNow);
-    session.setPaused(isNow);
+    session.setPaused(isNow, 'autoRead');
   }
 
   return (

@@ -98,7 +98,7 @@ test('says where this platform installs a missing voice', async () => {
 
 test('auto-read keeps quiet while a screen reader is on', async () => {
   const store = createStore(() => begin('flashcards', [{ prompt: CIAO, answer: CIAO }]));
-  const session = { store, request: {}, holdNextUntil() {} };
+  const session = { store, request: {}, collection: { autoRead: null }, holdNextUntil() {} };
   const Narrated = () => useNarrator(session) && null;
   const showAgain = () => act(() => store.setState(({ turn }) => ({ turn: turn + 1 })));
   await show(<Narrated />);

@@ -5,8 +5,7 @@ import { rememberStudyChoices } from '../study/studyChoices.js';
 const chosenDuring = new WeakMap();
 
 /** The auto-read of a session's collection, or null for Profile's. */
-export const autoReadOf = (session) =>
-  (chosenDuring.get(session) ?? session.collection)?.autoRead ?? null;
+export const autoReadOf = (session) => (chosenDuring.get(session) ?? session.collection).autoRead;
 
 /** The same, with its sides named as the session asks them. */
 export const autoReadAsAsked = (session) =>

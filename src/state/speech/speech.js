@@ -54,7 +54,7 @@ const phrase = (name, values) => ({
   lang: i18n.language,
 });
 
-const NARRATOR_ACTIONS = ['toggle', 'replaySlowly', 'replayPrompt', 'readOptions', 'setHeld'];
+const NARRATOR_ACTIONS = ['toggle', 'replaySlowly', 'replayPrompt', 'readOptions'];
 
 /** Narrates a session while its screen is in front. Gives the narrator's actions and its `session`. */
 export function useNarrator(session) {
@@ -79,7 +79,7 @@ export function useNarrator(session) {
   );
 
   return useMemo(() => {
-    const relay = (name) => [name, (value) => narrator.current?.[name](value)];
+    const relay = (name) => [name, () => narrator.current?.[name]()];
     return { session, ...Object.fromEntries(NARRATOR_ACTIONS.map(relay)) };
   }, [session]);
 }

@@ -17,12 +17,12 @@ function useSettledMiss(outcome) {
 }
 
 /** An arcade game's rounds, with the player's own pause, and a `miss` once it is time to show it. */
-export function useArcade(game, { session, state, narrator: { setHeld } }) {
+export function useArcade(game, { session, state }) {
   const [isHeld, setIsHeld] = useState(false);
   const miss = useSettledMiss(state.outcome);
   const togglePause = () => setIsHeld(!isHeld && !state.outcome);
-  useEffect(() => setHeld(isHeld), [setHeld, isHeld]);
+  useEffect(() => session.setPaused(isHeld, 'player'), [session, isHeld]);
   useScreenAwake(!isHeld);
   useKeys({ p: togglePause });
-  return { ...useRound(game, { session, state, isHeld }), miss, isHeld, togglePause };
+  return { ...useRound(game, { session, state }), miss, isHeld, togglePause };
 }

@@ -30,10 +30,10 @@ function runRound(game, round, session) {
  * Plays a round of `game` for each question, and hands its result to the session. `round` is a
  * store, so that only what moves is drawn again on each frame. `act(rule, ...values)` plays input.
  */
-export function useRound(game, { session, state, isHeld = false }) {
+export function useRound(game, { session, state }) {
   const { question, phase, paused } = state;
   const round = useMemo(() => newRound(game, question), [game, question]);
-  const isRunning = phase === 'asking' && !paused && !isHeld;
+  const isRunning = phase === 'asking' && !paused;
 
   useEffect(
     () => (isRunning ? runRound(game, round, session) : undefined),
