@@ -59,7 +59,9 @@ test('a prepared body is encoded once, and sent with the token of the moment', a
   let token = 'first';
   const api = await apiBehind(t, echo, { getToken: () => token });
   const body = { toJSON: t.mock.fn(() => ({ cursor: 7 })) };
+  await api.sync({});
   api.prepareSync(body);
+  assert.equal(body.toJSON.mock.callCount(), 1);
   token = 'second';
   assert.deepEqual(await api.sync(body), { body: { cursor: 7 }, authorization: 'Bearer second' });
   assert.equal(body.toJSON.mock.callCount(), 1);
