@@ -42,6 +42,7 @@ const LIBRARY_SCREENS = {
   ItemEditor: guarded(ItemEditorScreen),
   Import: guarded(ImportScreen),
   Listen: guarded(ListenScreen),
+  ListenToday: ListenScreen,
   Study: StudyScreen,
   Results: ResultsScreen,
   Progress: ProgressScreen,
@@ -50,7 +51,11 @@ const LIBRARY_SCREENS = {
 };
 
 // A swipe rates a card or moves a slider; it must not leave the screen.
-const OPTIONS = { Study: { gestureEnabled: false }, Listen: { fullScreenGestureEnabled: false } };
+const OPTIONS = {
+  Study: { gestureEnabled: false },
+  Listen: { fullScreenGestureEnabled: false },
+  ListenToday: { fullScreenGestureEnabled: false },
+};
 
 function screenLayout({ navigation, children }) {
   const renderFault = ({ resetErrorBoundary }) => (
