@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from './limits.js';
 import { isLongerThan } from './text.js';
 import { optionalText, requiredText } from './validation.js';
 
@@ -8,7 +9,6 @@ export const ACCOUNT_LIMITS = {
   emailLength: 254,
   password: { min: 8, max: 200 },
   displayName: { min: 3, max: 20 },
-  ttsRate: { min: 0.5, max: 2 },
 };
 
 // Loose on purpose: no mail is sent, so this only has to catch a slip.
@@ -50,8 +50,8 @@ export const displayName = optionalText(ACCOUNT_LIMITS.displayName.max)
 
 export const ttsRate = z
   .number('required')
-  .min(ACCOUNT_LIMITS.ttsRate.min, 'outOfRange')
-  .max(ACCOUNT_LIMITS.ttsRate.max, 'outOfRange');
+  .min(LIMITS.speechRate.min, 'outOfRange')
+  .max(LIMITS.speechRate.max, 'outOfRange');
 
 export const referralCode = z
   .string('required')

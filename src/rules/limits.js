@@ -18,4 +18,5 @@ export const LIMITS = {
   imageBytes: 10 * MB,
   videoBytes: 50 * MB,
   videoSeconds: 60,
+  speechRate: { min: 0.5, max: 2 },
 };

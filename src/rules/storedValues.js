@@ -1,53 +1,76 @@
-import { z } from 'zod';
-import { ttsRate } from './account.js';
+import { LIMITS } from './limits.js';
 import { MODE_IDS, SESSION_LENGTHS } from './study/modes.js';
 
-const flag = z.boolean().catch(false);
-const mode = z.enum(MODE_IDS).catch(MODE_IDS[0]);
-const texts = (...names) => z.looseObject(Object.fromEntries(names.map((n) => [n, z.string()])));
-const sound = (entry) => entry.optional().catch(undefined);
-const soundEntries = (record) => Object.fromEntries(Object.entries(record).filter(([, v]) => v));
-const recordOf = (entry) => z.record(z.string(), sound(entry)).catch({}).transform(soundEntries);
-const present = (list) => list.filter(Boolean);
-const listOf = (entry) => z.array(sound(entry)).catch([]).transform(present);
+// Here a schema is a function that gives a sound value, or else a default or nothing. These run
+// before the first screen, where loading zod would add an eighth to every launch.
 
-const board = z.object({ courseId: z.string().nullable().catch(null), mode });
+const where = (isSound, fallback) => (value) => (isSound(value) ? value : fallback);
+const or = (schema, fallback) => (value) => schema(value) ?? fallback;
+const oneOf = (choices) => where((value) => choices.includes(value), choices[0]);
+const isText = (value) => typeof value === 'string';
+const isRecord = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+const hasTexts = (names) => (value) => names.every((name) => isText(value?.[name]));
+const isWithin = (value, { min, max }) => Number.isFinite(value) && value >= min && value <= max;
 
-export const entitlementList = listOf(texts('id', 'tier').extend({ expiresAt: z.number() }));
+const fields = (schemas) => (value) =>
+  Object.fromEntries(
+    Object.entries(schemas).map(([name, schema]) => [name, schema(value?.[name])]),
+  );
+
+const listOf = (schema) => (value) =>
+  (Array.isArray(value) ? value : []).map(schema).filter(Boolean);
+
+const recordOf = (schema) => (value) =>
+  Object.fromEntries(
+    Object.entries(isRecord(value) ? value : {})
+      .map(([key, entry]) => [key, schema(entry)])
+      .filter(([, entry]) => entry),
+  );
+
+const text = where(isText);
+const flag = oneOf([false, true]);
+const mode = oneOf(MODE_IDS);
+const speechRate = where((value) => isWithin(value, LIMITS.speechRate));
+const board = fields({ courseId: or(text, null), mode });
+const isCourse = hasTexts(['id', 'title', 'subject', 'description']);
+
+export const readEntitlements = listOf(
+  where((value) => hasTexts(['id', 'tier'])(value) && Number.isFinite(value.expiresAt)),
+);
 
 const STORES = {
-  settings: z.object({
-    sessionLength: z.literal(SESSION_LENGTHS).catch(SESSION_LENGTHS[0]),
+  settings: fields({
+    sessionLength: oneOf(SESSION_LENGTHS),
     /** As release 1.1 kept them. They move into the collections at the first start. */
-    studyChoices: recordOf(z.object({ mode, reverse: flag, byEar: flag })),
+    studyChoices: recordOf(fields({ mode, reverse: flag, byEar: flag })),
     /** By owner, the leaderboard last shown. One who has none starts from `board`. */
     boards: recordOf(board),
-    board: board.catch({ courseId: null, mode: MODE_IDS[0] }),
+    board,
     /** By collection, how many recovered items the learner has been told of. */
-    seenRecovered: recordOf(z.int()),
-    speechRate: ttsRate.catch(1),
+    seenRecovered: recordOf(where(Number.isInteger)),
+    speechRate: or(speechRate, 1),
     /** Kept aside while an account's rate is in use. */
-    guestSpeechRate: ttsRate.catch(1),
+    guestSpeechRate: or(speechRate, 1),
     /** By account, a rate that the server had not been told when it signed out. */
-    unsentSpeechRates: recordOf(ttsRate),
-    voices: recordOf(z.string()),
+    unsentSpeechRates: recordOf(speechRate),
+    voices: recordOf(text),
     /** Whether a network voice may read; null until the learner has been asked. */
-    networkVoices: z.boolean().nullable().catch(null),
-    autoRead: z.enum(['off', 'prompt', 'both']).catch('off'),
+    networkVoices: oneOf([null, false, true]),
+    autoRead: oneOf(['off', 'prompt', 'both']),
     readOptions: flag,
     readNotes: flag,
-    listenPauseSeconds: z.int().min(1).max(10).catch(3),
-    noticedLanguages: listOf(z.string()),
+    listenPauseSeconds: where((n) => Number.isInteger(n) && isWithin(n, { min: 1, max: 10 }), 3),
+    noticedLanguages: listOf(text),
   }),
-  account: z.object({
+  account: fields({
     hasEntered: flag,
-    user: texts('id', 'email', 'displayName').nullable().catch(null),
-    entitlements: entitlementList,
+    user: where(hasTexts(['id', 'email', 'displayName']), null),
+    entitlements: readEntitlements,
   }),
-  courses: z.object({
-    courses: texts('id', 'title', 'subject', 'description').array().nullable().catch(null),
+  courses: fields({
+    courses: where((list) => Array.isArray(list) && list.every(isCourse), null),
   }),
 };
 
 /** What a store holds, given what was read from the device. A damaged value falls back alone. */
-export const readStored = (name, stored) => STORES[name].parse({ ...stored });
+export const readStored = (name, stored) => STORES[name](stored);

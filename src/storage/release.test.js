@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { purchasesKey } from '../billing/localBilling.js';
-import { entitlementList, readStored } from '../rules/storedValues.js';
+import { readEntitlements, readStored } from '../rules/storedValues.js';
 import { START_POSITION } from '../rules/sync/syncRows.js';
 import { DAY } from '../rules/time.js';
 import { GUEST } from './library.js';
@@ -134,7 +134,7 @@ test('the settings, account, course list and purchases of release 1.1 are read w
     assert.deepEqual(read, { ...read, ...state });
   }
   const purchases = STORED_VALUES[purchasesKey(ADA)];
-  assert.deepEqual(entitlementList.parse(purchases), purchases);
+  assert.deepEqual(readEntitlements(purchases), purchases);
 });
 
 test('released progress is a starting point: an answer and its undo leave it as it was', async () => {

@@ -16,7 +16,7 @@ const APP = 'gamified-flashcard-study';
 /** Rises whenever an older app would lose something of a newer backup. */
 const FORMAT = 1;
 
-const id = SYNCED_TABLES.items.fields.id.check;
+const id = SYNCED_TABLES.items.fields.id.check();
 const count = z.int().min(0);
 
 const indexSchema = z.object({

@@ -38,7 +38,7 @@ export function checkChanges(kind, changes) {
   );
   const { fields } = SYNCED_TABLES[kind];
   const schema = (changeChecks[[kind, names]] ??= z.object(
-    Object.fromEntries(names.map((name) => [name, fields[name].check])),
+    Object.fromEntries(names.map((name) => [name, fields[name].check()])),
   ));
   return requireValid(schema, changes);
 }

@@ -9,8 +9,8 @@ const PARSERS = forEachTable((fields, { kind, deletion, isSound = () => true }) 
   const stamps = z.record(z.string(), z.int().min(0));
   const tupleOf = (checkOf) =>
     z.compile(z.tuple(fields.map((field) => (field.name === 'stamps' ? stamps : checkOf(field)))));
-  const live = tupleOf(({ check }) => check);
-  const deleted = tupleOf(({ check, isKept }) => (isKept ? check : z.unknown()));
+  const live = tupleOf(({ check }) => check());
+  const deleted = tupleOf(({ check, isKept }) => (isKept ? check() : z.unknown()));
   const deletedAtIndex = SYNC_FIELDS[kind].indexOf('deletedAt');
 
   const hasSoundStamps = (row) =>

@@ -13,23 +13,25 @@ export const COURSE_PREFIX = 'course-';
 
 const isCourse = (collectionId) => collectionId.startsWith(COURSE_PREFIX);
 
-const id = z.string().regex(/^[\w.~-]{1,200}$/);
-const whole = z.int().min(0);
-const generation = z.int32().min(0);
-const flag = z.boolean();
-const mode = z.enum(MODE_IDS);
+// A field's `check` makes its schema when asked, so that reading rows at launch never loads zod.
+const id = () => z.string().regex(/^[\w.~-]{1,200}$/);
+const whole = () => z.int().min(0);
+const generation = () => z.int32().min(0);
+const flag = () => z.boolean();
+const mode = () => z.enum(MODE_IDS);
 
 /** Progress that came without answers: from an earlier release, from Anki, or from folded answers. */
-const startingPoint = z.object({
-  box: whole.max(TOP_BOX),
-  correctCount: whole.default(0),
-  wrongCount: whole.default(0),
-  lastSeenAt: z.int().nullable(),
-  dueAt: z.int().nullable(),
-  restUntil: z.int().nullable().default(null),
-  firstSeenAt: z.int().nullable().default(null),
-  holdsEarlierAnswers: z.literal(true).optional(),
-});
+const startingPoint = () =>
+  z.object({
+    box: whole().max(TOP_BOX),
+    correctCount: whole().default(0),
+    wrongCount: whole().default(0),
+    lastSeenAt: z.int().nullable(),
+    dueAt: z.int().nullable(),
+    restUntil: z.int().nullable().default(null),
+    firstSeenAt: z.int().nullable().default(null),
+    holdsEarlierAnswers: z.literal(true).optional(),
+  });
 
 /** Set when its row is made, and kept when the row is deleted. */
 const kept = (check, traits) => ({ check, isKept: true, ...traits });
@@ -42,7 +44,7 @@ const edited = (check, blank, traits) => ({ check, blank, isEdited: true, ...tra
 
 const ROW = { id: kept(id), updatedAt: kept(whole, { isTime: true }) };
 const STAMPS = { stamps: { blank: {}, isJson: true } };
-const DELETED_AT = { deletedAt: kept(whole.nullable(), { blank: null, isTime: true }) };
+const DELETED_AT = { deletedAt: kept(() => whole().nullable(), { blank: null, isTime: true }) };
 const IN_GENERATION = { collectionId: kept(id), generation: kept(generation, { isParents: true }) };
 
 /**
@@ -54,8 +56,8 @@ export const SYNCED_TABLES = {
     fields: {
       ...ROW,
       ...STAMPS,
-      id: kept(z.literal('account'), { blank: 'account' }),
-      dailyGoal: edited(z.literal(DAILY_GOALS), DEFAULT_DAILY_GOAL),
+      id: kept(() => z.literal('account'), { blank: 'account' }),
+      dailyGoal: edited(() => z.literal(DAILY_GOALS), DEFAULT_DAILY_GOAL),
     },
   },
 
@@ -73,13 +75,13 @@ export const SYNCED_TABLES = {
       historyFrom: kept(whole, { blank: 0, isTime: true }),
       premium: kept(flag, { blank: false }),
       isRecovered: kept(flag, { blank: false }),
-      title: edited(collectionContent.shape.title, ''),
-      description: edited(collectionContent.shape.description, ''),
+      title: edited(() => collectionContent.shape.title, ''),
+      description: edited(() => collectionContent.shape.description, ''),
       joinedAt: edited(whole, 0, { isTime: true }),
       mode: edited(mode, MODE_IDS[0]),
       reverse: edited(flag, false),
       byEar: edited(flag, false),
-      autoRead: edited(z.enum(AUTO_READ_CHOICES).nullable(), null),
+      autoRead: edited(() => z.enum(AUTO_READ_CHOICES).nullable(), null),
       inToday: edited(flag, true),
     },
   },
@@ -95,19 +97,19 @@ export const SYNCED_TABLES = {
       ...DELETED_AT,
       collectionId: kept(id),
       position: kept(whole),
-      prompt: edited(itemFields.prompt, ''),
-      answer: edited(itemFields.answer, ''),
-      distractors: edited(itemFields.distractors, [], { isJson: true, movesWith: 'answer' }),
-      promptLang: edited(itemFields.promptLang, ''),
-      answerLang: edited(itemFields.answerLang, ''),
-      promptSayAs: edited(itemFields.promptSayAs, ''),
-      answerSayAs: edited(itemFields.answerSayAs, ''),
-      mediaType: edited(z.enum(['none', 'image', 'video']), 'none', { movesWith: 'mediaId' }),
-      mediaId: edited(id.nullable(), null),
-      mediaSide: edited(z.enum(['prompt', 'answer']), 'prompt'),
-      note: edited(itemFields.note, ''),
-      tags: edited(itemFields.tags, [], { isJson: true }),
-      sourceId: edited(requiredText(LIMITS.sourceIdLength).nullable(), null),
+      prompt: edited(() => itemFields.prompt, ''),
+      answer: edited(() => itemFields.answer, ''),
+      distractors: edited(() => itemFields.distractors, [], { isJson: true, movesWith: 'answer' }),
+      promptLang: edited(() => itemFields.promptLang, ''),
+      answerLang: edited(() => itemFields.answerLang, ''),
+      promptSayAs: edited(() => itemFields.promptSayAs, ''),
+      answerSayAs: edited(() => itemFields.answerSayAs, ''),
+      mediaType: edited(() => z.enum(['none', 'image', 'video']), 'none', { movesWith: 'mediaId' }),
+      mediaId: edited(() => id().nullable(), null),
+      mediaSide: edited(() => z.enum(['prompt', 'answer']), 'prompt'),
+      note: edited(() => itemFields.note, ''),
+      tags: edited(() => itemFields.tags, [], { isJson: true }),
+      sourceId: edited(() => requiredText(LIMITS.sourceIdLength).nullable(), null),
     },
   },
 
@@ -118,9 +120,9 @@ export const SYNCED_TABLES = {
       ...ROW,
       ...STAMPS,
       ...IN_GENERATION,
-      start: edited(startingPoint.nullable(), null, { isJson: true }),
+      start: edited(() => startingPoint().nullable(), null, { isJson: true }),
       setAside: edited(flag, false),
-      summary: { check: z.null(), blank: null, isJson: true, isServers: true },
+      summary: { check: () => z.null(), blank: null, isJson: true, isServers: true },
     },
   },
 
@@ -136,9 +138,9 @@ export const SYNCED_TABLES = {
       itemId: kept(id),
       answeredAt: fixed(whole),
       mode: fixed(mode),
-      outcome: fixed(z.enum(OUTCOMES)),
+      outcome: fixed(() => z.enum(OUTCOMES)),
       // When the item was due, or null if it was new, so that Today can tell how the day began.
-      dueBefore: fixed(z.int().nullable()),
+      dueBefore: fixed(() => z.int().nullable()),
     },
   },
 };
