@@ -1,8 +1,9 @@
 import { LIMITS } from '../rules/limits.js';
 import { Refusal } from '../rules/Refusal.js';
-import { affirmedRow, deletedRow, editedRow } from '../rules/sync/changeRows.js';
+import { affirmedRow, editedRow } from '../rules/sync/changeRows.js';
 import { withoutTag, withTags } from '../rules/tags.js';
 import { itemContent, languageTag, requireValid } from '../rules/validation.js';
+import { deleteItems, retagItems } from './bulkEdits.js';
 import { insertCollection, requireEditable } from './collections.js';
 import { IN_COLLECTION } from './itemRows.js';
 import { importProgress } from './progress.js';
@@ -42,35 +43,34 @@ export function itemWrites(scope) {
     return ids;
   }
 
-  /** Applies `change(item, stamp)` to those of `ids` that are in the collection. */
-  async function reviseMany(sql, collectionId, ids, change, afterBatch) {
+  /** Unlike a save from the editor, this never brings back an item that was deleted elsewhere. */
+  async function changeMany(sql, collectionId, changeList, afterBatch) {
     await requireEditable(sql, ownerId, collectionId);
-    for (const batch of inBatches(ids)) {
+    const changes = byId(changeList);
+    const change = (item, stamp) => editedRow('items', item, changes.get(item.id), stamp);
+    for (const batch of inBatches([...changes.keys()])) {
       const found = await findRows(sql, ownerId, 'items', batch, 'deleted_at IS NULL');
       const items = found.filter((item) => item.collectionId === collectionId);
       await editRows(sql, scope, 'items', items, change);
-      await afterBatch?.(batch, items);
-    }
-  }
-
-  /** Unlike a save from the editor, this never brings back an item that was deleted elsewhere. */
-  function changeMany(sql, collectionId, changeList, afterBatch) {
-    const changes = byId(changeList);
-    const change = (item, stamp) => editedRow('items', item, changes.get(item.id), stamp);
-    return reviseMany(sql, collectionId, [...changes.keys()], change, async (batch, items) => {
       const carried = items.map(({ id }) => ({ ...changes.get(id), collectionId }));
       await importProgress(sql, scope, carried);
       afterBatch?.(batch);
+    }
+  }
+
+  async function removeMany(sql, collectionId, ids, afterBatch) {
+    await requireEditable(sql, ownerId, collectionId);
+    for (const batch of inBatches(ids)) {
+      await deleteItems(sql, scope, collectionId, batch);
+      afterBatch?.(batch);
+    }
+  }
+
+  const retag = (collectionId, ids, tagsFor) =>
+    write(async (sql) => {
+      await requireEditable(sql, ownerId, collectionId);
+      await retagItems(sql, scope, collectionId, ids, tagsFor);
     });
-  }
-
-  const removeMany = (sql, collectionId, ids, afterBatch) =>
-    reviseMany(sql, collectionId, ids, deletedRow.bind(null, 'items'), afterBatch);
-
-  function retag(collectionId, ids, tagsFor) {
-    const change = (item, stamp) => editedRow('items', item, { tags: tagsFor(item) }, stamp);
-    return write((sql) => reviseMany(sql, collectionId, ids, change));
-  }
 
   async function requireItem(sql, id, { mayBeDeleted = false } = {}) {
     const item = await findRow(sql, ownerId, 'items', id);

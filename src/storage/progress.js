@@ -2,8 +2,9 @@ import { afterAnswers } from '../rules/study/history.js';
 import { dueTime, NEVER_SEEN } from '../rules/study/leitner.js';
 import { MODE_IDS } from '../rules/study/modes.js';
 import { deletedRow, editedRow, newRow } from '../rules/sync/changeRows.js';
+import { setItemsAside } from './bulkEdits.js';
 import { answeredItem, progressRowsOf, replayItems } from './history.js';
-import { byId, editRows, findRow, inBatches, saveRows } from './rows.js';
+import { byId, editRows, findRow, saveRows } from './rows.js';
 
 const progressIn = (row) =>
   Object.fromEntries(Object.keys(NEVER_SEEN).map((name) => [name, row[name]]));
@@ -79,19 +80,6 @@ export function progressRepository(scope) {
         await replayItems(sql, ownerId, [answeredItem(answer)]);
       }),
 
-    setAside: (itemIds, setAside) =>
-      write(async (sql) => {
-        for (const ids of inBatches(itemIds)) {
-          const { json } = await sql.first(
-            `SELECT json_group_array(json_object('id', id, 'collectionId', collection_id)) AS json
-            FROM items WHERE owner_id = ? AND id IN (SELECT value FROM json_each(?))`,
-            [ownerId, JSON.stringify(ids)],
-          );
-          const rows = await progressRowsOf(sql, ownerId, JSON.parse(json));
-          await editRows(sql, scope, 'progress', rows, (row, stamp) =>
-            editedRow('progress', row, { setAside }, stamp),
-          );
-        }
-      }),
+    setAside: (itemIds, setAside) => write((sql) => setItemsAside(sql, scope, itemIds, setAside)),
   };
 }

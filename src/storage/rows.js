@@ -119,6 +119,14 @@ export const findRow = async (sql, ownerId, kind, id) =>
 
 export const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
+/** By column, the fields that `row` has and all that derives from them. */
+export const asColumns = (kind, row) =>
+  Object.fromEntries(
+    TABLES[kind].written
+      .filter(({ name, from }) => from || name in row)
+      .map((field) => [columnOf(field), field.from ? field.from(row) : row[field.name]]),
+  );
+
 /** The one way that whole rows are written: it keeps the columns that derive from them right. */
 export async function saveRows(sql, ownerId, kind, rows, syncState) {
   const { written, upsert } = TABLES[kind];

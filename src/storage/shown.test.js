@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { ITEM_STATES, toItemFilter } from '../rules/study/itemFilter.js';
+import { deletedRow, editedRow, newRow } from '../rules/sync/changeRows.js';
 import { parseRow } from '../rules/sync/parseRow.js';
+import { selectPackedRows } from './rows.js';
 import { addCollection, testItem, testLibrary } from './testing/testLibrary.js';
 
 const NOON = new Date(2027, 0, 6, 12).getTime();
@@ -103,8 +105,14 @@ test('tags are added to and taken from many items at once, all or nothing', asyn
   assert.deepEqual(await stored(), [['Week 10'], ['week 2'], full]);
 });
 
+/** A table's rows as the server would read them. */
+async function asSynced(database, kind) {
+  const json = await database.read((sql) => selectPackedRows(sql, kind, 'ORDER BY id'));
+  return JSON.parse(json).map((row) => parseRow(kind, row));
+}
+
 test('an item that the editor would now refuse still lists, takes changes and passes for sync', async () => {
-  const { library } = await testLibrary();
+  const { library, database } = await testLibrary();
   const content = { prompt: '\u200b', answer: "l'acqua", distractors: ['l’acqua', 'a', 'A'] };
   const id = await addCollection(library, [{ ...testItem('a', 'b'), ...content }]);
   const ids = await library.shown.ids(id, null);
@@ -113,7 +121,24 @@ test('an item that the editor would now refuse still lists, takes changes and pa
   await library.progress.setAside(ids, true);
 
   assert.equal((await library.shown.rows(id, { tag: 'old', only: 'aside' }, 5)).length, 1);
-  const [packed] = await library.rows.page('items');
-  const { prompt, answer, distractors } = parseRow('items', packed);
+  const [{ prompt, answer, distractors }] = await asSynced(database, 'items');
   assert.deepEqual({ prompt, answer, distractors }, content);
+});
+
+test('a bulk change leaves the very rows that the rules of sync give', async () => {
+  const { library, database } = await testLibrary({ ownerId: 'ada', now: () => NOON });
+  const contents = [testItem('uno', 'one', { note: 'n', tags: ['a'] }), testItem('due', 'two')];
+  const id = await addCollection(library, contents);
+  const stored = (kind) => asSynced(database, kind);
+  const [uno, due] = await stored('items');
+
+  await library.items.addTags(id, [uno.id, due.id], ['a']);
+  const tagged = editedRow('items', due, { tags: ['a'] }, NOON + 1);
+  assert.deepEqual(await stored('items'), [uno, tagged]);
+  await library.items.removeMany(id, [uno.id]);
+  assert.deepEqual(await stored('items'), [deletedRow('items', uno, NOON + 1), tagged]);
+
+  for (const flag of [true, true, false]) await library.progress.setAside([due.id], flag);
+  const row = { id: due.id, collectionId: id, generation: 0, stamps: { setAside: NOON + 1 } };
+  assert.deepEqual(await stored('progress'), [newRow('progress', row, NOON + 1)]);
 });
