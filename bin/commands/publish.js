@@ -1,6 +1,7 @@
 import { extname } from 'node:path';
 import { OperatorError } from '../../server/OperatorError.js';
 import { languageNamed } from '../../src/rules/speech/languages.js';
+import { comparisonKey } from '../../src/rules/text.js';
 import { languageTag } from '../../src/rules/validation.js';
 import { checkCourse } from './checkCourse.js';
 import { printable } from './fileText.js';
@@ -32,11 +33,18 @@ function withLanguage(course, side, options, storedItems) {
   return { ...course, items };
 }
 
+/** Earlier releases stored wrong answers that repeat, which no session ever offered twice. */
+function withoutRepeats(item) {
+  const keys = [item.answer, ...item.distractors].map(comparisonKey);
+  const isFirst = (_, index) => keys.indexOf(keys[index + 1]) > index;
+  return { ...item, distractors: item.distractors.filter(isFirst) };
+}
+
 /** What is left unsaid stays as it was, so a new list of items cannot make a paid course free. */
 function combine(stored, fields, options) {
   const course = {
     ...detailsOf(stored),
-    items: stored.items,
+    items: stored.items.map(withoutRepeats),
     ...fields,
     ...detailsOf(options),
     ...(options.free && { premium: false }),
