@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeLanguage } from '../../rules/speech/languages.js';
@@ -14,6 +14,11 @@ function AutoReadDialog({ session, question, onClose }) {
   const { t } = useTranslation();
   const usual = useSettings((settings) => settings.autoRead);
   const current = autoReadAsAsked(session);
+
+  useEffect(() => {
+    session.setPaused(true, 'autoRead');
+    return () => session.setPaused(false, 'autoRead');
+  }, [session]);
 
   function hintFor(choice) {
     if (choice === null) return t(`speech.autoRead.${usual}`);
@@ -48,13 +53,7 @@ function AutoReadDialog({ session, question, onClose }) {
 /** Opens the collection's auto-read choice. The session waits meanwhile, then reads by the new one. */
 export function AutoReadButton({ session, question }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-
-  function setOpen(isNow) {
-    setIsOpen(isNow);
-    session.setPaused(isNow, 'autoRead');
-  }
-
+  const [isOpen, setOpen] = useState(false);
   return (
     <>
       <IconButton
