@@ -166,7 +166,7 @@ for (const os of Object.keys(PLATFORMS)) {
 
     test('reports each word by its place in the shown text', async () => {
       const { say, speaker, state } = await started(os);
-      const text = '[fam.] Io ___ 🐱 italiano';
+      const text = '[fam.] 🐱 Io ___ italiano';
       const words = [];
       speaker.store.subscribe(({ word }) => word && words.push(text.slice(word.start, word.end)));
       await say({ ...CIAO, text });

@@ -8,6 +8,7 @@ import { AppText } from '../AppText.js';
 import { Icon } from '../Icon.js';
 import { CardFrame } from './CardFrame.js';
 import { CardNote } from './CardNote.js';
+import { SpokenText } from './SpokenText.js';
 
 const FLIP_MS = 300;
 const SWIPE_START = 12;
@@ -84,9 +85,7 @@ export function FlipCard({ question, face, revealed, concealed, onFlip, onRate }
         onPress={onFlip}
       >
         {name === 'answer' && question.prompt.text.length <= 60 && (
-          <AppText tone="ink" lang={question.prompt.lang} dir="auto" style={layout.centreText}>
-            {question.prompt.text}
-          </AppText>
+          <SpokenText tone="ink" side={question.prompt} style={layout.centreText} />
         )}
         {name === 'answer' && <CardNote question={question} />}
       </CardFrame>

@@ -4,6 +4,7 @@ import { layout } from '../../styles/layout.js';
 import { styles } from '../../styles/screens/Results.styles.js';
 import { AppText } from '../AppText.js';
 import { SpeakButton } from '../speech/SpeakButton.js';
+import { SpokenText } from './SpokenText.js';
 
 /** Each of `rows` has an item's two sides, and may have a line of `detail`. */
 export function MissedList({ title, rows }) {
@@ -17,12 +18,8 @@ export function MissedList({ title, rows }) {
       {rows.map(({ prompt, answer, detail }, index) => (
         <View key={index} style={styles.missed}>
           <View style={layout.fill}>
-            <AppText variant="strong" lang={prompt.lang} dir="auto">
-              {prompt.text}
-            </AppText>
-            <AppText tone="muted" lang={answer.lang} dir="auto">
-              {answer.text}
-            </AppText>
+            <SpokenText variant="strong" side={prompt} />
+            <SpokenText tone="muted" side={answer} />
             {detail ? (
               <AppText variant="caption" tone="figure" dir="auto">
                 {detail}

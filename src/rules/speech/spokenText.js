@@ -1,54 +1,25 @@
 import { gapWordIn } from './languages.js';
+import { readingsIn } from './readings.js';
+import { sayShorthand } from './shorthand.js';
+import { edit, rewrite, traceBack, traced } from './tracedText.js';
 
 const LETTER = /\p{L}/u;
 const SAYABLE = /[\p{L}\p{N}\p{S}]/u;
 const GAP = /\[(?:_+|\.{3}|…)\]|[_＿]{2,}|(?<!\S)_(?![\p{L}\p{N}])/gu;
 // An index as in "a[i]" and an interval as in "[0, 1]" are not notes.
 const NOTE = /(?<!\S)\[[^[\]]*\p{L}[^[\]]*\]|\[[^[\]]*\p{L}{2}[^[\]]*\]/gu;
-const BRACKET = /[[\]]/g;
 const EMOJI =
   /(?:\p{Extended_Pictographic}\ufe0f|\p{Emoji_Presentation})(?:\u200d\p{Extended_Pictographic}|[\ufe0f\u{e0020}-\u{e007f}])*/gu;
-const SLASH = /\s*[/／]\s*/g;
+const SLASH = /\s*[/／|]\s*/g;
 const WORD_BEFORE = /([\p{L}\p{M}]+)[.!?)]*$/u;
 const WORD_AFTER = /^[¿¡(]*(?:\p{L}['’])?([\p{L}\p{M}]+)/u;
 const FORMULA_OR_ADDRESS = /=|:\/\/|www\./;
 const PER_UNIT = /^(?:[hsmgl]|hr|hour|min|sec|day|mol|[kmc][gml]|dl)$/i;
 const ALPHABETIC = /^[a-zà-žα-ω]+$/i;
+const QUESTION_MARK = /[?？]/;
 const PAUSE = '…';
 
-// A script is text in which each character remembers the range of the shown text behind it.
-function scriptOf(text) {
-  const ranges = Array.from({ length: text.length }, (_, at) => ({ start: at, end: at + 1 }));
-  return { text, ranges };
-}
-
-/** Like String.replace. `replace` gives a string, a script, or null to leave the match alone. */
-function rewrite(script, pattern, replace) {
-  const parts = [];
-  let done = 0;
-  for (const match of script.text.matchAll(pattern)) {
-    const end = match.index + match[0].length;
-    const put = replace(match, slice(script, match.index, end));
-    if (put === null) continue;
-    const range = { start: script.ranges[match.index].start, end: script.ranges[end - 1].end };
-    parts.push(
-      slice(script, done, match.index),
-      typeof put === 'string' ? { text: put, ranges: Array(put.length).fill(range) } : put,
-    );
-    done = end;
-  }
-  parts.push(slice(script, done));
-  return {
-    text: parts.map((part) => part.text).join(''),
-    ranges: parts.flatMap((part) => part.ranges),
-  };
-}
-
-function slice({ text, ranges }, start, end) {
-  return { text: text.slice(start, end), ranges: ranges.slice(start, end) };
-}
-
-/** "andare / venire" lists alternatives; "3/4", "a / b" and "km/h" do not. */
+/** "andare / venire" and "a/an" list alternatives; "3/4", "a / b" and "km/h" do not. */
 function separatesAlternatives({ 0: slash, index, input }) {
   if (FORMULA_OR_ADDRESS.test(input)) return false;
   const before = WORD_BEFORE.exec(input.slice(0, index))?.[1];
@@ -57,18 +28,29 @@ function separatesAlternatives({ 0: slash, index, input }) {
   if (!ALPHABETIC.test(before + after)) return true;
   const [shorter, longer] = [before.length, after.length].sort((a, b) => a - b);
   if (slash.length > 1) return longer > 2 || (longer === 2 && !PER_UNIT.test(after));
-  return shorter > 1 && !PER_UNIT.test(after);
+  return (shorter > 1 || (longer > 1 && after.startsWith(before))) && !PER_UNIT.test(after);
 }
 
-function withNotes(script, readNotes) {
+function withNotes(script, { readNotes }) {
+  if (!script.text.includes('[')) return script;
   const skipped = rewrite(script, NOTE, () => ' ');
   if (!readNotes && SAYABLE.test(skipped.text.replace(EMOJI, ''))) return skipped;
-  return rewrite(script, NOTE, (_, note) => rewrite(note, BRACKET, () => ' '));
+  return rewrite(script, NOTE, ([note]) => ` ${note.slice(1, -1)} `);
 }
 
-/** Beside words an emoji is decoration. Alone or in a sum, it is the content. */
-const withEmoji = (script) =>
-  LETTER.test(script.text) ? rewrite(script, EMOJI, () => ' ') : script;
+/** Beside words an emoji is decoration. Alone, between words or in a question, it is content. */
+function isDecoration({ index, input }) {
+  const [hasBefore, hasAfter] = [input.slice(0, index), input.slice(index)].map((part) =>
+    LETTER.test(part),
+  );
+  return hasBefore !== hasAfter && !QUESTION_MARK.test(input);
+}
+
+const withReadings = (script) =>
+  edit(
+    script,
+    readingsIn(script.text).map(({ start, end, said }) => ({ start, end, put: said })),
+  );
 
 /**
  * What to say for a side. `text` is empty when there is nothing to say, and `shownRange` maps a
@@ -77,22 +59,24 @@ const withEmoji = (script) =>
 export function spokenText({ text, lang, sayAs }, { readNotes = false } = {}) {
   const isRespelled = Boolean(sayAs?.trim());
   const gapWord = gapWordIn(lang);
-  let script = scriptOf(isRespelled ? sayAs : text);
+  const notes = { readNotes: readNotes || isRespelled };
+  let script = withReadings(traced(isRespelled ? sayAs : text));
+  script = sayShorthand(script, lang, notes);
   script = rewrite(script, GAP, () => ` ${gapWord ?? PAUSE} `);
-  script = withEmoji(withNotes(script, readNotes || isRespelled));
+  script = withNotes(script, notes);
+  script = rewrite(script, EMOJI, (match) => (isDecoration(match) ? ' ' : null));
   script = rewrite(script, SLASH, (match) => (separatesAlternatives(match) ? ', ' : null));
   script = rewrite(script, /^\s+|\s+$|\s+(?=[,.](?:\s|$))/g, () => '');
   script = rewrite(script, /\s*\n\s*/g, ({ index, input }) =>
     /\p{P}/u.test(input[index - 1]) ? ' ' : ', ',
   );
-  script = rewrite(script, /\s+/g, () => ' ');
+  script = rewrite(script, /\s{2,}|[^\S ]/g, () => ' ');
 
   return {
     text: SAYABLE.test(script.text) ? script.text : '',
     shownRange(start, end) {
-      const covered = script.ranges.slice(start, end);
-      if (isRespelled || covered.length === 0) return null;
-      return { start: covered[0].start, end: covered.at(-1).end };
+      const range = { start, end: Math.min(end, script.text.length) };
+      return !isRespelled && range.start < range.end ? traceBack(script, range) : null;
     },
   };
 }

@@ -1,3 +1,5 @@
+import { withoutReadings } from '../speech/readings.js';
+
 const SMALLEST_SIZE = 15;
 const SIZES_BY_LENGTH = [
   [6, 52],
@@ -34,7 +36,8 @@ const wordWidth = (word) => word.split('').reduce((sum, letter) => sum + letterW
  * The size of a side's text on a card: smaller for more text, times the screen's `scale`, and no
  * larger than lets its widest word stay whole on a line `room` points wide.
  */
-export function cardFontSize({ text, media }, { scale, room }) {
+export function cardFontSize({ text: written, media }, { scale, room }) {
+  const text = withoutReadings(written);
   const [, alone] = SIZES_BY_LENGTH.find(([length]) => text.length <= length);
   const base = media ? Math.min(alone, LARGEST_WITH_MEDIA) : alone;
   const wanted = Math.max(SMALLEST_SIZE, Math.round(base * scale));
