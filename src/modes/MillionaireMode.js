@@ -8,6 +8,7 @@ import { OptionList } from '../components/study/OptionList.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { Verdict } from '../components/study/Verdict.js';
 import { useScreenAwake } from '../platform/keepAwake.js';
+import { missedCard } from '../rules/study/sides.js';
 import { useKeys } from '../state/ui/useKeys.js';
 import { useWindowShape } from '../state/ui/useWindowShape.js';
 import { layout } from '../styles/layout.js';
@@ -48,7 +49,10 @@ export function MillionaireMode({ session, state, narrator }) {
       <StudyLayout
         tallControls
         card={
-          <CardFrame key={state.turn} side={state.question.prompt}>
+          <CardFrame
+            key={state.turn}
+            side={state.lives === 0 ? missedCard(state.question) : state.question.prompt}
+          >
             {state.lives === 0 && <CardNote question={state.question} />}
           </CardFrame>
         }

@@ -6,6 +6,7 @@ import { CardNote } from '../components/study/CardNote.js';
 import { OptionList } from '../components/study/OptionList.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { Verdict } from '../components/study/Verdict.js';
+import { missedCard } from '../rules/study/sides.js';
 import { canUndo } from '../session/moves.js';
 import { useIsConcealed } from '../state/speech/useIsConcealed.js';
 
@@ -20,7 +21,9 @@ export function MultipleChoiceMode({ session, state, narrator }) {
       card={
         <CardFrame
           key={state.turn}
-          side={state.question.prompt}
+          side={
+            state.outcome?.correct === false ? missedCard(state.question) : state.question.prompt
+          }
           concealed={concealed}
           onPress={concealed ? narrator.toggle : moveOnEarly}
         >

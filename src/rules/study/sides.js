@@ -11,3 +11,9 @@ export function sidesOf(item, reverse = false) {
   const back = { text: item.answer, lang: item.answerLang, sayAs: item.answerSayAs, media: onBack };
   return reverse ? { prompt: back, answer: front } : { prompt: front, answer: back };
 }
+
+/** A choice mode's card never turns, so after a miss it takes on the answer's picture or video. */
+export const missedCard = ({ prompt, answer }) => ({
+  ...prompt,
+  media: prompt.media ?? answer.media,
+});
