@@ -1,6 +1,7 @@
 import { extensionOf } from '../rules/media.js';
 
 const OF_OWNER = 'INDEXED BY items_by_media WHERE items.owner_id = $owner AND media_id IS NOT NULL';
+const PENDING = "WHERE owner_id = $owner AND sync_state = 'pending'";
 
 /**
  * The device's media. `files` keeps the bytes under names made here, and rows say whose each file
@@ -80,13 +81,16 @@ export function createMediaStore({ database, files, newId }) {
 
     /**
      * `used` changes whenever the files that items use do, and `shared` whenever those of the
-     * server's items may have. Both are null while there are no such items.
+     * server's items may have. Both are null while there are no such items. `isSettled` says
+     * that no change to an item or a collection waits to be pushed.
      */
     readMarks: () =>
       read((sql) =>
         sql.first(
           `SELECT group_concat(media_id) AS used,
-            group_concat(media_id || updated_at) FILTER (WHERE sync_state = 'synced') AS shared
+            group_concat(media_id || updated_at) FILTER (WHERE sync_state = 'synced') AS shared,
+            NOT EXISTS (SELECT 1 FROM items ${PENDING} UNION ALL SELECT 1 FROM collections ${PENDING})
+              AS isSettled
           FROM items ${OF_OWNER}`,
           { $owner: ownerId },
         ),

@@ -57,7 +57,8 @@ async function applyReply(sql, scope, { request, reply, clockError, recoveredTit
 }
 
 /** Narrows what a reply changes, so that a long history does not redraw the screens at every page. */
-function topicOf({ request, reply: { rows, waiting, position, refused } }) {
+function topicOf({ request, reply: { rows, waiting, position, refused, restart } }) {
+  if (restart) return 'restart';
   const mayChangeContent = request.epoch === null || refused.length > 0;
   if (mayChangeContent || rows.preferences || rows.collections || rows.items) return undefined;
   return waiting.answers > 0 && position.cursor === request.cursor ? 'history' : 'progress';

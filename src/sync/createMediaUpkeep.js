@@ -28,8 +28,10 @@ export function createMediaUpkeep({ library, store, api, syncStore, delays = DEL
   const checks = task(async () => {
     if (!hasSwept) await store.sweep();
     hasSwept = true;
+    const { used, shared, isSettled } = await media.readMarks();
     const before = marks;
-    marks = await media.readMarks();
+    // The server frees a file's room only once it has heard of the deletion.
+    marks = { used, shared: isSettled ? shared : before.shared };
     if (marks.shared !== before.shared || (isWoken && marks.shared)) uploads.run();
     if (marks.used !== before.used || isWoken) downloads.run();
     isWoken = false;
@@ -49,25 +51,22 @@ export function createMediaUpkeep({ library, store, api, syncStore, delays = DEL
     return checks.run().then(settled);
   }
 
-  let mustLookAgain = false;
-  function followRows({ status: rows, restarts }, before) {
-    mustLookAgain ||= restarts !== before.restarts || !['idle', 'syncing'].includes(rows);
-    if (rows !== 'idle' || before.status === 'idle') return;
-    if (mustLookAgain) wake();
-    // The round may have told the server of a deletion, which makes room.
-    else if (Object.values(status.getState().refused).includes('mediaQuota')) uploads.run();
-    mustLookAgain = false;
-  }
-
+  let wasCutOff = false;
   const subscriptions = [
-    // A change with a topic, such as an answer, never touches media.
-    library.subscribe(({ topic }) => topic ?? checks.runSoon()),
+    library.subscribe(({ origin, topic }) => {
+      if (topic === 'restart') marks.shared = null;
+      // A local change with a topic, such as an answer, never touches media.
+      if (origin === 'sync' || !topic) checks.runSoon();
+    }),
     store.subscribe(({ kind }) => {
       if (kind !== 'released') return;
       mayHaveUnused = true;
       checks.runSoon();
     }),
-    syncStore?.subscribe(followRows),
+    syncStore?.subscribe(({ status: rows }) => {
+      if (rows === 'idle' && wasCutOff) wake();
+      if (rows !== 'syncing') wasCutOff = rows !== 'idle';
+    }),
   ];
   checks.run();
 

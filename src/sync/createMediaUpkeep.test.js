@@ -88,6 +88,7 @@ test('a refused file is reported, sent once, and holds up no other', async (t) =
   assert.deepEqual(await onServer(), [small.mediaId]);
 
   await phone.library.items.remove(small.id);
+  await phone.upkeep.wake();
   await phone.sync();
   await eventually(onServer, [large.mediaId]);
   await eventually(refused, { [wrong.mediaId]: 'mediaFormat' });

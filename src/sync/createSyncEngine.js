@@ -26,9 +26,9 @@ export function createSyncEngine({ library, api, recoveredTitle, delays = DELAYS
   const mayExchange = () => mayContinue() || (isBehind && !signal.aborted);
   const publish = (state) => signal.aborted || store.setState(state);
   const onProgress = (progress) => publish({ progress });
-  function onReply({ waiting, restart, entitlements = 0 }) {
+  function onReply({ waiting, entitlements = 0 }) {
     isBehind = waiting.rows > 0;
-    publish(({ restarts }) => ({ entitlements, restarts: restart ? restarts + 1 : restarts }));
+    publish({ entitlements });
   }
   const context = { library, api, recoveredTitle, signal, mayContinue, onProgress, onReply };
   const courseOptions = { signal, mayWrite: mayContinue, withheld };

@@ -13,8 +13,6 @@ export const BEFORE_SYNC = {
   scores: 0,
   refused: [],
   refusedCount: 0,
-  /** How often the server has turned out to have lost something. */
-  restarts: 0,
   /** How many purchases and redeemed codes the server knows of. */
   entitlements: 0,
 };
