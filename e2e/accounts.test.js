@@ -59,7 +59,7 @@ describeApp('Accounts and sync', (app) => {
     await rateCard(tablet);
     await press(tablet, 'Leave session');
     await eventually(
-      () => queryDevice(tablet, 'SELECT sync_state FROM progress'),
+      () => queryDevice(tablet, 'SELECT sync_state FROM answers'),
       [{ sync_state: 'synced' }],
     );
     await phone.reload();
@@ -78,6 +78,8 @@ describeApp('Accounts and sync', (app) => {
     await signOut(page);
 
     await signUp(page);
+    await button(page, 'Bring them along').waitFor();
+    await page.reload();
     await press(page, 'Bring them along');
     await modeButton(page, 'Italian, 2 items').waitFor();
     await allSynced(page, 2);
@@ -86,18 +88,29 @@ describeApp('Accounts and sync', (app) => {
     await see(page, 'No collections yet');
   });
 
-  test('signing out keeps unsynced work, and the next sign-in sends it', async (t) => {
+  test('signing out offline tells of unsynced work, keeps it, and revokes the token later', async (t) => {
     const page = await app.openCollection(t);
     const { account } = page;
     await page.context().setOffline(true);
     await addItem(page, 'uno', 'one');
     await press(page, 'Back');
-    await signOut(page);
-    await signIn(page, account);
+    await openTab(page, 'Profile');
+    await page.getByRole('slider').first().press('ArrowRight');
+    await press(page, 'Sign out');
+    await see(page, '1 change has not been synced');
+    await press(page, 'Sign out anyway');
+    await signUp(page, account);
     await see(page, 'The server cannot be reached');
+
     await page.context().setOffline(false);
+    const refusalOfOldToken = () => account.device.api.getAccount().catch(({ code }) => code);
+    await eventually(refusalOfOldToken, 'unauthorized');
+    await press(page, 'I already have an account');
+    await field(page, 'Password').fill(account.password);
+    const rateSent = page.waitForRequest((request) => request.postData() === '{"ttsRate":1.1}');
     await press(page, 'Sign in');
     await allSynced(page, 1);
+    await rateSent;
   });
 
   test('a changed password signs another device out; it studies on, and syncs after signing in', async (t) => {

@@ -8,10 +8,12 @@ import { describeApp } from './support/app.js';
 import { queryDevice } from './support/deviceDatabase.js';
 import {
   button,
+  chooseLanguage,
   eventually,
   field,
   mastery,
   modeButton,
+  numberedPairs,
   press,
   rateCard,
   see,
@@ -51,6 +53,42 @@ describeApp('Beside another device', (app) => {
     await rateCard(page);
     await press(page, 'Back');
     await eventually(() => mastery(page), 40);
+  });
+
+  test('two browsers keep each other’s answers and edits, though one was offline', async (t) => {
+    const stock = async ({ items, progress }, id) =>
+      progress.setAside([(await items.last(id)).id], true);
+    const phone = await app.openCollection(t, numberedPairs(2), { stock });
+    const tablet = await app.visit(t, { as: phone.account, at: phone.url() });
+    await modeButton(tablet, 'Edit parola 2').waitFor();
+    await tablet.route('**/api/**', (route) => route.abort());
+    async function study(page) {
+      await modeButton(page, 'Flashcards').click();
+      await rateCard(page);
+      await press(page, 'Back');
+    }
+
+    for (let box = 1; box <= 5; box += 1) await study(phone);
+    await modeButton(phone, 'Edit parola 1').click();
+    await field(phone, 'Answer').fill('corrected');
+    await press(phone, 'Save');
+    await modeButton(phone, 'Edit parola 2').click();
+    await press(phone, 'Delete item');
+    await press(phone, 'Delete');
+
+    await study(tablet);
+    await press(tablet, 'Languages');
+    await chooseLanguage(tablet, 'Answer language', 'German');
+    await press(tablet, 'Apply');
+    await tablet.unrouteAll();
+    const items = `SELECT answer, answer_lang, box, (SELECT count(*) FROM answers) AS answers
+      FROM items WHERE deleted_at IS NULL`;
+    for (const page of [tablet, phone]) {
+      await eventually(
+        () => reconnect(page).then(() => queryDevice(page, items)),
+        [{ answer: 'corrected', answer_lang: 'de', box: 5, answers: 6 }],
+      );
+    }
   });
 
   test('typed text is saved although its item, and then its collection, was deleted elsewhere', async (t) => {

@@ -137,6 +137,19 @@ describeApp('Plans and referral', (app) => {
     assert.equal(await highlighted(page), 'tier-premium');
   });
 
+  test('a plan bought elsewhere opens a locked mode, and one bought here waits for no server', async (t) => {
+    const page = await app.openCollection(t, numberedPairs(4));
+    await page.account.device.api.reportPurchase({ id: 'elsewhere', productId: 'study.monthly' });
+    await modeButton(page, 'Millionaire').click();
+    await button(page, '50/50').waitFor();
+
+    await page.goto('/profile');
+    await page.route('**/api/**', () => {});
+    await press(page, 'See plans');
+    await modeButton(page, 'Buy Premium').click();
+    await page.getByText('Premium plan', { exact: true }).waitFor({ timeout: 15_000 });
+  });
+
   test('Acceptance check 10: a code is redeemed once, and own and invalid codes say so', async (t) => {
     const friend = await app.visit(t, { as: await stockedAccount(app.server), at: '/profile' });
     const code = await friend.getByTestId('referral-code').textContent();
@@ -149,7 +162,6 @@ describeApp('Plans and referral', (app) => {
     await redeem(page, ` ${code.toLowerCase()} `);
     await press(page.getByRole('dialog'), 'Sign up');
     await completeSignUp(page);
-    await press(page, 'Redeem');
     await see(page, 'Study plan');
     const term = () => page.getByText(/^From a referral code, until/).textContent();
     const granted = await term();

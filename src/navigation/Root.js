@@ -1,10 +1,15 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { SpeechNotice } from '../components/speech/SpeechNotice.js';
 import { Toast } from '../components/Toast.js';
 import { StartUpScreen } from '../screens/StartUpScreen.js';
 import { freshenLibrary } from '../state/account/connection.js';
+import { returnToOpenQuestion } from '../state/account/openQuestion.js';
 import { speaker } from '../state/speech/speech.js';
 import { useStartUp } from '../state/ui/startUp.js';
 import { dismissError } from '../state/ui/toast.js';
@@ -24,6 +29,7 @@ function onNavigate() {
 
 export function Root() {
   const { status, error } = useStartUp();
+  const navigation = useNavigationContainerRef();
   useEffect(() => {
     if (status !== 'starting') hide();
   }, [status]);
@@ -34,9 +40,11 @@ export function Root() {
     <>
       <SpeechNotice>
         <NavigationContainer
+          ref={navigation}
           theme={theme}
           linking={linking}
           documentTitle={{ enabled: false }}
+          onReady={() => returnToOpenQuestion(navigation)}
           onStateChange={onNavigate}
         >
           <Stack />

@@ -7,19 +7,18 @@ import { ErrorNotice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
 import { TextField } from '../components/TextField.js';
 import { signInForm, signUpForm } from '../rules/account.js';
-import { useUser } from '../state/account/account.js';
 import { useForm } from '../state/ui/useForm.js';
-import { useSignIn } from '../state/account/useSignIn.js';
+import { useFormSwitch, useSignIn } from '../state/account/useSignIn.js';
 import { layout } from '../styles/layout.js';
 
 /** Serves the routes SignIn and SignUp. */
 export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const isNew = route.name === 'SignUp';
-  const email = useUser()?.email;
+  const { firstEmail, switchForm } = useFormSwitch({ isNew });
   const form = useForm(isNew ? signUpForm : signInForm, {
     displayName: '',
-    email: isNew ? '' : (email ?? ''),
+    email: firstEmail,
     password: '',
   });
   const { submission, question, answer } = useSignIn({ isNew });
@@ -61,7 +60,7 @@ export function SignInScreen({ navigation, route }) {
       <Button
         kind="quiet"
         label={t(isNew ? 'account.haveOne' : 'account.createOne')}
-        onPress={() => navigation.replace(isNew ? 'SignIn' : 'SignUp')}
+        onPress={() => switchForm(form.values.email)}
       />
       {!isNew && (
         <AppText variant="caption" style={layout.centreText}>

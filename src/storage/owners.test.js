@@ -98,3 +98,20 @@ test('erasing an owner empties every table of theirs, and leaves the others', as
     assert.deepEqual(owners, ['guest'], table);
   }
 });
+
+test('a guest’s older collections rank after the account’s, and recovered items never count', async () => {
+  const { guest, account } = await setUp();
+  await guest.collections.create({ title: 'Older' });
+  await account.items.addRecovered('Recovered', numberedItems(1)[0]);
+  await account.collections.create({ title: 'Own' });
+  await account.adopt();
+  const collections = await account.collections.list();
+  assert.deepEqual(
+    collections.map(({ title, ageRank }) => `${title} ${ageRank}`),
+    ['Own 0', 'Recovered 0', 'Older 1'],
+  );
+  assert.equal(await account.collections.countOwn(), 2);
+  await assert.rejects(account.items.add(collections[1].id, numberedItems(1)[0]), {
+    code: 'recoveredOnly',
+  });
+});

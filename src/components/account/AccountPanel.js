@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { accountChanges } from '../../rules/account.js';
 import { useIsSignedIn, useUser } from '../../state/account/account.js';
-import { deleteAccount, eraseAccountFromDevice, signOut } from '../../state/account/owner.js';
+import { deleteAccount, eraseAccountFromDevice } from '../../state/account/owner.js';
 import { rename } from '../../state/account/profile.js';
-import { showError, showToast } from '../../state/ui/toast.js';
+import { showToast } from '../../state/ui/toast.js';
 import { useAction } from '../../state/ui/useAction.js';
 import { useForm } from '../../state/ui/useForm.js';
 import { layout } from '../../styles/layout.js';
@@ -17,6 +17,7 @@ import { Panel } from '../Panel.js';
 import { TextField } from '../TextField.js';
 import { PasswordDialog } from './PasswordDialog.js';
 import { SignInButtons } from './SignInButtons.js';
+import { SignOutButton } from './SignOutButton.js';
 import { SignInBanner } from './SyncNotices.js';
 import { SyncDetails } from './SyncStatus.js';
 
@@ -74,7 +75,6 @@ export function AccountActions() {
   const user = useUser();
   const isSignedIn = useIsSignedIn();
   const [isChangingPassword, setChangingPassword] = useState(false);
-  const leaving = useAction(signOut, { onError: showError });
   if (!user) return null;
   return (
     <View style={layout.tightStack}>
@@ -86,7 +86,7 @@ export function AccountActions() {
           onPress={() => setChangingPassword(true)}
         />
       )}
-      <Button kind="outline" icon="logout" label={t('account.signOut')} onPress={leaving.run} />
+      <SignOutButton />
       {isSignedIn && (
         <DeleteButton
           label={t('account.delete')}

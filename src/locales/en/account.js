@@ -5,6 +5,11 @@ export default {
     signIn: 'Sign in',
     signUp: 'Sign up',
     signOut: 'Sign out',
+    unsyncedTitle_one: '{{count, number}} change has not been synced',
+    unsyncedTitle_other: '{{count, number}} changes have not been synced',
+    unsyncedMessage:
+      'Your work stays on this device, and is sent the next time that you sign in here. Until then your other devices will not have it.',
+    signOutAnyway: 'Sign out anyway',
     haveOne: 'I already have an account',
     createOne: 'Create an account',
     needed: 'This needs an account',

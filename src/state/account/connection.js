@@ -5,10 +5,13 @@ import { create, createStore, useStore } from 'zustand';
 import { i18n } from '../../locales/i18n.js';
 import { BEFORE_SYNC } from '../../rules/sync/standing.js';
 import { createSyncEngine } from '../../sync/createSyncEngine.js';
+import { revokeAbandonedTokens } from './abandonedTokens.js';
 import { useAccount } from './account.js';
 import { apiWith } from './api.js';
+import { briefly } from './briefly.js';
 import { useLibraryStore } from '../library/library.js';
 import { startMediaUpkeep } from '../media/media.js';
+import { useMediaStatus } from '../media/mediaStore.js';
 import { refreshProfile } from './profile.js';
 import { useSettings } from '../ui/settings.js';
 
@@ -22,6 +25,7 @@ const useConnection = create(() => ({ engine: null, media: null }));
 
 // The sync status already tells of an unreachable server, and the next round tries again.
 const refreshProfileQuietly = () => refreshProfile().catch(() => {});
+const revokeQuietly = () => revokeAbandonedTokens().catch(() => {});
 
 export async function disconnect() {
   const { engine, media } = useConnection.getState();
@@ -32,6 +36,7 @@ export async function disconnect() {
 /** Starts sync and media transfer for the open library, in place of any that were running. */
 export function reconnect() {
   disconnect();
+  revokeQuietly();
   const { library } = useLibraryStore.getState();
   const { user, token } = useAccount.getState();
   if (!library) return;
@@ -52,15 +57,30 @@ export function reconnect() {
 export async function catchUp() {
   const { engine, media } = useConnection.getState();
   media?.wake();
+  revokeQuietly();
   // First the plan, since it decides whether the server hands over a premium course.
   await refreshProfileQuietly();
   await engine?.syncNow();
+}
+
+/** How many changes, scores and files the server still lacks after a last short try to send them. */
+export async function countUnsynced() {
+  const { engine } = useConnection.getState();
+  async function count() {
+    const { pending, refusedCount, scores } = await useLibraryStore
+      .getState()
+      .library.sync.standing();
+    return pending + refusedCount + scores + useMediaStatus.getState().toSend;
+  }
+  if (engine && (await count()) > 0) await briefly(engine.syncNow());
+  return count();
 }
 
 export const freshenLibrary = () => useConnection.getState().engine?.freshen();
 
 /** Catches up on coming back to the app and to the network. Called once, at start. */
 export function watchConnection() {
+  if (!useLibraryStore.getState().library) revokeQuietly();
   AppState.addEventListener('change', (status) => status === 'active' && catchUp());
   addNetworkStateListener(({ isConnected }) => isConnected && catchUp());
   useAccount.subscribe(({ user, token }, before) => user && !token && before.token && reconnect());

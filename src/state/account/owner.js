@@ -10,6 +10,7 @@ import {
   takeOverStudyChoices,
 } from '../../storage/owners.js';
 import { fetchEpoch } from '../../sync/exchanges.js';
+import { abandonToken } from './abandonedTokens.js';
 import { NOBODY, useAccount } from './account.js';
 import { apiWith, currentApi } from './api.js';
 import { erasePurchasesOf } from '../plans/billing.js';
@@ -19,7 +20,7 @@ import { useLibraryStore } from '../library/library.js';
 import { eraseMediaOf } from '../media/media.js';
 import { accountState } from './profile.js';
 import { refreshLibraryQueries } from '../library/queries.js';
-import { useSettings } from '../ui/settings.js';
+import { setOwnersSetting, useSettings } from '../ui/settings.js';
 import { showError } from '../ui/toast.js';
 
 // Every change of who is studying goes through this file.
@@ -93,10 +94,12 @@ export async function enterAccount({ token, account }, { isNew, adoptFrom }) {
     reconnect();
     throw error;
   }
-  const { speechRate } = useSettings.getState();
+  const { speechRate, unsentSpeechRates } = useSettings.getState();
   if (!previous) useSettings.setState({ guestSpeechRate: speechRate });
   const keepsRate = previous ? previous.id === account.id : isNew;
-  if (!keepsRate) useSettings.setState({ speechRate: account.ttsRate });
+  if (!keepsRate)
+    useSettings.setState({ speechRate: unsentSpeechRates[account.id] ?? account.ttsRate });
+  setOwnersSetting('unsentSpeechRates', account.id, undefined);
   if (previous && previous.id !== account.id) {
     useLibraryStore.setState(({ accountSwitches }) => ({ accountSwitches: accountSwitches + 1 }));
   }
@@ -111,13 +114,11 @@ async function returnToWelcome() {
 
 /** Unsynced work stays on the device for the account's next sign-in. */
 export async function signOut() {
-  const { token } = useAccount.getState();
+  const { user, token } = useAccount.getState();
+  const { speechRate } = useSettings.getState();
+  if (speechRate !== user.ttsRate) setOwnersSetting('unsentSpeechRates', user.id, speechRate);
+  if (token) await abandonToken(token);
   await returnToWelcome();
-  // Offline the server cannot be told, but no copy of the token is left to use.
-  if (token)
-    apiWith(token)
-      .signOut()
-      .catch(() => {});
 }
 
 export async function eraseAccountFromDevice() {
@@ -126,6 +127,7 @@ export async function eraseAccountFromDevice() {
   await eraseMediaOf(database(), user.id);
   await eraseOwner(database(), user.id);
   await erasePurchasesOf(user);
+  setOwnersSetting('boards', user.id, undefined);
   await eraseDeviceProof(user);
   await returnToWelcome();
 }

@@ -2,7 +2,7 @@ import { useIsSignedIn } from '../account/account.js';
 import { useServerQuery } from '../account/serverQuery.js';
 import { currentLibrary, useLibrary } from '../library/library.js';
 import { useLibraryQuery } from '../library/queries.js';
-import { changeSettings, useSettings } from '../ui/settings.js';
+import { setOwnersSetting, useSettings } from '../ui/settings.js';
 
 /** The `{ courseId, mode }` that whoever is studying last looked at or played. */
 export function useLastBoard() {
@@ -10,8 +10,7 @@ export function useLastBoard() {
   return useSettings(({ boards, board }) => boards[ownerId] ?? board);
 }
 
-export const rememberBoard = (board) =>
-  changeSettings(({ boards }) => ({ boards: { ...boards, [currentLibrary().ownerId]: board } }));
+export const rememberBoard = (board) => setOwnersSetting('boards', currentLibrary().ownerId, board);
 
 const countWaiting = async (library) => (await library.sessions.toSubmit()).length;
 

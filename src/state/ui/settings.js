@@ -4,3 +4,7 @@ import { persistedStore } from './persistedStore.js';
 export const useSettings = persistedStore('settings');
 
 export const changeSettings = (changes) => useSettings.setState(changes);
+
+/** For a setting that is kept by owner. An undefined `value` removes that owner's. */
+export const setOwnersSetting = (name, ownerId, value) =>
+  changeSettings((settings) => ({ [name]: { ...settings[name], [ownerId]: value } }));
