@@ -12,7 +12,7 @@ import { useFormSwitch, useSignIn } from '../state/account/useSignIn.js';
 import { layout } from '../styles/layout.js';
 
 /** Serves the routes SignIn and SignUp. */
-export function SignInScreen({ navigation, route }) {
+export function SignInScreen({ route }) {
   const { t } = useTranslation();
   const isNew = route.name === 'SignUp';
   const { firstEmail, switchForm } = useFormSwitch({ isNew });
