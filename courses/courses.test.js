@@ -76,6 +76,12 @@ for (const name of courseFiles) {
       });
     }
 
+    test('tags every item with a topic that at least four share', () => {
+      const uses = (tag) => items.filter(({ tags }) => tags.includes(tag)).length;
+      for (const { id, tags } of items)
+        assert.ok(tags.length > 0 && tags.every((tag) => uses(tag) >= 4), id);
+    });
+
     test('cannot be guessed in Reverse by the looks of its options', () => {
       const scores = guessingScores(itemsOf(course), inReverse());
       for (const [guesser, score] of Object.entries(scores)) {

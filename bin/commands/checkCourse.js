@@ -16,6 +16,7 @@ const COURSE_FAULTS = {
   boolean: () => 'must be true or false',
   language: () => 'must be a language tag, such as it or pt-BR',
   tooManyDistractors: () => `may be ${LIMITS.distractors} at most`,
+  tooManyTags: ({ limit }) => `may be ${limit} at most`,
   tooManyItems: () => `may be ${LIMITS.itemsPerCollection} at most`,
   unknownField: () => 'is not a known field; check its spelling',
 };

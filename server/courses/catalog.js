@@ -40,17 +40,24 @@ export async function requireCourse(db, id, extras) {
   return course;
 }
 
+// Courses stored without these fields then keep their digest, and so their version.
+const withoutBlanks = ({ note, tags, ...item }) => ({
+  ...item,
+  ...(note && { note }),
+  ...(tags?.length && { tags }),
+});
+
 function toRow({ id, title, subject, description, premium, items }) {
   const content = {
     title,
     subject,
     description,
     premium: Number(premium),
-    items: JSON.stringify(items),
+    items: JSON.stringify(items.map(withoutBlanks)),
   };
   const preview = items
     .slice(0, PREVIEW_ITEMS)
-    .map(({ distractors, promptSayAs, answerSayAs, ...shown }) => shown);
+    .map(({ distractors, promptSayAs, answerSayAs, note, tags, ...shown }) => shown);
   return {
     id,
     ...content,

@@ -32,6 +32,8 @@ const item = previewItem.extend({
   distractors: z.array(z.string()),
   promptSayAs: z.string(),
   answerSayAs: z.string(),
+  note: z.string().optional(),
+  tags: z.array(z.string()).optional(),
 });
 
 /** A caller whose token has lapsed may well have the right, so they hear that first. */

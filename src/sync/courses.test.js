@@ -47,6 +47,26 @@ test('a guest adds a free course as a read-only collection, but not a premium on
   assert.equal((await guest.library.collections.list()).length, 1);
 });
 
+test('notes and tags that a course gains reach its learners, who keep their progress', async (t) => {
+  const { server, phone } = await setUp(t);
+  const publishWith = (first) => {
+    const items = course.items.map((item) => ({ ...item, note: '', tags: [] }));
+    return publishCourse(server.db, { ...course, items: items.with(0, { ...items[0], ...first }) });
+  };
+  const extras = async () =>
+    (await phone.library.items.list(ID, { limit: 2 })).map(({ note, tags }) => ({ note, tags }));
+  const none = { note: '', tags: [] };
+  await add(phone);
+  await learn(phone, 'uno');
+  assert.deepEqual(await extras(), [none, none]);
+  assert.equal((await publishWith(none)).version, 1);
+
+  const gained = { note: 'Also “a”.', tags: ['Odd', 'Week 1'] };
+  assert.equal((await publishWith(gained)).version, 2);
+  await refreshCourses(phone.library, phone.api);
+  assert.deepEqual([await extras(), await learned(phone)], [[gained, none], ['uno']]);
+});
+
 test('a course added on two devices is one collection, and only progress is pushed', async (t) => {
   const { phone, tablet, device } = await setUp(t);
   await Promise.all([add(phone), add(tablet)]);

@@ -140,5 +140,8 @@ CREATE TABLE answers (
 CREATE INDEX answers_by_item ON answers (owner_id, item_id, updated_at);
 CREATE INDEX answers_by_time ON answers (owner_id, answered_at, outcome);
 CREATE INDEX answers_pending ON answers (owner_id, item_id) WHERE sync_state = 'pending';
-CREATE INDEX answers_refused ON answers (owner_id) WHERE refusal IS NOT NULL
+CREATE INDEX answers_refused ON answers (owner_id) WHERE refusal IS NOT NULL;
+
+-- Courses are fetched again, for the notes and tags that there was no place for.
+UPDATE collections SET course_digest = NULL
 `;
