@@ -39,11 +39,12 @@ export default {
       title: 'Bring what you have',
       spreadsheet: {
         name: 'From a spreadsheet',
-        steps: 'Copy the cells and paste them, or save the sheet as CSV.',
+        steps: 'Choose an .xlsx or CSV file, or copy the cells and paste them.',
       },
       anki: {
         name: 'From Anki',
-        steps: 'File → Export → Notes in Plain Text, then choose that file.',
+        steps:
+          'File → Export → Anki Deck Package, then choose that file. Pictures and progress come along.',
       },
       quizlet: {
         name: 'From Quizlet',

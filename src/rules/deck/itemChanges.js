@@ -3,7 +3,7 @@ import { comparisonKey } from '../text.js';
 const isSameText = (a, b) => a === b || comparisonKey(a) === comparisonKey(b);
 
 const isSameValue = (a, b) =>
-  Array.isArray(a) ? [...a].sort().join('\0') === [...b].sort().join('\0') : a === b;
+  Array.isArray(a) ? a.length === b.length && a.every((text) => b.includes(text)) : a === b;
 
 /** A header that says "English" is no reason to drop the learner's "English (UK)". */
 const languageAfter = (before, named) =>
@@ -14,8 +14,8 @@ const languageAfter = (before, named) =>
  * empty may be the learner's own work, and stays unless the new text makes it wrong.
  */
 export function itemChanges(before, item) {
-  const sayAsAfter = (side) =>
-    item[`${side}SayAs`] || (isSameText(item[side], before[side]) ? before[`${side}SayAs`] : '');
+  const sayAsAfter = (side, field) =>
+    item[field] || (isSameText(item[side], before[side]) ? before[field] : '');
   const after = {
     prompt: item.prompt,
     answer: item.answer,
@@ -25,14 +25,15 @@ export function itemChanges(before, item) {
         : before.distractors.filter((text) => !isSameText(text, item.answer)),
     promptLang: languageAfter(before.promptLang, item.promptLang),
     answerLang: languageAfter(before.answerLang, item.answerLang),
-    promptSayAs: sayAsAfter('prompt'),
-    answerSayAs: sayAsAfter('answer'),
+    promptSayAs: sayAsAfter('prompt', 'promptSayAs'),
+    answerSayAs: sayAsAfter('answer', 'answerSayAs'),
     note: item.note || before.note,
     tags: item.tags.length > 0 ? item.tags : before.tags,
   };
-  const changes = Object.fromEntries(
-    Object.entries(after).filter(([field, value]) => !isSameValue(value, before[field])),
-  );
+  const changes = {};
+  for (const field in after) {
+    if (!isSameValue(after[field], before[field])) changes[field] = after[field];
+  }
 
   if (item.picture && before.mediaType === 'none') {
     Object.assign(changes, { picture: item.picture, mediaSide: item.mediaSide });

@@ -14,11 +14,16 @@ export const isFilled = (cell) => cell !== undefined && cell.trim() !== '';
 
 export const filledCells = ({ cells }) => cells.filter(isFilled);
 
+function hasFilled({ cells }, count) {
+  let wanted = count;
+  return cells.some((cell) => isFilled(cell) && (wanted -= 1) === 0);
+}
+
 /** Whether a row has enough for an item. */
-export const isFullRow = (row) => filledCells(row).length >= 2 || hasGaps(row.cells[0]);
+export const isFullRow = (row) => hasFilled(row, 2) || hasGaps(row.cells[0]);
 
 /** Whether a row has a cell to spare, beside the two sides. */
-export const isWideRow = (row) => filledCells(row).length >= 3;
+export const isWideRow = (row) => hasFilled(row, 3);
 
 export const shareOf = (list, test) =>
   list.length > 0 ? list.filter(test).length / list.length : 0;

@@ -1,15 +1,23 @@
 import { withoutFormulaGuard } from '../exportFormat.js';
 import { withoutSounds } from '../soundTags.js';
 
-const NO_MEDIA = { pictures: [], sounds: [] };
+const NOT_AS_SHOWN = /\[sound:|\u00a0/;
 const HTML =
   /<(?:br|img|\/(?:b|i|u|p|div|span|font|em|strong|sub|sup|li|td|ruby))\b[^<>]*>|&nbsp;/i;
 
 export const looksLikeHtml = ({ texts }) => texts.some((text) => HTML.test(text));
 
-/** Gives a function from a cell to its `text`, and the `pictures` and `sounds` that it names. */
+const readPlain = (cell) => ({ pictures: [], ...withoutSounds(cell.replaceAll('\u00a0', ' ')) });
+
+/** Gives a function from a cell to its text. `leftOut(kind, name)` hears of each file that it names. */
 export async function cellReader({ html, isExport }) {
-  if (html) return (await import('../readHtml.js')).readHtml;
-  if (isExport) return (cell) => ({ ...NO_MEDIA, text: withoutFormulaGuard(cell) });
-  return (cell) => ({ ...NO_MEDIA, ...withoutSounds(cell) });
+  if (isExport) return withoutFormulaGuard;
+  const read = html ? (await import('../readHtml.js')).readHtml : readPlain;
+  return (cell, leftOut) => {
+    if (!html && !NOT_AS_SHOWN.test(cell)) return cell;
+    const { text, pictures, sounds } = read(cell);
+    for (const name of pictures) leftOut?.('picture', name);
+    for (const name of sounds) leftOut?.('sound', name);
+    return text;
+  };
 }

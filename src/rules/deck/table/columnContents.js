@@ -1,13 +1,13 @@
 import { languageNamed } from '../../speech/languages.js';
+import { HAN, KANA } from '../../speech/scripts.js';
 import { searchKey } from '../../text.js';
 import { areMost, shareOf } from '../rows.js';
 import { isNumberedGroup } from './columnNames.js';
 
 // What a column without a name holds, going by its first `texts`.
 
-const HAN = /[\u3400-\u9fff]/;
-const JAPANESE = /[\u3041-\u30ff\u3400-\u9fff]/;
-const KANA = /[\u3041-\u30ff]/;
+const HAS_HAN = new RegExp(`[${HAN}]`);
+const HAS_KANA = new RegExp(`[${KANA}]`);
 const PHONETIC = /^(\/.+\/|\[.+\])$/;
 const PINYIN_SYLLABLE =
   /(?:[zcs]h|[bpmfdtnlgkhjqxrzcsyw])?(?:[iu]?(?:a[io]?|ei?|ou?)|iu?|ui?|ve?)(?:(?:ng?|r)(?![aeiouv]))?[0-5]?/g;
@@ -20,8 +20,11 @@ const isMadeOf = (syllable) => (text) =>
   /\p{L}/u.test(text) &&
   !/\p{L}/u.test(searchKey(text).replace(syllable, ''));
 
+const isPinyin = isMadeOf(PINYIN_SYLLABLE);
+const isRomaji = isMadeOf(ROMAJI_SYLLABLE);
+
 export const numbersTheRows = (texts) =>
-  texts.length >= (Number(texts[0]) === 1 ? 2 : 3) &&
+  texts.length >= (Number(texts[0]) <= 1 ? 2 : 3) &&
   texts.every((text, row) => Number(text) === Number(texts[0]) + row);
 
 /** As in `Lesson 1,cane,dog` and `Italian,English,cane,dog`. */
@@ -31,13 +34,19 @@ export const labelsTheRows = (texts) =>
     (text) => text.length <= MAX_LENGTH && (isNumberedGroup(text) || languageNamed(text)),
   );
 
-export const isKana = (texts) => areMost(texts, (text) => KANA.test(text) && !HAN.test(text));
+export const isKana = (texts) =>
+  areMost(texts, (text) => HAS_KANA.test(text) && !HAS_HAN.test(text));
 
 /** Whether `texts` say how `words` are pronounced: in phonetic script, kana, romaji or pinyin. */
 export function isTranscription(texts, words) {
   if (areMost(texts, (text) => PHONETIC.test(text))) return true;
-  if (!areMost(words, (word) => JAPANESE.test(word))) return false;
-  const isPinyin =
-    shareOf(texts, isMadeOf(PINYIN_SYLLABLE)) > (texts.some((text) => TONE.test(text)) ? 0.5 : 0.8);
-  return isKana(texts) || isPinyin || shareOf(texts, isMadeOf(ROMAJI_SYLLABLE)) > 0.8;
+  if (!areMost(words, (word) => HAS_HAN.test(word) || HAS_KANA.test(word))) return false;
+  if (isKana(texts)) return true;
+  if (texts.some((text) => TONE.test(text)) && areMost(texts, isPinyin)) return true;
+  // "man" and "song" are pinyin too, so without tones it takes several words to tell.
+  const distinct = [...new Set(texts)];
+  return (
+    (distinct.length >= 4 && shareOf(distinct, isPinyin) > 0.8) ||
+    (distinct.length >= 2 && shareOf(distinct, isRomaji) > 0.8)
+  );
 }

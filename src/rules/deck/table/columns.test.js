@@ -48,6 +48,7 @@ test('a transcription between the sides becomes the note', async () => {
     ['爱,愛,ài,love\n八,八,bā,eight', '爱 → love', 'ài'],
     ['男人\tman\tnánrén\n狗\tdog\tgǒu', '男人 → man', 'nánrén'],
     ['猫\tneko\tcat\n学校\tgakkō\tschool', '猫 → cat', 'neko'],
+    ['男\tman\tnoun\n歌\tsong\tnoun', '男 → man', ''],
     ['chien\t/ʃjɛ̃/\tdog', 'chien → dog', '/ʃjɛ̃/'],
   ]) {
     const deck = await readDeck(text);
@@ -89,7 +90,7 @@ describe('a quiz sheet', () => {
   const readQuiz = async (...lines) => answersOf(await readDeck(lines.join('\n')));
 
   test('names its answer by number, letter or text', async () => {
-    for (const key of ['2', 'b', 'B)', 'Answer 2', 'lima']) {
+    for (const key of ['2', '２', 'b', 'B)', 'Answer 2', 'lima']) {
       assert.deepEqual(await readQuiz(HEADER, `Peru?,Quito,Lima,Bern,Oslo,${key}`), [
         'Lima / Quito,Bern,Oslo',
       ]);
@@ -110,6 +111,10 @@ describe('a quiz sheet', () => {
     ]) {
       assert.deepEqual(await readQuiz(header, 'Peru?,Quito,Lima,2'), ['Lima / Quito'], header);
     }
+  });
+
+  test('counts its options by their names, in whatever order they stand', async () => {
+    assert.deepEqual(await readQuiz('Answer,B,A,Question', '2,Lima,Quito,Peru?'), ['Lima / Quito']);
   });
 
   test('of numbers is read as all its rows allow, and a doubt is reported', async () => {

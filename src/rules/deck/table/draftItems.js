@@ -2,7 +2,7 @@ import { LIMITS } from '../../limits.js';
 import { languageNamed } from '../../speech/languages.js';
 import { clozeCards, clozeSourceId } from '../cloze.js';
 import { isFilled, isFullRow } from '../rows.js';
-import { quizReader } from './quiz.js';
+import { optionsAmong, quizReader } from './quiz.js';
 import { ankiTags, tagSplitter } from './tagsInCells.js';
 
 const numberIn = (name) => Number(name.match(/\d+/)?.[0] ?? 0);
@@ -18,7 +18,7 @@ function languageReader() {
 
 /** Gives a function that settles a draft's answer by the quiz columns, if the table has them. */
 function quizStep({ rows }, layout, remark) {
-  const options = layout.columns.filter(({ use }) => use === 'option');
+  const options = optionsAmong(layout.columns.filter(({ use }) => use === 'option'));
   if (options.length === 0) return (draft) => draft;
   const questionOf = (texts) => ({
     key: texts[layout.quizKey] ?? '',
@@ -56,13 +56,8 @@ function rowReader(table, layout, remark) {
   const withQuiz = quizStep(table, layout, remark);
 
   function textsOf({ line, cells }) {
-    return cells.map((cell, index) => {
-      if (index === sourceId || !cell) return cell;
-      const { text, pictures, sounds } = readCell(cell);
-      for (const name of pictures) remark('picture', line, name);
-      for (const name of sounds) remark('sound', line, name);
-      return text;
-    });
+    const leftOut = (kind, name) => remark(kind, line, name);
+    return cells.map((cell, index) => (index === sourceId ? cell : readCell(cell, leftOut)));
   }
 
   return (row) => {

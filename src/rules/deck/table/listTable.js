@@ -13,7 +13,7 @@ const UNNAMED_SHEET = /^\p{L}+\d+$/u;
 function ankiDecks({ rows, anki }, columns) {
   const column = columns.find(({ use }) => use === 'ankiDeck');
   const pathOf = (row) =>
-    (row?.cells[column?.index]?.trim() || anki?.deckName?.trim())?.split('::') ?? [];
+    (row?.cells[column?.index]?.trim() || anki?.deckName?.trim())?.normalize().split('::') ?? [];
   const { title, tagsOf } = subdecks(column ? rows.map(pathOf) : [pathOf()]);
   return { title, deckTagsOf: (row) => tagsOf(pathOf(row)) };
 }
@@ -45,7 +45,7 @@ async function listGrid(grid, settings, remark) {
   const { title: deckTitle, deckTagsOf } = ankiDecks(table, layout.columns);
   const columns = layout.columns.map(({ texts, ...column }) => ({
     ...column,
-    sample: readCell(texts[0] ?? '').text || (texts[0] ?? ''),
+    sample: readCell(texts[0] ?? '') || (texts[0] ?? ''),
   }));
   const header = filledCells({ cells: table.names }).join(', ');
   for (const { line, text } of table.ignored) remark('ignored', line, text);

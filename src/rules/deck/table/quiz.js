@@ -2,15 +2,23 @@ import { comparisonKey, searchKey } from '../../text.js';
 import { isFilled } from '../rows.js';
 
 const OPTION_NAME =
-  /^(?:(?:answer|option|choice|alternative|risposta|opzione|respuesta|opcion|reponse|antwort|resposta)[ _#-]{0,2}[1-9a-h]|[a-h](?=[.)]?$))(?![\p{L}\d])/u;
+  /^(?:(?:answer|option|choice|alternative|risposta|opzione|respuesta|opcion|reponse|antwort|resposta)[ _#-]{0,2}([1-9a-h])|([a-h])(?=[.)]?$))(?![\p{L}\d])/u;
 const POSITION = /^(?:(?:answer|option|choice)[ _]?)?\(?([1-9a-h])[.)]?$/;
 const MAX_LENGTH = 1000;
 
 const keyOf = (text = '') => comparisonKey(text.slice(0, MAX_LENGTH));
 
+function placeOf({ name }) {
+  const [, numbered, lettered] = OPTION_NAME.exec(searchKey(name.slice(0, 40))) ?? [];
+  return parseInt(numbered ?? lettered ?? '0', 36);
+}
+
+export const optionsAmong = (columns) =>
+  columns.filter(placeOf).sort((a, b) => placeOf(a) - placeOf(b));
+
 /** The `options` of a quiz sheet and the column with their `key`, or null for any other table. */
 export function findQuiz(columns) {
-  const options = columns.filter(({ name }) => OPTION_NAME.test(searchKey(name.slice(0, 40))));
+  const options = optionsAmong(columns);
   const key = columns.findLast((column) => column.role === 'answer' && !options.includes(column));
   return options.length >= 2 && key ? { options, key } : null;
 }
@@ -23,6 +31,7 @@ const byText = (key, options) =>
 
 function byPosition(key, options, first = 1) {
   const indexes = keyOf(key)
+    .normalize('NFKC')
     .split(/ ?[,;&] ?/)
     .map((part) => POSITION.exec(part)?.[1] ?? part)
     .map((mark) => (/^[a-h]$/.test(mark) ? parseInt(mark, 36) - 10 : Number(mark || NaN) - first));

@@ -1,3 +1,4 @@
+import { readTags } from '../../tags.js';
 import { tagsFromCell } from '../exportFormat.js';
 
 // A number belongs to the word before it, as in "Unit 1".
@@ -11,6 +12,6 @@ export function tagSplitter({ name, role, texts }, { anki, isExport }) {
   if (role === 'group')
     return (cell) => [/^\s*\d+\s*$/.test(cell) ? `${name} ${cell.trim()}` : cell];
   if (anki && role === 'tags') return ankiTags;
-  const hasCommas = texts.some((text) => /[,;]/.test(text));
-  return role === 'tags' && !hasCommas ? atSpaces : (cell) => cell.split(/[,;]/);
+  const hasCommas = texts.some((text) => /[,;，、]/.test(text));
+  return role === 'tags' && !hasCommas ? atSpaces : (cell) => cell.split(';').flatMap(readTags);
 }

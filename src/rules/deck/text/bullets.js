@@ -62,10 +62,13 @@ export function isWholeList(rows) {
   const listed = rows.filter((row) => row.listed);
   const prompts = new Set(listed.map(({ cells }) => cells[0].trim()));
   const others = rows.filter((row) => !row.listed && isFullRow(row) && !isComment(row));
+  const namesTheNumbers = (row) =>
+    row.line === listed[0].line - 1 && row.cells.length === listed[0].cells.length + 1;
   return (
     areMost(listed, isFullRow) &&
     prompts.size > listed.length / 2 &&
     others.length <= listed.length / 2 &&
+    !others.some(namesTheNumbers) &&
     others.every((row) => row.afterGap || row.line < listed[0].line)
   );
 }

@@ -1,3 +1,4 @@
+import { LATIN } from '../../speech/scripts.js';
 import { hasGaps } from '../cloze.js';
 import { areMost, filledCells, isFilled, shareOf } from '../rows.js';
 import { findHeader } from '../table/findHeader.js';
@@ -9,6 +10,12 @@ const SAMPLE_LENGTH = 16_000;
 const HEADER_WEIGHT = 10;
 /** The `fit` of a mark that parts nearly every row, and is not just punctuation. */
 export const GOOD_FIT = 0.8;
+
+// As in `cane-dog` and `狗 dog`. These count only when every line has that shape.
+const FAINT_MARKS = [
+  ['-', /^[^-]+-[^-]+$/],
+  [' ', new RegExp(`^[^ -~${LATIN}]+ [${LATIN}]`)],
+];
 
 export const sampleOf = (text) => text.trimStart().slice(0, SAMPLE_LENGTH);
 
@@ -62,8 +69,10 @@ export function guessSeparator(text, rowEnd) {
   const lines = splitLines(sample).map(({ cells }) => cells[0]);
   // A sentence with gaps is a whole item, whatever its punctuation.
   if (areMost(lines, hasGaps)) return { separator: '\t', share: 1, fit: 1 };
-  const isHyphenated = lines.length > 1 && lines.every((line) => /^[^-]+-[^-]+$/.test(line));
-  return best.share < 1 && isHyphenated ? { separator: '-', share: 1, fit: GOOD_FIT } : best;
+  if (best.share === 1 || lines.length < 2) return best;
+  const [separator] =
+    FAINT_MARKS.find(([, shape]) => lines.every((line) => shape.test(line))) ?? [];
+  return separator ? { separator, share: 1, fit: GOOD_FIT } : best;
 }
 
 /** Quizlet can put a whole set on one line, with a semicolon after each pair. */

@@ -1,4 +1,4 @@
-import { areMost, isFilled } from '../rows.js';
+import { isFilled } from '../rows.js';
 
 const MAX_RULE_LENGTH = 2000;
 const CODE_OR_EMPHASIS =
@@ -12,12 +12,12 @@ export const withoutEmphasis = (text) =>
     (_, code, _stars, words) => code ?? words.replace(/`([^`]+)`/g, '$1'),
   );
 
-export const hasEmphasisedTerms = (sample) =>
-  areMost(
-    sample.split('\n').filter((line) => isFilled(line) && !line.startsWith('#')),
-    (line, index, lines) =>
-      [line, lines[index - 1] ?? ''].some((text) => OPENS_WITH_TERM.test(text)),
-  ) && sample.split('\n').filter((line) => OPENS_WITH_TERM.test(line)).length > 1;
+/** A term may have its meaning on the line below, so a third of the lines will do. */
+export function hasEmphasisedTerms(sample) {
+  const lines = sample.split('\n').filter(isFilled);
+  const count = lines.filter((line) => OPENS_WITH_TERM.test(line)).length;
+  return count > lines.length / 3 && (count > 1 || lines.length === 1);
+}
 
 const isRule = (text = '') =>
   text.length < MAX_RULE_LENGTH &&

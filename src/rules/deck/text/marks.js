@@ -42,11 +42,15 @@ const FORMS = new Map([
   ['  ', [[/[ \u00a0]{2,}|\u3000+/, 0.95]]],
   ['，', [[/，/, 0.7]]],
   ['；', [[/；/, 0.7]]],
+  [' / ', [[/\s\/\s/, 0.65]]],
+  ['? ', [[/(?<=[?？])\s/, 0.65]]],
 ]);
 
 /** The marks that people type between a term and its meaning. */
 export const TYPED_MARKS = [...FORMS.keys()];
 
+// These part a line even in a list that mostly uses another typed mark.
+const PLAIN_MARKS = [' - ', ' -> ', ' = ', '::'];
 const QUOTED_TERM = /^(?:"[^"]*"|`[^`]*`)/;
 
 /**
@@ -66,7 +70,9 @@ export function findMark(line, mark) {
 }
 
 export function splitAtMark(line, mark, twoColumns) {
-  const found = findMark(line, mark);
+  const found =
+    findMark(line, mark) ??
+    PLAIN_MARKS.map((other) => findMark(line, other)).find((other) => other?.weight >= 0.9);
   if (!found) return [line];
   const rest = line.slice(found.end);
   return [line.slice(0, found.start), ...(twoColumns ? [rest] : rest.split(found.pattern))];

@@ -52,6 +52,15 @@ test('any bullet goes with any mark', async () => {
 describe('lists as people write them', () => {
   testCleanLists({
     'dashes of several kinds': ['cane - dog\ngatto – cat\nre- king', ...PETS, 're → king'],
+    'marks of several kinds': ['cane -> dog\ngatto => cat\nre::king', ...PETS, 're → king'],
+    'a space between two scripts': ['狗 dog\n猫 a cat', '狗 → dog', '猫 → a cat'],
+    'a question and then its answer': [
+      'Peru? Lima\nAnd Chile? Santiago',
+      'Peru? → Lima',
+      'And Chile? → Santiago',
+    ],
+    'plain headings': ['Pets\ncane - dog\nsmaller pets:\ngatto - cat', ...PETS],
+    'numbers that have a column': ['No.\tWord\tMeaning\n1.\tcane\tdog\n2.\tgatto\tcat', ...PETS],
     'bare hyphens': ['cane-dog\ngatto-cat', ...PETS],
     'two and three colons': ['cane::dog\ngatto:::cat', ...PETS],
     'full-width marks': ['你好，世界：hello\n狗：dog', '你好，世界 → hello', '狗 → dog'],

@@ -1,7 +1,7 @@
 import { decodeDeck, requireImportSize } from '../decodeDeck.js';
 import { opensLikeExport } from '../exportFormat.js';
 import { isWholeList, withoutBullets } from './bullets.js';
-import { isAnkiComment, isComment, isDecoration } from './comments.js';
+import { isAnkiComment, isComment, isDecoration, isHeading } from './comments.js';
 import { readDirectives } from './directives.js';
 import {
   GOOD_FIT,
@@ -12,6 +12,7 @@ import {
   sampleOf,
 } from './guessMarks.js';
 import { hasEmphasisedTerms, hasTable, tableRows, withoutEmphasis } from './markdown.js';
+import { TYPED_MARKS } from './marks.js';
 import { requirePlausible, withoutLongRows } from './screenText.js';
 import { splitLines, splitRows } from './splitRows.js';
 import {
@@ -23,6 +24,8 @@ import {
   pairedRows,
 } from './stackedLines.js';
 
+// At best, half the lines have some punctuation.
+const POOR_FIT = 0.4;
 const STACKED = { labelled: labelledRows, blocks: blockRows, pairs: pairedRows };
 const STACKED_BY_ROW_END = new Map([
   ['\n', 'pairs'],
@@ -30,12 +33,12 @@ const STACKED_BY_ROW_END = new Map([
 ]);
 
 /** Parts the `rows` from the `ignored` comments. A row under a comment never runs on over it. */
-function withoutComments(all, isIgnored) {
+function withoutComments(all, isIgnored = (row) => isComment(row)) {
   const rows = [];
   const ignored = [];
   let isParted = false;
-  for (const row of all) {
-    if (isIgnored(row)) ignored.push(row);
+  for (const [index, row] of all.entries()) {
+    if (isIgnored(row, all[index + 1])) ignored.push(row);
     else if (!isDecoration(row)) rows.push(isParted ? { ...row, afterGap: true } : row);
     isParted = rows.at(-1)?.line !== row.line;
   }
@@ -52,7 +55,7 @@ function chooseShape(text, { declared, rowEnd, anki, settings }) {
   const inRows = { shape: 'rows', separator, rowEnd };
   if (anki || rowEnd !== '\n') return inRows;
 
-  const { rows: lines } = withoutComments(splitLines(sampleOf(text)), isComment);
+  const { rows: lines } = withoutComments(splitLines(sampleOf(text)));
   const isSpreadsheet = ['\t', ',', ';'].includes(separator) && share > 0.5 && fit >= GOOD_FIT;
   if ((!isSpreadsheet || opensWithQuestion(lines)) && areLabelled(lines)) {
     return { shape: 'labelled', separator: '\n', rowEnd };
@@ -62,7 +65,7 @@ function chooseShape(text, { declared, rowEnd, anki, settings }) {
   if (!settings.rowEnd && areBlocks(lines, fit)) {
     return { shape: 'blocks', separator: '\n', rowEnd: '\n\n' };
   }
-  return { ...inRows, mayPairLines: lines.length > 1 && share <= 0.6 && fit <= 0.6 };
+  return { ...inRows, mayPairLines: lines.length > 1 && fit <= POOR_FIT };
 }
 
 function split(text, context) {
@@ -72,7 +75,7 @@ function split(text, context) {
     return { shape, marks: ends, hasHeader: true, ...tableRows(splitLines(text, firstLine)) };
   }
   if (shape !== 'rows') {
-    const { rows, ignored } = withoutComments(splitLines(text, firstLine), isComment);
+    const { rows, ignored } = withoutComments(splitLines(text, firstLine));
     return { shape, marks: ends, rows: STACKED[shape](rows), ignored, mayRunOn: true };
   }
 
@@ -80,7 +83,11 @@ function split(text, context) {
   const quotes =
     settings.quotes ?? (anki ? true : guessQuotes(text, { ...ends, twoColumns }, context));
   const marks = { ...ends, twoColumns, quotes };
-  const isIgnored = (row) => (anki ? isAnkiComment(row, anki) : isComment(row, ends.separator));
+  const isTyped = TYPED_MARKS.includes(ends.separator);
+  const isIgnored = (row, next) =>
+    anki
+      ? isAnkiComment(row, anki)
+      : isComment(row, ends.separator) || (isTyped && isHeading(row, next));
   return {
     shape,
     marks,

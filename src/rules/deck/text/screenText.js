@@ -9,8 +9,9 @@ const MAX_QUOTES = 3_000_000;
 
 /** Refuses, before any parsing, a text that no list could be. */
 export function requirePlausible(text) {
-  if (countOf('"', text) > MAX_QUOTES) throw new Refusal('deckNotAList');
-  if (['\n', '\r'].some((lineEnd) => countOf(lineEnd, text) > MAX_PIECES)) throw tooManyRows();
+  if (countOf('"', text, MAX_QUOTES) === MAX_QUOTES) throw new Refusal('deckNotAList');
+  if (['\n', '\r'].some((lineEnd) => countOf(lineEnd, text, MAX_PIECES) === MAX_PIECES))
+    throw tooManyRows();
 }
 
 /** Takes out the rows that are `tooLong` to be worth parsing. The others keep their line numbers. */

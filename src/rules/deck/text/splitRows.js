@@ -6,9 +6,11 @@ const escapeForPattern = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 const inQuotes = (text) => `"${text.split('"').join('""')}"`;
 const unwrapped = (cell) => /^\s*"([^"]*)"\s*$/.exec(cell)?.[1] ?? cell;
 
-export function countOf(mark, text) {
+/** Counting stops at `most`. */
+export function countOf(mark, text, most = Infinity) {
   let count = 0;
-  for (let at = text.indexOf(mark); at >= 0; at = text.indexOf(mark, at + 1)) count += 1;
+  for (let at = text.indexOf(mark); at >= 0 && count < most; at = text.indexOf(mark, at + 1))
+    count += 1;
   return count;
 }
 

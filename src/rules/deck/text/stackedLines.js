@@ -10,28 +10,34 @@ const ANSWERS =
 const ASK = new RegExp(`^${labelPattern(ASKS)}`, 'i');
 const ANSWER = new RegExp(`^${labelPattern(ANSWERS)}`, 'i');
 const ANSWER_ON_SAME_LINE = /\s(?=(?:A|Answer):\s)/;
+const MOST_LINES_AN_ITEM = 8;
 
 const withText = (row, text) => ({ ...row, cells: [text] });
 
+const askIn = (row) => ASK.exec(row?.cells[0] ?? '');
+const answerIn = (row) => ANSWER.exec(row?.cells[0] ?? '');
+
+const withAnswersBelow = (lines) =>
+  lines.flatMap((row, index) => {
+    if (!askIn(row) || answerIn(lines[index + 1])) return row;
+    return row.cells[0].split(ANSWER_ON_SAME_LINE).map((text) => withText(row, text));
+  });
+
 /** Each line with its `label` taken off. An answer's label is punctuated like the questions'. */
 function readLabels(lines) {
-  const askOf = ({ cells }) => ASK.exec(cells[0]);
-  const firstAsk = lines.find(askOf);
-  const [, askName, punctuation = ':'] = firstAsk ? askOf(firstAsk) : [];
-  return lines
-    .flatMap((row) =>
-      askOf(row) ? row.cells[0].split(ANSWER_ON_SAME_LINE).map((text) => withText(row, text)) : row,
-    )
-    .map((row) => {
-      const [text] = row.cells;
-      const [ask, answer] = [ASK.exec(text), ANSWER.exec(text)];
-      const label =
-        (ask && ask[1] === askName && 'ask') || (answer?.[2] === punctuation && 'answer');
-      return label ? { ...withText(row, text.slice((ask ?? answer)[0].length)), label } : row;
+  const [, askName, punctuation = ':'] = askIn(lines.find(askIn)) ?? [];
+  return withAnswersBelow(lines).map((row) => {
+    const labelled = (label, [mark]) => ({
+      ...withText(row, row.cells[0].slice(mark.length)),
+      label,
     });
+    const [ask, answer] = [askIn(row), answerIn(row)];
+    if (ask && ask[1].toLowerCase() === askName.toLowerCase()) return labelled('ask', ask);
+    return answer?.[2] === punctuation ? labelled('answer', answer) : row;
+  });
 }
 
-export const opensWithQuestion = ([first]) => ASK.test(first?.cells[0] ?? '');
+export const opensWithQuestion = ([first]) => Boolean(askIn(first));
 
 /** As in `Q: Capital of Peru?` over `A: Lima`. Questions of one line may go without their label. */
 export function areLabelled(lines) {
@@ -39,15 +45,17 @@ export function areLabelled(lines) {
   const [asks, answers] = ['ask', 'answer'].map(
     (name) => labels.filter((label) => label === name).length,
   );
-  if (asks === 0)
+  if (asks === 0) {
+    const alternates = (label, index) => Boolean(label) === ((labels.length - index) % 2 === 1);
     return (
       answers >= 2 &&
       !labels[0] &&
-      Math.abs(lines.length - answers * 2) <= 1 &&
-      !lines.some(({ cells }) => /^\w{1,2}:/.test(cells[0]) && !ANSWER.test(cells[0]))
+      labels.every((label, index) => index === 0 || alternates(label, index))
     );
+  }
   const comesFirst = labels.indexOf('ask') < labels.indexOf('answer');
-  return comesFirst && answers > asks / 2 && lines.length <= (answers > 1 ? answers * 8 : 3);
+  const mostLines = answers > 1 ? answers * MOST_LINES_AN_ITEM : 3;
+  return comesFirst && answers > asks / 2 && lines.length <= mostLines;
 }
 
 /** Further lines of an answer stay rows of their own, which run on as in any other list. */

@@ -17,11 +17,11 @@ export const styles = StyleSheet.create({
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   previewRow: {
     ...darkRow,
-    flexDirection: 'row',
-    gap: space.lg,
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
   },
+  sides: { flexDirection: 'row', gap: space.lg },
+  changedRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   disclosure: {
     backgroundColor: colors.panel,
     borderColor: colors.border,
