@@ -20,14 +20,12 @@ export function useDeckLanguages(deck, usual) {
     };
   }, [guessing]);
 
-  function awaitLanguages() {
+  function awaitLanguages(signal) {
     let timer;
-    const withoutDetector = new Promise((resolve) => {
-      timer = setTimeout(
-        () => resolve(guessLanguages(deck.items, usual, noDetector)),
-        DETECTOR_WAIT_MS,
-      );
-    });
+    const withoutDetector = new Promise((giveUp) => {
+      timer = setTimeout(giveUp, DETECTOR_WAIT_MS);
+      signal.addEventListener('abort', giveUp);
+    }).then(() => guessLanguages(deck.items, usual, noDetector));
     return Promise.race([guessing, withoutDetector]).finally(() => clearTimeout(timer));
   }
   return { guessed, awaitLanguages };

@@ -12,9 +12,9 @@ export function useDeckSaving({ into, deck, plan, awaitLanguages }, onSaved) {
     setProgress(0);
     controller.current = new AbortController();
     const watch = { signal: controller.current.signal, onProgress: setProgress };
+    const languages = await awaitLanguages(watch.signal);
     await requireAccess('Import', into);
     try {
-      const languages = await awaitLanguages();
       const work = { into, source: deck.source, plan, languages };
       return { languages, id: await saveDeck(currentLibrary(), work, watch) };
     } catch (error) {
