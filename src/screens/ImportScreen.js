@@ -40,7 +40,7 @@ export function ImportScreen({ navigation, route }) {
       else navigation.replace('Collection', { collectionId: id });
     },
   });
-  const { input, saving, deck, plan, reading } = importing;
+  const { input, saving, plan } = importing;
   const guard = useDiscardGuard(input.hasText || saving.busy);
 
   // Going back stops the save first, so Discard is offered only once nothing can be added.
@@ -58,7 +58,7 @@ export function ImportScreen({ navigation, route }) {
           style={styles.half}
         />
       ) : (
-        <ImportStatus deck={deck} plan={plan} reading={reading} />
+        <ImportStatus importing={importing} />
       )}
       <Button
         label={t(plan?.isUpdating ? 'deck.update' : 'deck.add')}

@@ -37,7 +37,11 @@ function SpareColumns({ deck, settings, onChange }) {
       {spare.map((column) => (
         <OptionField
           key={column.index}
-          label={columnLabel(column, t)}
+          label={
+            column.name
+              ? t('deck.columns.named', { name: columnLabel(column, t) })
+              : columnLabel(column, t)
+          }
           options={USES.map((value) => ({ value, label: t(`deck.uses.${value}`) }))}
           value={column.use}
           onChange={(use) => onChange(withUse(settings, deck.layout, column.index, use))}

@@ -20,12 +20,10 @@ function Change({ field, from, to }) {
       ? describeLanguage(value).name
       : listed(value) || t('deck.updates.empty');
   return (
-    <View>
-      <AppText variant="figure">{t(`deck.updates.fields.${field}`)}</AppText>
-      <AppText>
-        <AppText tone="muted">{shown(from)}</AppText> → {shown(to)}
-      </AppText>
-    </View>
+    <AppText>
+      <AppText variant="figure">{t(`deck.updates.fields.${field}`)}: </AppText>
+      <AppText tone="muted">{shown(from)}</AppText> → {shown(to)}
+    </AppText>
   );
 }
 
@@ -39,23 +37,27 @@ function ChangedRow({ row: { before, changes }, choices, onChange }) {
     });
   const name = 'prompt' in changes && !('answer' in changes) ? before.answer : before.prompt;
   return (
-    <View role="group" aria-label={name} style={[styles.previewRow, styles.changedRow]}>
-      <View style={styles.half}>
-        <AppText variant="strong">{name}</AppText>
-        {Object.keys(changes)
-          .filter((field) => !UNSHOWN.includes(field))
-          .map((field) => (
-            <Change key={field} field={field} from={before[field]} to={changes[field]} />
-          ))}
+    <View role="group" aria-label={name} style={styles.previewRow}>
+      <View style={layout.row}>
+        <AppText variant="strong" style={layout.fill}>
+          {name}
+        </AppText>
+        {('prompt' in changes || 'answer' in changes) && (
+          <View style={layout.shrink}>
+            <SwitchChip
+              icon="plus"
+              label={t('deck.updates.asNew')}
+              value={asNew.includes(before.id)}
+              onChange={setNew}
+            />
+          </View>
+        )}
       </View>
-      {('prompt' in changes || 'answer' in changes) && (
-        <SwitchChip
-          icon="plus"
-          label={t('deck.updates.asNew')}
-          value={asNew.includes(before.id)}
-          onChange={setNew}
-        />
-      )}
+      {Object.keys(changes)
+        .filter((field) => !UNSHOWN.includes(field))
+        .map((field) => (
+          <Change key={field} field={field} from={before[field]} to={changes[field]} />
+        ))}
     </View>
   );
 }

@@ -24,11 +24,13 @@ export function savedMessage({ plan, unseenGuesses }, t) {
   return language ? t('deck.languages.stoodIn', { added, language }) : added;
 }
 
-function Totals({ deck, plan }) {
+function Totals({ deck, plan, guessedLanguages = {} }) {
   const { t } = useTranslation();
   const rejected = deck.rejected.length;
-  const duplicates = deck.duplicates.length + plan.skipped.length;
-  const notes = countsIn({ rejected, duplicates, toCheck: countToCheck(deck) }, t);
+  const skipped =
+    deck.duplicates.length + plan.skipped.length + (deck.remarks.ignored?.length ?? 0);
+  const languages = plan.added.length && Object.values(guessedLanguages).filter(isOpen).length;
+  const notes = countsIn({ rejected, skipped, toCheck: countToCheck(deck), languages }, t);
   return (
     <>
       <AppText variant="strong">
@@ -46,8 +48,12 @@ function Totals({ deck, plan }) {
 }
 
 /** Stands beside "Add items", so that nothing is left out unseen below the fold. */
-export function ImportStatus({ deck, plan, reading: { isReading, progress } }) {
+export function ImportStatus({ importing }) {
   const { t } = useTranslation();
+  const {
+    deck,
+    reading: { isReading, progress },
+  } = importing;
   if (!deck && !isReading) return null;
   return (
     <View
@@ -57,7 +63,7 @@ export function ImportStatus({ deck, plan, reading: { isReading, progress } }) {
       style={[styles.half, styles.status]}
     >
       {deck && progress === undefined ? (
-        <Totals deck={deck} plan={plan} />
+        <Totals {...importing} />
       ) : (
         <>
           <AppText variant="strong">{t('deck.status.reading')}</AppText>

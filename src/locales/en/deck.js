@@ -60,7 +60,9 @@ export default {
       removed: '{{count, number}} removed',
       upToDate: 'Already up to date',
       rejected: '{{count, number}} rejected',
-      duplicates: '{{count, number}} skipped',
+      skipped: '{{count, number}} skipped',
+      languages_one: '{{count}} language to choose',
+      languages_other: '{{count}} languages to choose',
       toCheck: '{{count, number}} to check',
     },
     preview: {
@@ -102,7 +104,7 @@ export default {
       pairs: 'Every second line is an answer.',
       quotesKept: 'Quotation marks are kept as part of the text.',
       otherSheets: 'Sheets not used: {{text}}',
-      option: 'Quiz options from: {{text}}',
+      option: 'Read as a quiz: the other options are wrong answers.',
       wrong: 'Wrong answers from: {{text}}',
       note: 'Notes from: {{text}}',
       tags: 'Tags from: {{text}}',
@@ -155,6 +157,7 @@ export default {
     columns: {
       prompt: 'Prompt column',
       answer: 'Answer column',
+      named: 'Column “{{name}}”',
       numbered: 'Column {{number}}',
       none: 'None',
       sheet: 'Sheet',
@@ -190,8 +193,8 @@ export default {
       formula_other: 'Formulas are not typeset: {{count, number}} items keep them as text',
       duplicates_one: '{{count, number}} duplicate is skipped',
       duplicates_other: '{{count, number}} duplicates are skipped',
-      ignored_one: '{{count, number}} line is a title or comment',
-      ignored_other: '{{count, number}} lines are titles or comments',
+      ignored_one: '{{count, number}} line is left out as a heading or comment',
+      ignored_other: '{{count, number}} lines are left out as headings or comments',
       places: { line: 'Line {{line}}', note: 'Note {{line}}' },
       repeats: {
         line: '{{place}}: the same as line {{firstLine}}',

@@ -21,7 +21,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   sides: { flexDirection: 'row', gap: space.lg },
-  changedRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  guesses: { gap: space.xs, paddingVertical: space.xs },
   disclosure: {
     backgroundColor: colors.panel,
     borderColor: colors.border,
