@@ -14,7 +14,8 @@ const LIVE = `
     in_today AS inToday, created_at AS createdAt, joined_at AS joinedAt, updated_at AS updatedAt,
     sync_state AS syncState,
     count(*) FILTER (WHERE ${COUNTED}) OVER (
-      ORDER BY joined_at, created_at, id ROWS UNBOUNDED PRECEDING EXCLUDE CURRENT ROW) AS ageRank
+      ORDER BY joined_at, created_at, id ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+    ) AS ageRank
   FROM collections WHERE owner_id = $owner AND deleted_at IS NULL`;
 
 const FLAGS = ['premium', 'isRecovered', 'reverse', 'byEar', 'inToday'];

@@ -7,10 +7,8 @@ import { dayValues, DUE_TODAY } from './dueToday.js';
 
 const BOXES = Array.from({ length: TOP_BOX + 1 }, (_, box) => box);
 
-/** Naming every box lets SQLite reach the columns that follow it in the index. */
-const ANY_BOX = `box IN (${BOXES})`;
-
-export const DRAWABLE = `${ANY_BOX} AND set_aside = 0`;
+/** Naming every value of a column lets SQLite reach those that follow it in the index. */
+export const DRAWABLE = `set_aside = 0 AND box IN (${BOXES})`;
 export const UNSEEN = 'box = 0 AND set_aside = 0 AND due_at IS NULL';
 
 /** A miss is due at once, so its due time is the time of the miss. */
@@ -20,21 +18,23 @@ export const missedSince = (time) => `box = 0 AND set_aside = 0 AND due_at >= ${
 export const FIRST_ANSWERS = `
   SELECT item_id, collection_id, outcome, due_before, min(updated_at)
   FROM answers INDEXED BY answers_by_time
-  WHERE owner_id = $owner AND outcome IN ('right', 'wrong', 'known')
-    AND answered_at >= $since AND answered_at < $dayEnd
+  WHERE owner_id = $owner AND answered_at >= $since AND answered_at < $dayEnd AND outcome NOT NULL
   GROUP BY item_id`;
 
-const countOf = (condition) => `(
-  SELECT count(*) FROM items INDEXED BY items_by_box
-  WHERE owner_id = $owner AND collection_id = c.id AND deleted_at IS NULL AND ${condition})`;
+const ITEMS = `items INDEXED BY items_by_box
+  WHERE owner_id = $owner AND collection_id = c.id AND deleted_at IS NULL`;
 
-const COUNTS = `json_object(
-  'boxCounts', json_array(${BOXES.map((box) => countOf(`box = ${box}`))}),
-  'dueCount', ${countOf(`${DRAWABLE} AND ${DUE_TODAY}`)},
-  'missedCount', ${countOf(`${missedSince('$dayStart')} AND ${DUE_TODAY}`)},
-  'dueByTomorrow', ${countOf(`${DRAWABLE} AND due_at < $tomorrowEnd`)},
-  'newCount', ${countOf(UNSEEN)},
-  'asideCount', ${countOf(`${ANY_BOX} AND set_aside = 1`)})`;
+const countOf = (condition) => `(SELECT count(*) FROM ${ITEMS} AND ${condition})`;
+
+const COUNTS = `(
+  SELECT json_object(
+    'boxCounts', json_array(${BOXES.map((box) => countOf(`set_aside IN (0, 1) AND box = ${box}`))}),
+    'newCount', ${countOf(UNSEEN)},
+    'asideCount', ${countOf('set_aside = 1')},
+    'dueCount', count(*) FILTER (WHERE ${DUE_TODAY}),
+    'missedCount', count(*) FILTER (WHERE ${missedSince('$dayStart')} AND ${DUE_TODAY}),
+    'dueByTomorrow', count(*))
+  FROM ${ITEMS} AND ${DRAWABLE} AND due_at < $tomorrowEnd)`;
 
 const latest = (column) => `(
   SELECT max(${column}) FROM progress

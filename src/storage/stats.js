@@ -2,18 +2,19 @@ import { learnerDay } from '../rules/study/day.js';
 import { dayValues, DUE_TODAY } from './dueToday.js';
 import { DRAWABLE } from './figures.js';
 
-const answered = (outcome) => `answers INDEXED BY answers_by_time
-  WHERE owner_id = $owner AND outcome ${outcome}
-    AND answered_at >= day.value ->> 'start' AND answered_at < day.value ->> 'end'`;
+const ANSWERS_OF_DAY = `answers INDEXED BY answers_by_time WHERE owner_id = $owner
+  AND answered_at >= day.value ->> 'start' AND answered_at < day.value ->> 'end'`;
 
 const forEachDay = (figure) =>
   `SELECT json_group_array(${figure}) AS json FROM json_each($days) day`;
 
-const ANSWER_COUNTS = forEachDay(`json_object(
-  'right', (SELECT count(*) FROM ${answered("= 'right'")}),
-  'wrong', (SELECT count(*) FROM ${answered("= 'wrong'")}))`);
+const ANSWER_COUNTS = forEachDay(`json((
+  SELECT json_object('right', total(outcome = 'right'), 'wrong', total(outcome = 'wrong'))
+  FROM ${ANSWERS_OF_DAY}))`);
 
-const WAS_STUDIED = forEachDay(`EXISTS (SELECT 1 FROM ${answered("IN ('right', 'wrong')")})`);
+const WAS_STUDIED = forEachDay(
+  `EXISTS (SELECT 1 FROM ${ANSWERS_OF_DAY} AND outcome IN ('right', 'wrong'))`,
+);
 
 // Only box 1 can be due before the day ends and yet not today, and then it is due tomorrow.
 const DUE_TIMES = `
