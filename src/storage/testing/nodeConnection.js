@@ -9,12 +9,17 @@ const bindable = (values) =>
 /** Real SQLite behind the part of expo-sqlite's interface that the app uses. */
 export function nodeConnection(file = ':memory:') {
   const raw = new Sqlite(file);
+  const statements = new Map();
+  function prepared(text) {
+    if (!statements.has(text)) statements.set(text, raw.prepare(text));
+    return statements.get(text);
+  }
   return {
     raw,
     execAsync: async (text) => void raw.exec(text),
-    runAsync: async (text, values) => raw.prepare(text).run(bindable(values)),
-    getAllAsync: async (text, values) => raw.prepare(text).all(bindable(values)),
-    getFirstAsync: async (text, values) => raw.prepare(text).get(bindable(values)) ?? null,
+    runAsync: async (text, values) => prepared(text).run(bindable(values)),
+    getAllAsync: async (text, values) => prepared(text).all(bindable(values)),
+    getFirstAsync: async (text, values) => prepared(text).get(bindable(values)) ?? null,
     closeAsync: async () => void raw.close(),
   };
 }
