@@ -61,6 +61,8 @@ const STORES = {
     readNotes: flag,
     listenPauseSeconds: where((n) => Number.isInteger(n) && isWithin(n, { min: 1, max: 10 }), 3),
     noticedLanguages: listOf(text),
+    /** By collection, what was last found to be English, or that a correction was declined. */
+    languageChecks: recordOf(text),
   }),
   account: fields({
     hasEntered: flag,

@@ -8,6 +8,7 @@ import { CollectionOverview } from '../components/library/CollectionOverview.js'
 import { ItemRow } from '../components/library/ItemRow.js';
 import { ListHeader } from '../components/library/ListHeader.js';
 import { Screen } from '../components/Screen.js';
+import { LanguageOffer } from '../components/speech/LanguageOffer.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { MODE_VIEWS } from '../modes/registry.js';
 import { OPTION_COUNT } from '../rules/study/options.js';
@@ -118,6 +119,7 @@ function Collection({ collection, list }) {
           ListHeaderComponent={
             <View style={styles.aboveRows}>
               {!isWide && overview}
+              <LanguageOffer collection={collection} />
               <ListHeader
                 collection={collection}
                 isLocked={isLocked}

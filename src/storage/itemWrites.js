@@ -10,6 +10,10 @@ import { importProgress } from './progress.js';
 import { findHome } from './recoverItems.js';
 import { byId, editRows, findRow, findRows, inBatches, saveRows } from './rows.js';
 
+const NEW_LANGUAGES = ['prompt', 'answer'].map(
+  (side) => `coalesce(iif(${side}_lang || '-' LIKE $replaced, $${side}, NULL), ${side}_lang)`,
+);
+
 const cleaned = (input) => ({ ...input, ...requireValid(itemContent, input) });
 
 /** The part of the item repository that changes items. */
@@ -143,21 +147,22 @@ export function itemWrites(scope) {
 
     removeMany: (collectionId, ids) => write((sql) => removeMany(sql, collectionId, ids)),
 
-    setLanguages: (collectionId, { promptLang, answerLang }) =>
+    /** Sets `promptLang`, `answerLang` or both: on every item, or only `inPlaceOf` one language. */
+    setLanguages: (collectionId, languages, { inPlaceOf = '%' } = {}) =>
       write(async (sql) => {
-        const [$prompt, $answer] = [promptLang, answerLang].map((tag) =>
-          requireValid(languageTag, tag),
-        );
+        const names = ['promptLang', 'answerLang'].filter((name) => name in languages);
+        names.forEach((name) => requireValid(languageTag, languages[name]));
+        const { promptLang: $prompt = null, answerLang: $answer = null } = languages;
         await requireEditable(sql, ownerId, collectionId);
         const text = `SELECT max(updated_at) AS latest FROM items ${IN_COLLECTION}`;
         const $stamp = clock.stampAfter((await sql.first(text, [ownerId, collectionId])).latest);
-        const $stamps = JSON.stringify({ promptLang: $stamp, answerLang: $stamp });
-        const within = { $owner: ownerId, $collection: collectionId };
+        const $stamps = JSON.stringify(Object.fromEntries(names.map((name) => [name, $stamp])));
+        const within = { $owner: ownerId, $collection: collectionId, $replaced: `${inPlaceOf}-%` };
         await sql.run(
-          `UPDATE items SET prompt_lang = $prompt, answer_lang = $answer, updated_at = $stamp,
+          `UPDATE items SET (prompt_lang, answer_lang) = (${NEW_LANGUAGES}), updated_at = $stamp,
             stamps = json_patch(stamps, $stamps), sync_state = $state
           WHERE owner_id = $owner AND collection_id = $collection AND deleted_at IS NULL
-            AND (prompt_lang, answer_lang) != ($prompt, $answer)`,
+            AND (prompt_lang, answer_lang) != (${NEW_LANGUAGES})`,
           { ...within, $prompt, $answer, $stamp, $stamps, $state: editedState },
         );
       }),

@@ -162,6 +162,14 @@ export default {
     setAllMessage_other: 'This applies to all {{count, number}} items here.',
     apply: 'Apply to all',
     applied: 'Languages set',
+    offer: {
+      promptLang: 'The prompts look like {{language}}, but an English voice reads them.',
+      answerLang: 'The answers look like {{language}}, but an English voice reads them.',
+      both: 'These items look like {{language}}, but an English voice reads them.',
+      two: '{{first}} and {{second}}',
+      accept: 'Read in {{language}}',
+      decline: 'Keep English',
+    },
   },
   errors: {
     tooManyTags: '“{{prompt}}” would have more than {{limit}} tags, so nothing was changed.',
