@@ -63,6 +63,30 @@ test('a guest makes a collection, studies it in both modes, and mastery grows', 
   );
 });
 
+test('an extra collection carries a lock, and recovered items take no new ones', async () => {
+  await openCollectionOf(1);
+  await press('Back');
+  await act(async () => {
+    await currentLibrary().items.addRecovered('Recovered items', numberedItems(1)[0]);
+    for (const title of ['Two', 'Three', 'Four']) {
+      await addCollection(currentLibrary(), numberedItems(2), title);
+    }
+  });
+  await press(/^Recovered items, 1 item, /);
+  await see(/after their collection was deleted/);
+  expect(screen.queryByRole('button', { name: 'Add item' })).toBeNull();
+  await press('Back');
+
+  await press(/^Four, 2 items · Locked/);
+  await see(/The Free plan covers three collections/);
+  await type('Search items', 'word 1');
+  await press('More actions');
+  await press('Set aside');
+  await see('Item set aside');
+  await press('Delete these');
+  await see('Unlocks this');
+});
+
 test('an answer that cannot be saved is shown, and saved on a second try', async () => {
   await openCollectionOf(4);
   await press(/^Flashcards/);

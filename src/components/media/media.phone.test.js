@@ -48,7 +48,7 @@ async function save() {
 
 afterEach(async () => mediaFiles.remove(await mediaFiles.list()));
 
-test('a photo moves into app storage, stays there for its item, and shows on the card', async () => {
+test('a photo moves into app storage, stays there for its item, and shows on its side of the card', async () => {
   const [first, second] = ['first.jpeg', 'second.jpeg'].map((name) =>
     // Android reports the original's size and type, not those of the JPEG that it made.
     picked(name, { type: 'image', mimeType: 'image/heic', fileSize: 20_000_000 }),
@@ -57,15 +57,21 @@ test('a photo moves into app storage, stays there for its item, and shows on the
   await openEditor();
   await press('Choose image or video');
   await press('Replace image or video');
-  expect(await save()).toMatchObject({ mediaType: 'image' });
+  await press('With the answer', 'radio');
+  expect(await save()).toMatchObject({ mediaType: 'image', mediaSide: 'answer' });
 
   await eventually(async () => expect(await mediaFiles.list()).toHaveLength(1));
   expect(new File(second.assets[0].uri).exists).toBe(false);
   await press(/^Flashcards/);
+  await see('1 / 1');
+  expect(screen.queryByTestId('media')).toBeNull();
+  await press('Flip');
   const image = await eventually(() => screen.getByLabelText('Image for this item'));
   const [kept] = new Directory(Paths.document, 'media').list();
   expect(image.props.source).toEqual({ uri: kept.uri });
   expect(kept.name).toMatch(/\.jpg$/);
+  await press('Enlarge image');
+  await press('Close');
 });
 
 test('a denied permission points to Settings, and the item is saved without media', async () => {
