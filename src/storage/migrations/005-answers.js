@@ -97,8 +97,6 @@ DROP TABLE released_progress;
 CREATE INDEX progress_by_collection ON progress (owner_id, collection_id, last_seen_at);
 CREATE INDEX progress_by_first_answer ON progress (owner_id, collection_id, first_seen_at)
   WHERE first_seen_at IS NOT NULL;
-CREATE INDEX progress_by_first_sight ON progress (owner_id, collection_id, first_seen_at)
-  WHERE first_seen_at IS NOT NULL;
 CREATE INDEX progress_by_misses ON progress (owner_id, wrong_count) WHERE wrong_count > 0;
 CREATE INDEX progress_pending ON progress (owner_id) WHERE sync_state = 'pending';
 CREATE INDEX progress_refused ON progress (owner_id) WHERE refusal IS NOT NULL;
