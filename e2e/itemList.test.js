@@ -35,6 +35,8 @@ describeApp('The item list', (app) => {
     await press(page, 'Filter by tag');
     await press(page, 'threes, 4 items');
     await showsRows(page, [3, 13, 23, 33]);
+    await field(page, 'Search items').click();
+    await eventually(async () => (await field(page, 'Search items').boundingBox()).y < 200, true);
     await field(page, 'Search items').fill('word 2');
     await showsRows(page, [23]);
     await press(page, 'Study these');

@@ -63,6 +63,13 @@ export async function tour(page, visit, pairs = numberedPairs(4)) {
   await stop('results', 'To look at again');
   await press(page, 'Back');
   await stop('collection', 'mastered');
+  await field(page, 'Search items').fill(pairs[0][0]);
+  await press(page, 'More actions');
+  await stop('part-of-a-list', button(page, 'Study these'));
+  await press(page, 'Clear the search');
+  await modeButton(page, 'Study options').click();
+  await stop('study-options', 'Session length');
+  await press(page, 'Close');
   await modeButton(page, 'Multiple Choice').click();
   await chooseOption(page, pairs, { rightly: false });
   await stop('multiple-choice', button(page, 'Continue'));

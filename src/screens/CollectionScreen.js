@@ -59,13 +59,7 @@ function Collection({ collection, list }) {
 
   const isOwn = collection.source === 'own';
   const isLocked = Boolean(lockOn({ action: 'read', collection }));
-  const overview = (
-    <CollectionOverview
-      collection={collection}
-      onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}
-      {...picker}
-    />
-  );
+  const overview = <CollectionOverview collection={collection} {...picker} />;
   const makeRoomForMatches = () =>
     listRef.current.scrollToOffset({ offset: overviewHeight.current });
   const addButtons = isOwn && !collection.isRecovered && (
@@ -118,8 +112,13 @@ function Collection({ collection, list }) {
           onEndReached={list.showMore}
           ListHeaderComponent={
             <View style={styles.aboveRows}>
-              {!isWide && overview}
-              <LanguageOffer collection={collection} />
+              <View
+                style={layout.tightStack}
+                onLayout={({ nativeEvent }) => (overviewHeight.current = nativeEvent.layout.height)}
+              >
+                {!isWide && overview}
+                <LanguageOffer collection={collection} />
+              </View>
               <ListHeader
                 collection={collection}
                 isLocked={isLocked}
@@ -129,7 +128,7 @@ function Collection({ collection, list }) {
             </View>
           }
           // Room below a few matches, so that the search field stays where it is.
-          ListFooterComponent={list.filter && <View style={{ height: height / 2 }} />}
+          ListFooterComponent={list.filter && <View style={{ height: 0.6 * height }} />}
           renderItem={({ item }) => (
             <ItemRow item={item} number={item.number} onEdit={isOwn ? editItem : undefined} />
           )}

@@ -59,10 +59,10 @@ function Standing({ collection }) {
 }
 
 /** All of a collection's screen but its list. */
-export function CollectionOverview({ collection, onLayout, ...picker }) {
+export function CollectionOverview({ collection, ...picker }) {
   const { t } = useTranslation();
   return (
-    <View style={layout.tightStack} onLayout={onLayout}>
+    <View style={layout.tightStack}>
       {collection.description !== '' && <Description text={collection.description} />}
       <Standing collection={collection} />
       {!awaitsItems(collection) && <MasteryPanel figures={collection.figures} />}

@@ -220,6 +220,7 @@ export default {
         noSuchOption: '{{place}}: {{field}} is none of the options',
         unstorable: '{{place}}: {{field}} has a broken character. Try another encoding.',
         sameAsAnswer: '{{place}}: {{field}} is the same as the answer',
+        sameAsWrongAnswer: '{{place}}: {{field}} is given twice',
         language: '{{place}}: {{field}} is neither a language’s name nor a tag such as pt-BR',
       },
     },

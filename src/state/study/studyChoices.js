@@ -1,12 +1,6 @@
-import { BLANK_ROWS } from '../../rules/sync/syncRows.js';
-import { useCollection } from '../library/collections.js';
 import { currentLibrary } from '../library/library.js';
 import { queryClient } from '../library/queries.js';
 import { showError } from '../ui/toast.js';
-
-/** How a collection was last studied, so that it resumes the same way. */
-export const useStudyChoices = (collectionId) =>
-  useCollection(collectionId).data ?? BLANK_ROWS.collections;
 
 /** The collection's screen shows the change at once, so that the next tap cannot outrun the write. */
 export function rememberStudyChoices(collectionId, changes) {
