@@ -6,10 +6,14 @@ const project = (platform) => ({
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.phone.test.js'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/phoneSetup.js'],
-  // The server chooses its SQLite package with a top-level await, which Jest cannot run.
-  moduleNameMapper: { '/database/Sqlite\\.js$': SQLITE_PACKAGE },
+  moduleNameMapper: {
+    // The server chooses its SQLite package with a top-level await, which Jest cannot run.
+    '/database/Sqlite\\.js$': SQLITE_PACKAGE,
+    // zip.js offers its smaller builds to `import` alone.
+    '^@zip\\.js/zip\\.js/lib/zip-core-native\\.js$': '@zip.js/zip.js/index-native.cjs',
+  },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|bcp-47|is-|uuid|entities|htmlparser2|dom(elementtype|handler|utils|-serializer)|@exodus|react-error-boundary|p-limit|yocto-queue))',
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|bcp-47|is-|uuid|entities|htmlparser2|dom(elementtype|handler|utils|-serializer)|@exodus|react-error-boundary|pbf|p-limit|yocto-queue))',
   ],
 });
 

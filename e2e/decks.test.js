@@ -5,6 +5,7 @@ import { describeApp } from './support/app.js';
 import { queryDevice } from './support/deviceDatabase.js';
 import {
   button,
+  chooseFile,
   enterAsGuest,
   field,
   masteryBar,
@@ -20,14 +21,6 @@ const storedItems = (page, title) =>
     FROM items JOIN collections ON collections.id = collection_id
     WHERE title = '${title}' ORDER BY position`,
   );
-
-async function chooseFile(page, name, buffer) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    press(page, 'Choose file'),
-  ]);
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
-}
 
 async function chooseFrom(page, label, option) {
   await press(page, label);
@@ -75,7 +68,7 @@ describeApp('import, export and print', (app) => {
     await enterAsGuest(page);
     await importFromHome(page);
     await chooseFile(page, 'book.xlsx', Buffer.from('PK\x03\x04'));
-    await see(page, 'Save a spreadsheet as CSV');
+    await see(page, 'damaged or cut short');
     await chooseFile(
       page,
       'my_words.csv',

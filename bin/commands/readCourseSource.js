@@ -3,6 +3,7 @@ import { OperatorError } from '../../server/OperatorError.js';
 import { decodeDeck } from '../../src/rules/deck/decodeDeck.js';
 import { searchKey } from '../../src/rules/text.js';
 import { cannotRead, isJsonFile, withDeckFile } from './fileText.js';
+import { readCoursePackage } from './readCoursePackage.js';
 import { readCourseSheet } from './readCourseSheet.js';
 
 function parseJson(file, text) {
@@ -25,7 +26,8 @@ function idFromName(file) {
 export const readCourseSource = (file, options) =>
   withDeckFile(file, async (source) => {
     if (!isJsonFile(file) || source.kind !== 'text') {
-      const { items, ...rest } = await readCourseSheet(file, source, options);
+      const read = source.kind === 'package' ? readCoursePackage : readCourseSheet;
+      const { items, ...rest } = await read(file, source, options);
       return { fields: { id: options.id ?? idFromName(file), items }, ...rest };
     }
     const fields = parseJson(file, decodeDeck(source.bytes, options.encoding));

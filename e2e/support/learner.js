@@ -38,6 +38,11 @@ export async function createCollection(page, title = 'Italian') {
   await masteryBar(page).waitFor();
 }
 
+export async function chooseFile(page, name, buffer, label = 'Choose file') {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, label)]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
 export async function chooseLanguage(page, label, language) {
   await press(page, label);
   await field(page, 'Search languages').fill(language);

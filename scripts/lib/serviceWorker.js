@@ -1,9 +1,9 @@
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
-// Large, and of use to few: the language detector, and the readers of packages and workbooks. Expo
-// names a script after the file that `import()` asks for.
-const CACHED_AT_FIRST_USE = ['tinyld', 'openPackage', 'openWorkbook'];
+// Large, and of use to few: the language detector, and the code for packages, workbooks and backups.
+// Expo names a script after the file that `import()` asks for.
+const CACHED_AT_FIRST_USE = ['tinyld', 'zip', 'openPackage', 'openWorkbook', 'libraryBackup'];
 
 /** Writes the worker that keeps one whole version of the app on the device. It never caches /api. */
 export async function writeServiceWorker(webRoot) {

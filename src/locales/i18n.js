@@ -1,11 +1,13 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import account from './en/account.js';
+import backup from './en/backup.js';
 import collection from './en/collection.js';
 import common from './en/common.js';
 import courses from './en/courses.js';
 import deck from './en/deck.js';
 import errors from './en/errors.js';
+import files from './en/files.js';
 import games from './en/games.js';
 import library from './en/library.js';
 import media from './en/media.js';
@@ -51,6 +53,8 @@ for (const area of [
   courses,
   speech,
   deck,
+  files,
+  backup,
   games,
   media,
 ]) {

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -22,6 +22,25 @@ export async function handOverCsv(name, text) {
     UTI: 'public.comma-separated-values-text',
     dialogTitle: name,
   });
+}
+
+/** Hands over a file that `fill(write)` writes piece by piece, and gives what `fill` does. */
+export async function handOverWritten(name, fill) {
+  const file = outgoingFile(name);
+  file.create();
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    const result = await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+    await shareAsync(file.uri, {
+      mimeType: 'application/octet-stream',
+      UTI: 'public.data',
+      dialogTitle: name,
+    });
+    return result;
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
 }
 
 export async function handOverPages(name, html, paper) {

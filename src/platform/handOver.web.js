@@ -4,10 +4,20 @@ export const PRINTS_TO_FILE = false;
 // Safari starts a download only after asking the user.
 const DOWNLOAD_GRACE_MS = 60_000;
 
-export async function handOverCsv(name, text) {
-  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
+function download(name, parts, type) {
+  const href = URL.createObjectURL(new Blob(parts, { type }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+}
+
+export const handOverCsv = async (name, text) => download(name, [text], 'text/csv;charset=utf-8');
+
+export async function handOverWritten(name, fill) {
+  // The browser can move a Blob to disk, which it cannot do with an array.
+  const parts = [];
+  const result = await fill((bytes) => void parts.push(new Blob([bytes])));
+  download(name, parts, 'application/octet-stream');
+  return result;
 }
 
 let frame = null;

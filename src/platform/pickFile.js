@@ -1,19 +1,28 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 /**
- * Gives `{ name, bytes }`, or null if the user backs out. `checkSize` may throw before anything is
- * read. Every type is offered, since Android's providers disagree on that of a CSV file.
+ * Gives `{ name, size, read(offset, length), close() }`, or null if the user backs out. Every type
+ * is offered, since Android's providers disagree on that of a CSV file and know none for Anki's.
  */
-export async function pickFile(checkSize) {
+export async function pickFile() {
+  // A provider's own stream, such as a cloud drive's, cannot be read out of order.
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
   if (!assets) return null;
   const [{ name, uri }] = assets;
   const copy = new File(uri);
-  try {
-    checkSize(copy.size);
-    return { name, bytes: await copy.bytes() };
-  } finally {
-    if (copy.exists) copy.delete();
-  }
+  // `File.slice` would load the whole file.
+  const handle = copy.open(FileMode.ReadOnly);
+  return {
+    name,
+    size: copy.size,
+    async read(offset, length) {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    },
+    close() {
+      handle.close();
+      if (copy.exists) copy.delete();
+    },
+  };
 }

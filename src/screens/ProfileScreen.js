@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AccountActions, AccountPanel } from '../components/account/AccountPanel.js';
+import { BackupPanel } from '../components/backup/BackupPanel.js';
 import { PlanPanel } from '../components/plans/PlanPanel.js';
 import { ReferralPanel } from '../components/plans/ReferralPanel.js';
 import { Screen } from '../components/Screen.js';
@@ -14,6 +15,7 @@ export function ProfileScreen() {
       <PlanPanel />
       <DailyGoalPanel />
       <SpeechSettings />
+      <BackupPanel />
       <ReferralPanel />
       <AccountActions />
     </Screen>

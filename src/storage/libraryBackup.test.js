@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { FREE_COURSE } from '../../server/testing/fixtures.js';
 import { damage, FUZZING } from '../rules/archive/testing/damage.js';

@@ -2,6 +2,7 @@
 
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: async () => require('../storage/testing/nodeConnection.js').nodeConnection(),
+  deserializeDatabaseAsync: require('../../bin/commands/databaseFromBytes.js').databaseFromBytes,
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

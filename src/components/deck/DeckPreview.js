@@ -8,6 +8,7 @@ import { Button } from '../Button.js';
 import { Panel } from '../Panel.js';
 import { DeckLanguages } from './DeckLanguages.js';
 import { DeckGuesses } from './Guesses.js';
+import { PackageControls } from './PackageControls.js';
 import { PagedList } from './PagedList.js';
 import { PreviewRow } from './PreviewRow.js';
 import { TableControls } from './TableControls.js';
@@ -16,6 +17,7 @@ import { TableControls } from './TableControls.js';
 const CONTROLS = {
   text: TableControls,
   workbook: TableControls,
+  package: PackageControls,
 };
 
 /** How the source is read, and the items that it would add. */

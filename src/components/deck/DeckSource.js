@@ -9,6 +9,7 @@ import { ConfirmDialog } from '../Dialog.js';
 import { Icon } from '../Icon.js';
 import { ErrorNotice } from '../Notice.js';
 import { TextField } from '../TextField.js';
+import { WorkProgress } from '../WorkProgress.js';
 
 function Attachment({ input }) {
   const { t } = useTranslation();
@@ -61,12 +62,16 @@ export function DeckSource({ input }) {
         </View>
       )}
       <ErrorNotice error={picker.error} />
-      <Button
-        kind={input.hasText || input.isAttached ? 'outline' : 'secondary'}
-        icon="folder-open-outline"
-        label={t('deck.source.chooseFile')}
-        onPress={picker.run}
-      />
+      {picker.progress === null ? (
+        <Button
+          kind={input.hasText || input.isAttached ? 'outline' : 'secondary'}
+          icon="folder-open-outline"
+          label={t('deck.source.chooseFile')}
+          onPress={picker.run}
+        />
+      ) : (
+        <WorkProgress label={t('deck.source.opening')} action={picker} />
+      )}
     </View>
   );
 }

@@ -70,3 +70,13 @@ export function chooseSides(names, template, samples, chosen) {
     unused: spare([...names.keys()]).filter((field) => !shown.has(field)),
   };
 }
+
+/** The settings with `field` on one side of a note `type`. Taking the other side's swaps the two. */
+export function withField(settings, { id, sides }, side, field) {
+  const other = side === 'prompt' ? 'answer' : 'prompt';
+  const isSwap = sides[other].includes(field);
+  const kept = isSwap ? sides[side][0] : settings.sides?.[id]?.[other];
+  const languages = isSwap && { promptLang: settings.answerLang, answerLang: settings.promptLang };
+  const chosen = { [side]: field, [other]: kept };
+  return { ...settings, ...languages, sides: { ...settings.sides, [id]: chosen } };
+}

@@ -1,6 +1,6 @@
+import { subdecks } from '../deck/subdecks.js';
 import { cardProgress } from './cardProgress.js';
 import { chooseSides } from './chooseSides.js';
-import { deckTags } from './deckTags.js';
 import { noteDrafts } from './noteDrafts.js';
 import { readTemplate } from './readTemplate.js';
 
@@ -9,6 +9,12 @@ const SAMPLE_NOTES = 100;
 function evenSample(list) {
   const stride = Math.ceil(list.length / SAMPLE_NOTES);
   return list.filter((_, index) => index % stride === 0);
+}
+
+function deckTags({ decks, notes }) {
+  const usedIds = new Set(notes.flatMap(({ cards }) => cards.map((card) => card.deckId)));
+  const { title, tagsOf } = subdecks([...usedIds].map((id) => decks.get(id)).filter(Boolean));
+  return { title, tagsOf: (deckId) => tagsOf(decks.get(deckId) ?? []) };
 }
 
 /** The note types that have notes, the commonest first, each with its sides and languages. */
@@ -34,8 +40,8 @@ function describeTypes({ noteTypes, notes }, settings, readHtml) {
         samples: type.fields.map((_, field) => samples.find((texts) => texts[field])?.[field]),
         noteCount: members.length,
         sides,
-        promptLang: settings.promptLang ?? promptLang,
-        answerLang: settings.answerLang ?? answerLang,
+        promptLang,
+        answerLang,
       };
     });
 }
@@ -83,12 +89,10 @@ export async function listPackage(source, settings, remark) {
   const hasProgress = notes.some(({ cards }) =>
     cards.map(progressOf).some(({ start, setAside }) => start || setAside),
   );
-  const [{ promptLang: prompt, answerLang: answer }] = types;
   return {
     title,
     count: notes.length,
     drafts: drafts(),
-    languages: { prompt, answer },
     layout: { types, hasProgress },
   };
 }

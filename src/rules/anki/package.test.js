@@ -53,16 +53,16 @@ describe('sides', () => {
   );
 
   test('come from the template, past numbers, sounds, readings and links', async () => {
-    const { pairs, items, languages, remarks } = await list(words);
+    const { pairs, items, remarks } = await list(words);
     assert.deepEqual(pairs, ['猫 → cat', '犬 → dog']);
     assert.equal(items[0].note, 'Rank: 1\nReading: ねこ\nKind: noun');
-    assert.equal(languages.prompt, 'ja');
+    assert.equal(items[0].promptLang, 'ja');
     assert.deepEqual(remarks.unusedField, ['1 Source: book']);
   });
 
   test('can be changed, and a language follows its field', async () => {
     const swapped = await list(words, { settings: { prompt: 5 } });
-    assert.deepEqual([swapped.pairs[0], swapped.languages.answer], ['cat → 猫', 'ja']);
+    assert.deepEqual([swapped.pairs[0], swapped.items[0].answerLang], ['cat → 猫', 'ja']);
     const { pairs, items } = await list(words, { settings: { sides: { 1: { answer: 3 } } } });
     assert.deepEqual([pairs[0], items[0].note], ['猫 → ねこ', 'Rank: 1\nKind: noun\nMeaning: cat']);
     await assert.rejects(list(words, { settings: { answer: 7 } }), { code: 'deckNoColumn' });
@@ -72,9 +72,9 @@ describe('sides', () => {
     const notes = notesOf(['ro', 'Clue', 'de'], '{{hint:Clue}}{{type:ro}}{{de}}', '{{Clue}}', [
       'a începe|a î…|anfangen',
     ]);
-    const { pairs, items, languages } = await list(notes);
+    const { pairs, items } = await list(notes);
     assert.deepEqual([pairs, items[0].note], [['anfangen → a începe'], 'a î…']);
-    assert.deepEqual(languages, { prompt: 'de', answer: 'ro' });
+    assert.deepEqual([items[0].promptLang, items[0].answerLang], ['de', 'ro']);
   });
 
   test('join the front’s fields when none is a question alone', async () => {

@@ -22,9 +22,6 @@ export const ENCODINGS = [
   'utf-8',
 ];
 
-// How .xlsx, .ods and .apkg, then .xls, PDF, rich text and Anki's database files begin.
-const DOCUMENT_MARKS = ['PK\x03\x04', '\xd0\xcf\x11\xe0', '%PDF-', '{\\rtf', 'SQLite format'];
-
 export function requireImportSize(byteCount) {
   if (byteCount > LIMITS.importBytes) {
     throw new Refusal('deckTooLarge', { megabytes: LIMITS.importBytes / 2 ** 20 });
@@ -34,9 +31,6 @@ export function requireImportSize(byteCount) {
 /** A byte-order mark overrules `label`. Bytes that do not fit are refused, never replaced. */
 export function decodeDeck(bytes, label = 'utf-8') {
   requireImportSize(bytes.length);
-  const opening = String.fromCharCode(...bytes.subarray(0, 16));
-  if (DOCUMENT_MARKS.some((mark) => opening.startsWith(mark))) throw new Refusal('deckNotText');
-
   const encoding = getBOMEncoding(bytes) ?? label;
   try {
     return new TextDecoder(encoding, { fatal: true }).decode(bytes);

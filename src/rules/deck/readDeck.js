@@ -1,3 +1,4 @@
+import { listPackage } from '../anki/listPackage.js';
 import { LIMITS } from '../limits.js';
 import { checkDraft } from './checkDraft.js';
 import { matchItems, pairKey } from './matchItems.js';
@@ -12,6 +13,7 @@ import { listText, listWorkbook } from './table/listTable.js';
 const LISTERS = {
   text: listText,
   workbook: listWorkbook,
+  package: listPackage,
 };
 
 const DRAFTS_PER_STEP = 200;

@@ -6,5 +6,6 @@ export function subdecks(paths) {
   const [first = []] = paths;
   const differsAt = first.findIndex((name, level) => paths.some((path) => path[level] !== name));
   const shared = differsAt < 0 ? first.length : differsAt;
-  return { title: first[shared - 1] ?? '', tagsOf: (path) => path.slice(shared) };
+  const title = first[shared - 1] ?? '';
+  return { title: title === 'Default' ? '' : title, tagsOf: (path) => path.slice(shared) };
 }

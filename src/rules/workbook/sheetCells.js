@@ -1,9 +1,8 @@
-import { LIMITS } from '../limits.js';
+import { isFilled, MAX_ROWS, tooManyRows } from '../deck/rows.js';
 import { Refusal } from '../Refusal.js';
 
 // Cells further right close up, so that one in column XFD does not cost 16,000 empty ones a row.
 const PLACED_COLUMNS = 100;
-const MAX_ROWS = LIMITS.itemsPerCollection * 4;
 
 /** `B3` as `{ column: 1, line: 3 }`. */
 function placeOf(address) {
@@ -70,11 +69,9 @@ export function createSheetReader({ sheetName, textReader, show, spend }) {
       throw new Refusal('workbookUncalculated', { sheet: sheetName, line: row.line });
     }
     const text = show(cell);
-    if (!/\S/.test(text)) return;
+    if (!isFilled(text)) return;
     put(row, cell.column, text);
-    if (rows.set(row.line, row).size > MAX_ROWS) {
-      throw new Refusal('deckTooLong', { limit: LIMITS.itemsPerCollection });
-    }
+    if (rows.set(row.line, row).size > MAX_ROWS) throw tooManyRows();
   }
 
   /** A cell that is merged down the sheet, such as a unit's name, stands beside each of its rows. */

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { Refusal } from '../../rules/Refusal.js';
 
 const SLICE_MS = 12;
@@ -16,7 +17,8 @@ export function pacer({ signal, onProgress }) {
       reportedAt = now;
       onProgress(share);
     }
-    if (now - drawnAt > SLICE_MS) {
+    // In the background nothing is drawn, and a timer takes a second or never ends.
+    if (now - drawnAt > SLICE_MS && AppState.currentState !== 'background') {
       await new Promise((resolve) => setTimeout(resolve));
       drawnAt = performance.now();
     }

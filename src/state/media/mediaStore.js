@@ -15,3 +15,6 @@ export function mediaStoreOf(database = useLibraryStore.getState().database) {
 }
 
 export const useMediaStatus = create(() => NO_TRANSFERS);
+
+/** A library with the store and the files of its media. */
+export const deviceOf = (library) => ({ library, store: mediaStoreOf(), files: mediaFiles });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const evenPlace = fc.noBias(fc.nat(9999)).map((step) => step / 10_000);
 
