@@ -120,6 +120,7 @@ function guessUse(column, { sides, guessed, quiz }) {
   const sideOf = (origin) => SIDES.find((side) => sides[side] === guessed[origin]);
   const keepsAnswer = sideOf('answer') === 'answer';
   if (quiz?.options.includes(column)) return sideOf('answer') && 'option';
+  if (column.role === 'title' && new Set(column.texts).size > 1) return 'tags';
   if (column.role === 'wrong') return keepsAnswer && 'wrong';
   const role = column.role === 'reading' && isKana(column.texts) ? 'promptSayAs' : column.role;
   const [, origin, part] = /^(prompt|answer)(Lang|SayAs)$/.exec(role) ?? [];
@@ -128,7 +129,8 @@ function guessUse(column, { sides, guessed, quiz }) {
 
 /**
  * Gives the columns of the `prompt` and the `answer`, and all the `columns`, each with its `use`:
- * the part of an item that it fills, or `none`. `settings.uses` overrules that by column.
+ * the part of an item that it fills, or `none`. `settings.uses` overrules that by column. Nothing
+ * is known of a column that `isStray`, so its texts are reported row by row.
  */
 export function chooseColumns(table, settings) {
   const columns = withRolesByContent(listColumns(table));
@@ -145,6 +147,9 @@ export function chooseColumns(table, settings) {
     prompt: sides.prompt?.index ?? null,
     answer: sides.answer?.index ?? null,
     quizKey: quiz?.key.index,
-    columns: columns.map((column) => ({ ...column, use: chosenUse(column) })),
+    columns: columns.map((column) => {
+      const use = chosenUse(column);
+      return { ...column, use, isStray: use === 'none' && !column.name && !column.role };
+    }),
   };
 }

@@ -139,6 +139,10 @@ describe('a quiz sheet', () => {
     );
   });
 
+  test('whose keys all miss gives no item', async () => {
+    assert.deepEqual(await readQuiz(HEADER, 'Peru?,Quito,Lima,Bern,Oslo,5'), []);
+  });
+
   test('may list only the wrong options', async () => {
     assert.deepEqual(await readQuiz('Question,Answer,Option 1,Option 2', 'Peru?,Lima,Quito,Bern'), [
       'Lima / Quito,Bern',

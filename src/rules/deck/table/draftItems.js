@@ -49,7 +49,7 @@ function rowReader(table, layout, remark) {
   const notes = withUse('note');
   const tags = withUse('tags').map((column) => ({ ...column, split: tagSplitter(column, table) }));
   const accountedFor = new Set(
-    layout.columns.filter(({ name, use }) => name || use !== 'none').map(({ index }) => index),
+    layout.columns.filter(({ isStray }) => !isStray).map(({ index }) => index),
   );
   const commonTags = ankiTags(anki?.tags ?? '');
   const languageOf = languageReader();

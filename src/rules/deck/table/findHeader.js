@@ -79,7 +79,12 @@ function isHeader(row, rowsBelow) {
 
   const columns = columnsUnder(row, rowsBelow);
   const repeated = columns.filter((column) => meaningOf(column) && repeatsBelow(column));
-  if (columns.length < 2 || repeated.length >= (columns.length > 2 ? 1 : 2)) return false;
+  const isNamed = (side) =>
+    columns.some((column) => column.role === side && !repeated.includes(column));
+  if (columns.length > 2 && isNamed('prompt') && isNamed('answer')) return true;
+  // Under `Italian,English` there may well be `inglese,English`.
+  const isData = repeated.length >= (columns.length > 2 ? 1 : 2);
+  if (columns.length < 2 || isData) return false;
   return areKnownNames(columns) || standsOut(columns);
 }
 
@@ -118,7 +123,12 @@ export function findHeader(rows, { hasIds = false } = {}) {
 export function findFirstItem(rows) {
   const top = rows.slice(0, MAX_ROWS_ABOVE);
   const listed = top.findIndex((row) => row.listed);
-  if (listed >= 0) return listed;
+  // Selecting a list to copy it often misses the first bullet.
+  const above = top[listed - 1];
+  const isItem =
+    above && !top[listed].afterGap && isFullRow(above) && !above.cells.some(isNumberedGroup);
+  if (listed >= 0) return isItem ? listed - 1 : listed;
+
   const isLessonTitle = ({ cells }, index) =>
     top[index + 1]?.afterGap &&
     isNumberedGroup(cells[0]) &&

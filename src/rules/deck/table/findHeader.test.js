@@ -15,6 +15,7 @@ test('a header is known by its names or by what stands under it, and is reported
       'ulna → an arm bone',
     ],
     ['Peak,Height', 'Everest,8849\nK2,8611\nLhotse,8516', 'Everest → 8849'],
+    ['Front,Back,Wrong 1', 'a,b,Wrong 7', 'a → b'],
     ['Number,Italian', '1,uno\n2,due', '1 → uno'],
     ['Sentence,Translation,Speaker', 'Ciao,Hi,Ada', 'Ciao → Hi'],
   ]) {

@@ -24,9 +24,10 @@ export function findTable(grid, settings) {
   // Lists that were joined repeat their header. In a bulleted list, the rest is prose.
   const repeatsHeader = (row) =>
     header && names.every((name, at) => row.cells[at]?.trim() === name);
-  const isAside = (row) => repeatsHeader(row) || (grid.isBulleted && !row.listed && isFullRow(row));
+  const isProse = (row) => grid.isBulleted && !row.listed && isFullRow(row);
+  const isAside = (row, index) => repeatsHeader(row) || (index > 0 && isProse(row));
   const body = grid.rows.slice(start + Number(header));
-  const rows = body.filter((row) => !isAside(row));
+  const rows = body.filter((row, index) => !isAside(row, index));
   const asides = [...grid.rows.slice(0, start), ...ignored, ...body.filter(isAside)];
   asides.sort((a, b) => a.line - b.line);
 

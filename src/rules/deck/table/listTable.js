@@ -21,16 +21,13 @@ function ankiDecks({ rows, anki }, columns) {
 function columnGuesses(columns) {
   return REPORTED_USES.map((kind) => ({
     kind,
-    // Text in a column without a name is reported row by row.
-    columns: columns.filter(
-      ({ use, name, sample }) => use === kind && sample && (name || use !== 'none'),
-    ),
+    columns: columns.filter(({ use, sample, isStray }) => use === kind && sample && !isStray),
   })).filter((guess) => guess.columns.length > 0);
 }
 
 function* allDrafts(table, layout, remark) {
-  for (const row of table.tooLong ?? [])
-    yield { ...row, fault: { field: 'line', code: 'lineTooLong' } };
+  const fault = { field: 'line', code: 'lineTooLong' };
+  for (const row of table.tooLong ?? []) yield { ...row, fault };
   yield* draftItems(table, layout, remark);
 }
 

@@ -1,5 +1,5 @@
 import { comparisonKey, searchKey } from '../../text.js';
-import { isFilled } from '../rows.js';
+import { areMost, isFilled } from '../rows.js';
 
 const OPTION_NAME =
   /^(?:(?:answer|option|choice|alternative|risposta|opzione|respuesta|opcion|reponse|antwort|resposta)[ _#-]{0,2}([1-9a-h])|([a-h])(?=[.)]?$))(?![\p{L}\d])/u;
@@ -52,7 +52,10 @@ export function quizReader(questions) {
       count: questions.filter(({ key, options }) => read(key, options).length > 0).length,
     }))
     .sort((a, b) => b.count - a.count);
-  const areOptionsAllWrong = best.count < questions.length / 2;
+  const isMark = (text) => POSITION.test(keyOf(text));
+  const namesAPlace = ({ key, options }) =>
+    isMark(key) && !options.some((text) => isMark(text) || Number(text));
+  const areOptionsAllWrong = best.count < questions.length / 2 && !areMost(questions, namesAPlace);
 
   return ({ key, options }) => {
     if (areOptionsAllWrong || !isFilled(key)) return { answer: key, wrong: options };

@@ -31,7 +31,8 @@ function readBullet(line) {
 /** Markdown lets every number be 1, and a list may start again under each heading. */
 function areCounted(bullets) {
   const numbers = bullets.map(({ number }) => number);
-  if (areMost(bullets, ({ isDate }) => isDate) && bullets.length !== 12) return false;
+  const mayBeTheMonths = bullets.length === 12;
+  if (areMost(bullets, ({ isDate }) => isDate) && !mayBeTheMonths) return false;
   if (numbers.every((number) => number === 1)) return !bullets.some(({ isLetter }) => isLetter);
   if (bullets[0].isLetter && numbers[0] !== 1) return false;
   const steps = numbers.slice(1).filter((number, index) => number === numbers[index] + 1);

@@ -82,6 +82,11 @@ describe('lists as people write them', () => {
       ...PETS,
     ],
     'a title like an item': ['Unit 3 - Pets\n\ncane - dog\ngatto - cat', ...PETS],
+    'a first bullet that was not copied': [
+      're - king\n• cane - dog\n• gatto - cat',
+      're → king',
+      ...PETS,
+    ],
     'a closing remark': ['1. cane: dog\n2. gatto: cat\n\nTip: say them aloud', ...PETS],
     'a question and its answer': ['Q: Capital of Peru?\nA: Lima', 'Capital of Peru? → Lima'],
     'labels in other forms': [
