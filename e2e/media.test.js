@@ -16,7 +16,7 @@ import {
   see,
   signIn,
 } from './support/learner.js';
-import { drawImage, recordVideo, slowedDown } from './support/sampleMedia.js';
+import { drawImage, LATITUDE, recordVideo, slowedDown, takePhoto } from './support/sampleMedia.js';
 import { installSteppedSpeech, utterance } from './support/steppedSpeech.js';
 
 const MB = 1024 * 1024;
@@ -41,16 +41,18 @@ async function addItemWith(page, prompt, file) {
   await masteryBar(page).waitFor();
 }
 
-const countStoredFiles = (page) =>
-  page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        indexedDB.open('media').onsuccess = ({ target: { result } }) => {
-          const counting = result.transaction('files').objectStore('files').count();
-          counting.onsuccess = () => resolve(counting.result);
-        };
-      }),
-  );
+async function storedFiles(page) {
+  const files = await page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open('media'));
+    const blobs = await resultOf(database.transaction('files').objectStore('files').getAll());
+    return Promise.all(blobs.map(async (blob) => (await blob.bytes()).toBase64()));
+  });
+  return files.map((base64) => Buffer.from(base64, 'base64'));
+}
+
+const countStoredFiles = async (page) => (await storedFiles(page)).length;
 
 /** The width of the picture that the browser has really decoded. */
 const decodedWidth = (page) =>
@@ -142,6 +144,15 @@ describeApp('media', (app) => {
     assert.equal((await large.boundingBox()).height, tablet.viewportSize().height);
     await press(tablet, 'Close');
     assert.equal(await tablet.getByTestId('answer').count(), 0);
+  });
+
+  test('a photo is stored upright, and without its position', async (t) => {
+    const page = await app.openCollection(t);
+    await beginItem(page, 'home');
+    await choose(page, await takePhoto(page));
+    await eventually(() => decodedWidth(page), 480);
+    const [stored] = await storedFiles(page);
+    assert.deepEqual([stored.includes(LATITUDE), stored.includes('Exif')], [false, false]);
   });
 
   test('the editor refuses what is past a limit, and tidies only once it is left', async (t) => {

@@ -6,7 +6,7 @@ const asFile = (name, mimeType, base64) => ({
   buffer: Buffer.from(base64, 'base64'),
 });
 
-function draw({ width, height }) {
+function draw({ width, height, type }) {
   const canvas = new OffscreenCanvas(width, height);
   const pen = canvas.getContext('2d');
   pen.fillStyle = 'skyblue';
@@ -16,11 +16,28 @@ function draw({ width, height }) {
   pen.fillStyle = 'orange';
   pen.arc(width / 2, height * 0.4, Math.min(width, height) / 5, 0, 2 * Math.PI);
   pen.fill();
-  return canvas.convertToBlob().then(async (blob) => (await blob.bytes()).toBase64());
+  return canvas.convertToBlob({ type }).then(async (blob) => (await blob.bytes()).toBase64());
 }
 
 export const drawImage = async (page, size = { width: 640, height: 480 }) =>
   asFile('sun.png', 'image/png', await page.evaluate(draw, size));
+
+// Big-endian Exif: turn the picture a quarter, and a GPS block with the latitude 45° 26′ 7″.
+export const LATITUDE = Buffer.from('0000002d000000010000001a000000010000000700000001', 'hex');
+const EXIF = Buffer.from(
+  'ffe100584578696600004d4d002a00000008' +
+    '000201120003000000010006000088250004000000010000002600000000' +
+    '000100020005000000030000003800000000',
+  'hex',
+);
+
+/** A JPEG as a phone held upright saves it: stored 640 wide, shown 480 wide, and with its position. */
+export async function takePhoto(page) {
+  const drawn = await page.evaluate(draw, { width: 640, height: 480, type: 'image/jpeg' });
+  const { buffer, ...file } = asFile('photo.jpg', 'image/jpeg', drawn);
+  const parts = [buffer.subarray(0, 2), EXIF, LATITUDE, buffer.subarray(2)];
+  return { ...file, buffer: Buffer.concat(parts) };
+}
 
 async function record() {
   const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 180 });

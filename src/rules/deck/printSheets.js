@@ -1,3 +1,5 @@
+import { fitWithin } from '../pictures.js';
+
 export const CARDS_ACROSS = 2;
 export const CARDS_PER_SHEET = 8;
 
@@ -14,11 +16,7 @@ export const PAPERS = {
 const PICTURE_PIXELS = { width: 900, height: 420 };
 
 /** The size to which a picture is reduced, so that hundreds fit in one document. */
-export function fitForPrint({ width, height }) {
-  const scale = Math.min(1, PICTURE_PIXELS.width / width, PICTURE_PIXELS.height / height);
-  const scaled = (length) => Math.max(1, Math.round(length * scale));
-  return { width: scaled(width), height: scaled(height) };
-}
+export const fitForPrint = (picture) => fitWithin(picture, PICTURE_PIXELS);
 
 export const paperFor = (locale) => (/-(US|CA|MX|PH|CL|CO|VE)\b/.test(locale) ? 'letter' : 'a4');
 

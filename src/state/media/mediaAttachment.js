@@ -4,7 +4,8 @@ import { announce } from '../../platform/announce';
 import { mediaFiles } from '../../platform/mediaFiles';
 import { newId } from '../../platform/newId.js';
 import { pickMedia } from '../../platform/pickMedia';
-import { checkPickedMedia } from '../../rules/media.js';
+import { withoutPosition } from '../../platform/withoutPosition';
+import { checkMediaFile, checkPickedMedia } from '../../rules/media.js';
 import { useLibrary } from '../library/library.js';
 import { mediaStoreOf } from './mediaStore.js';
 import { useAction } from '../ui/useAction.js';
@@ -37,12 +38,13 @@ export function useMediaAttachment(form) {
     const picked = await pickMedia(origin);
     if (!picked) return;
     try {
-      const type = checkPickedMedia(picked);
+      const file = checkPickedMedia(picked) === 'image' ? await withoutPosition(picked) : picked;
+      const type = checkMediaFile(file);
       const id = newId();
       hold(id);
       await mediaStoreOf()
         .openFor(ownerId)
-        .add({ ...picked, id }, (name) => mediaFiles.keep(name, picked.source));
+        .add({ ...file, id }, (name) => mediaFiles.keep(name, file.source));
       setMedia(type, id);
       announce(t(`media.attached.${type}`));
     } finally {
