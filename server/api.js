@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { COMPRESS_FROM_BYTES } from '../src/rules/limits.js';
 import { accountRoutes } from './accounts/routes.js';
 import { courseRoutes } from './courses/routes.js';
 import { authenticate } from './http/authenticate.js';
@@ -55,7 +56,11 @@ export async function api(app) {
     },
     transform: describeRoute,
   });
-  await app.register(compress, { encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    requestEncodings: ['gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+  });
 
   app.removeContentTypeParser('text/plain');
   app.decorateRequest('userId', null);

@@ -10,12 +10,21 @@ export const LOOPBACK = ['127.0.0.0/8', '::1'];
 
 const list = (text = '') => text.split(/[\s,]+/).filter(Boolean);
 
-function readMediaQuota(text) {
-  if (!text) return undefined;
-  if (!/^\d{1,9}$/.test(text)) {
-    throw new OperatorError(`FLASHCARD_MEDIA_QUOTA_MB must be a whole number, not "${text}".`);
-  }
-  return Number(text) * 1024 * 1024;
+function readWholeNumber(env, name) {
+  if (!env[name]) return undefined;
+  if (/^\d{1,9}$/.test(env[name])) return Number(env[name]);
+  throw new OperatorError(`${name} must be a whole number, not "${env[name]}".`);
+}
+
+function readAccountLimits(env) {
+  const limits = ['collections', 'items', 'answers'].map((kind) => {
+    const name = `FLASHCARD_MAX_${kind.toUpperCase()}`;
+    const limit = readWholeNumber(env, name);
+    // Elsewhere 0 often stands for no limit. Here it would refuse everything.
+    if (limit === 0) throw new OperatorError(`${name} must be at least 1.`);
+    return [kind, limit];
+  });
+  return Object.fromEntries(limits.filter(([, limit]) => limit));
 }
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug', 'trace'];
@@ -53,13 +62,15 @@ const userDataFolder = (name) => envPaths(name, { suffix: '' }).data;
 
 /** The operator's settings, from the environment and the command line's `--data`. */
 export function readSettings({ data } = {}, env = process.env) {
+  const mediaQuota = readWholeNumber(env, 'FLASHCARD_MEDIA_QUOTA_MB');
   return {
     dataDir: resolve(data || env.FLASHCARD_DATA || userDataFolder('flashcard-study')),
     databaseUrl: env.DATABASE_URL || undefined,
     webRoot: env.FLASHCARD_WEB_ROOT || fileURLToPath(new URL('../dist', import.meta.url)),
     trustProxy: readProxies(env.FLASHCARD_TRUST_PROXY),
     allowedOrigins: list(env.FLASHCARD_ALLOWED_ORIGINS).map(readOrigin),
-    mediaQuotaBytes: readMediaQuota(env.FLASHCARD_MEDIA_QUOTA_MB),
+    mediaQuotaBytes: mediaQuota && mediaQuota * 1024 * 1024,
+    accountLimits: readAccountLimits(env),
     logLevel: readLogLevel(env.FLASHCARD_LOG_LEVEL || 'warn'),
   };
 }

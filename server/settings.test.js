@@ -46,3 +46,11 @@ test('the API for phones in development opens real data only when its folder is 
   assert.deepEqual(readDevelopmentSettings({ data: 'real' }, env), named);
   assert.deepEqual(readDevelopmentSettings({}, { ...env, FLASHCARD_DATA: 'real' }), named);
 });
+
+test("an account's limits are whole numbers from 1, and those not given keep their defaults", () => {
+  const limitsOf = (text) => readSettings({}, { FLASHCARD_MAX_ITEMS: text }).accountLimits;
+  assert.deepEqual([limitsOf('5000'), limitsOf('')], [{ items: 5000 }, {}]);
+  for (const text of ['0', '5,000', '-1', 'none']) {
+    assert.throws(() => limitsOf(text), /^OperatorError: FLASHCARD_MAX_ITEMS must be/, text);
+  }
+});

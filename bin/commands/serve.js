@@ -19,7 +19,13 @@ async function serve({ port, host, data }) {
   const settings = readSettings({ data });
   const hasWebBuild = existsSync(join(settings.webRoot, 'index.html'));
   const webRoot = hasWebBuild ? settings.webRoot : undefined;
-  const { url, close } = await startServer({ ...settings, webRoot, port, host });
+  const { url, close } = await startServer({
+    ...settings,
+    webRoot,
+    port,
+    host,
+    writesOnThread: true,
+  });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close);
 
   console.log(`Flashcard Study is running at ${url}`);

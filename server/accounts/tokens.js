@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { prepared } from '../database/prepared.js';
 import { hashOf } from '../hashOf.js';
 
 // A token is 256 random bits, so a fast hash is enough to make a stolen table useless.
@@ -30,9 +31,13 @@ export async function issueToken(db, userId, now) {
   return token;
 }
 
+const findToken = prepared((db, { hash }) =>
+  db.selectFrom('tokens').select('userId').where('hash', '=', hash),
+);
+
 export async function findTokenOwner(db, token) {
-  const query = db.selectFrom('tokens').select('userId').where('hash', '=', hashOf(token));
-  return (await query.executeTakeFirst())?.userId ?? null;
+  const [found] = await findToken.run(db, { hash: hashOf(token) });
+  return found?.userId ?? null;
 }
 
 export const revokeToken = (db, token) =>

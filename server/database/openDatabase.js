@@ -3,10 +3,10 @@ import { databaseFile, describeDatabase, prepareDataFolder } from '../dataFolder
 import { OperatorError } from '../OperatorError.js';
 import { migrations } from './migrations/index.js';
 
-async function chooseDialect({ dataDir, databaseUrl }) {
+async function chooseDialect({ dataDir, databaseUrl, ...options }) {
   if (databaseUrl) return (await import('./postgresDialect.js')).postgresDialect(databaseUrl);
   await prepareDataFolder(dataDir);
-  return (await import('./sqliteDialect.js')).sqliteDialect(databaseFile(dataDir));
+  return (await import('./sqliteDialect.js')).sqliteDialect(databaseFile(dataDir), options);
 }
 
 async function refuseNewerSchema(db) {
@@ -27,19 +27,22 @@ async function migrate(db) {
 }
 
 /**
- * Gives PostgreSQL when there is a `databaseUrl`, and SQLite in `dataDir` otherwise. Names are
- * camelCase in queries and results, and snake_case in the database. `emptyLog()` erases the copies
- * of deleted rows from the write-ahead log, or gives false while another process is reading it.
+ * Gives Kysely on PostgreSQL when there is a `databaseUrl`, and on SQLite in `dataDir` otherwise.
+ * Names are camelCase in queries and results, and snake_case in the database. It also has:
+ * - `engine`: 'sqlite' or 'postgres'.
+ * - `writeAll(queries, trx)`: runs prepared queries as one change.
+ * - `emptyLog()`: erases the copies of deleted rows from the write-ahead log, or gives false while
+ *   another process is reading it.
  */
 export async function connectToDatabase(storage) {
-  const dialect = await chooseDialect(storage);
+  const { dialect, ...extras } = await chooseDialect(storage);
   const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
-  return Object.assign(new Kysely({ dialect, plugins }), { emptyLog: dialect.emptyLog });
+  return Object.assign(new Kysely({ dialect, plugins }), extras);
 }
 
 /** Connects, and brings the schema up to date. */
-export async function openDatabase({ dataDir, databaseUrl }) {
-  const db = await connectToDatabase({ dataDir, databaseUrl });
+export async function openDatabase(storage) {
+  const db = await connectToDatabase(storage);
   try {
     await refuseNewerSchema(db);
     await migrate(db);
@@ -47,7 +50,7 @@ export async function openDatabase({ dataDir, databaseUrl }) {
   } catch (cause) {
     await db.destroy();
     if (cause instanceof OperatorError) throw cause;
-    const name = describeDatabase({ dataDir, databaseUrl });
+    const name = describeDatabase(storage);
     const reason = cause.message || cause.code;
     throw new OperatorError(`Cannot open ${name}: ${reason}.`, { cause });
   }

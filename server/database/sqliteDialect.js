@@ -1,6 +1,7 @@
 import { SqliteAdapter, SqliteDialect } from 'kysely';
-import { groupCommits } from './groupCommits.js';
 import { connectToSqlite } from './sqliteConnection.js';
+import { openWriter } from './sqliteWriter.js';
+import { openWriterThread } from './writerThread.js';
 
 // Kysely migrates SQLite outside a transaction by default, where a crash leaves half a schema.
 class AtomicMigrationAdapter extends SqliteAdapter {
@@ -10,65 +11,48 @@ class AtomicMigrationAdapter extends SqliteAdapter {
 }
 
 /** Reads outside a transaction have a connection of their own, which sees only what is committed. */
-function createDriver(file) {
-  let writer, reader, writes;
-
-  async function executeAlone(text, values) {
-    if (reader.onlyReads(text)) return reader.execute(text, values);
-    const transaction = await writes.begin();
-    try {
-      const result = transaction.execute(text, values);
-      await transaction.commit();
-      return result;
-    } finally {
-      transaction.rollback();
-    }
-  }
+export function sqliteDialect(file, { writesOnThread }) {
+  let reader, writer;
 
   async function endTransaction(connection, ending) {
-    const { transaction } = connection;
-    connection.transaction = null;
-    await transaction?.[ending]();
+    if (!connection.inTransaction) return;
+    connection.inTransaction = false;
+    await writer.end(ending);
   }
 
-  return {
+  const driver = {
     async init() {
-      [writer, reader] = [connectToSqlite(file), connectToSqlite(file)];
-      writes = groupCommits(writer);
+      reader = connectToSqlite(file);
+      writer = writesOnThread ? openWriterThread(file) : openWriter(file);
     },
     acquireConnection: async () => ({
-      transaction: null,
+      inTransaction: false,
       async executeQuery({ sql, parameters }) {
-        return (this.transaction?.execute ?? executeAlone)(sql, parameters);
+        if (this.inTransaction) return writer.execute({ sql, parameters });
+        if (reader.onlyReads(sql)) return reader.execute(sql, parameters);
+        return writer.writeAll([{ sql, parameters }]);
       },
     }),
     async releaseConnection() {},
-    beginTransaction: async (connection) => void (connection.transaction = await writes.begin()),
+    async beginTransaction(connection) {
+      await writer.begin();
+      connection.inTransaction = true;
+    },
     commitTransaction: (connection) => endTransaction(connection, 'commit'),
     rollbackTransaction: (connection) => endTransaction(connection, 'rollback'),
-    destroy: () =>
-      writes.betweenGroups(() => [reader, writer].forEach(({ database }) => database.close())),
-
-    // Waiting for another process that is reading, such as a backup, would stall every request.
-    emptyLog: () =>
-      writes.betweenGroups(() => {
-        const { database } = writer;
-        const patience = database.pragma('busy_timeout', { simple: true });
-        try {
-          database.pragma('busy_timeout = 0');
-          return database.pragma('wal_checkpoint(TRUNCATE)')[0].busy === 0;
-        } finally {
-          database.pragma(`busy_timeout = ${patience}`);
-        }
-      }),
+    async destroy() {
+      await writer.close();
+      reader.database.close();
+    },
   };
-}
 
-export function sqliteDialect(file) {
-  const driver = createDriver(file);
-  return Object.assign(new SqliteDialect({}), {
-    createDriver: () => driver,
-    createAdapter: () => new AtomicMigrationAdapter(),
-    emptyLog: driver.emptyLog,
-  });
+  return {
+    dialect: Object.assign(new SqliteDialect({}), {
+      createDriver: () => driver,
+      createAdapter: () => new AtomicMigrationAdapter(),
+    }),
+    engine: 'sqlite',
+    emptyLog: () => writer.emptyLog(),
+    writeAll: (queries) => writer.writeAll(queries),
+  };
 }

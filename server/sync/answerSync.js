@@ -7,11 +7,13 @@ import { pullRows } from './pullRows.js';
 import { checkRows, pushRows } from './pushRows.js';
 
 /** Joins the stored JSON of each row into the reply, once for each id, the later mention winning. */
-function replyText(head, ...sources) {
-  const lists = SYNC_KINDS.flatMap((kind) => {
-    const records = sources.flatMap((source) => source[kind] ?? []);
-    const rows = new Map(records.map(({ id, data }) => [id, data]));
-    return rows.size > 0 ? `"${kind}":[${[...rows.values()]}]` : [];
+function replyText(head, winners = {}, pulled = {}) {
+  const kinds = SYNC_KINDS.filter((kind) => winners[kind]?.length || pulled[kind]?.length);
+  const lists = kinds.map((kind) => {
+    const rows = new Map();
+    for (const source of [winners, pulled])
+      source[kind]?.forEach(({ id, data }) => rows.set(id, data));
+    return `"${kind}":[${[...rows.values()]}]`;
   });
   const text = JSON.stringify({ protocol: SYNC_PROTOCOL, ...head });
   return lists.length > 0 ? `${text.slice(0, -1)},"rows":{${lists}}}` : text;
@@ -34,19 +36,31 @@ const knowsPosition = async (store, ledger, { cursor, answerCursor, mark }) =>
   answerCursor <= ledger.answerCounter &&
   (mark === null || mark === ledger.mark || store.hasMark(mark));
 
-/** Answers one sync request from a user's rowStore, as JSON text. */
-export async function answerSync(store, request, { epoch, now, limits = ACCOUNT_ROW_LIMITS }) {
-  const ledger = await store.readLedger();
+/** Gives the store's standing, and what was `pushed` unless the device has to start over. */
+async function receive(store, request, checked, limits) {
+  const { epoch, entitlements, ledger } = await store.readStanding();
   if ((request.epoch ?? epoch) !== epoch || !(await knowsPosition(store, ledger, request))) {
-    const standing = standingOf(request, { ...START_POSITION, epoch }, ledger);
+    return { epoch, before: ledger };
+  }
+  const pushed =
+    countRows(checked.rows) > 0
+      ? await pushRows(store, ledger, checked, limits)
+      : { after: ledger, refused: checked.refused, ended: [], winners: {} };
+  return { epoch, entitlements, before: ledger, pushed };
+}
+
+/** Answers one sync request from a user's rowStore, as JSON text. */
+export async function answerSync(store, request, { now, limits = ACCOUNT_ROW_LIMITS }) {
+  const checked = checkRows(request.rows, now);
+  const receiveIn = (held) => receive(held, request, checked, limits);
+  const { epoch, entitlements, before, pushed } =
+    countRows(checked.rows) > 0 ? await store.exclusively(receiveIn) : await receiveIn(store);
+  if (!pushed) {
+    const standing = standingOf(request, { ...START_POSITION, epoch }, before);
     return replyText({ now, restart: true, ...standing });
   }
 
-  const checked = checkRows(request.rows, now);
-  const { before, after, refused, ended, mustFold, winners } =
-    countRows(checked.rows) > 0
-      ? await store.exclusively((held) => pushRows(held, checked, limits))
-      : { before: ledger, after: ledger, refused: checked.refused, ended: [], winners: {} };
+  const { after, refused, ended, mustFold, winners } = pushed;
   for (const collection of ended) await emptyCollection(store, collection, limits);
 
   // A device that has caught up steps over the rows that it has just sent.
@@ -62,6 +76,7 @@ export async function answerSync(store, request, { epoch, now, limits = ACCOUNT_
   const head = {
     now,
     ...standingOf(request, position, after),
+    ...(entitlements > 0 && { entitlements }),
     ...(refused.length > 0 && { refused }),
   };
   return replyText(head, winners, records);

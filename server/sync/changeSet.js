@@ -7,25 +7,30 @@ export const rowOf = (kind, { data }) => unpackRow(kind, JSON.parse(data));
 
 export const dataOf = (kind, row) => JSON.stringify(packRow(kind, row));
 
-/** Gathers changes to a store that is held exclusively, and writes them together. */
-export async function openChangeSet(store, limits) {
-  const before = await store.readLedger();
+/** Gathers changes to a store that is held exclusively, whose ledger stands at `before`. */
+export function createChangeSet(store, before, limits) {
   const allowance = createAllowance(JSON.parse(before.counts), limits);
   const known = byKind(() => new Map());
   const changed = byKind(() => new Map());
+  const texts = new Map();
+
+  // A row that is saved and also sent back is written out once.
+  function textOf(kind, row) {
+    if (!texts.has(row)) texts.set(row, dataOf(kind, row));
+    return texts.get(row);
+  }
 
   return {
-    before,
     allowance,
+    textOf,
     get: (kind, id) => known[kind].get(id),
     changedRows: (kind) => [...changed[kind].values()],
 
-    /** Makes the stored rows with these ids known to `get`. */
-    async load(kind, ids) {
-      const missing = [...new Set(ids)].filter((id) => !known[kind].has(id));
-      if (missing.length === 0) return;
-      for (const record of await store.find(kind, missing))
-        known[kind].set(record.id, rowOf(kind, record));
+    /** Makes stored rows known to `get`. It takes lists of ids by kind, and comes before any `put`. */
+    async load(wanted) {
+      for (const record of await store.find(wanted)) {
+        known[record.kind].set(record.id, rowOf(record.kind, record));
+      }
     },
 
     put(kind, row) {
@@ -34,27 +39,28 @@ export async function openChangeSet(store, limits) {
       changed[kind].set(row.id, row);
     },
 
-    async remove(kind, rows) {
+    remove(kind, rows) {
       for (const row of rows) allowance.count(kind, undefined, row);
-      const ids = rows.map(({ id }) => id);
-      // SQLite binds about 32,000 values at most.
-      while (ids.length > 0) await store.remove(kind, ids.splice(0, 5000));
+      store.remove(
+        kind,
+        rows.map(({ id }) => id),
+      );
     },
 
     /** Gives the ledger as it then stands. */
-    async save() {
+    save() {
       const after = { ...before, counts: JSON.stringify(allowance.counts) };
       const kinds = SYNC_KINDS.filter((kind) => changed[kind].size > 0);
       if (kinds.length === 0 && after.counts === before.counts) return before;
       for (const kind of kinds) {
         const counter = kind === 'answers' ? 'answerCounter' : 'counter';
-        const toRecord = (row) => ({ id: row.id, seq: ++after[counter], data: dataOf(kind, row) });
-        await store.save(kind, [...changed[kind].values()].map(toRecord));
+        const toRecord = (row) => ({ id: row.id, seq: ++after[counter], data: textOf(kind, row) });
+        store.save(kind, [...changed[kind].values()].map(toRecord));
       }
       const itemCounts = allowance.changedItemCounts();
-      if (itemCounts.length > 0) await store.saveItemCounts(itemCounts);
+      if (itemCounts.length > 0) store.saveItemCounts(itemCounts);
       after.mark = nextMark(before.mark);
-      await store.saveLedger(after);
+      store.saveLedger(after, before);
       return after;
     },
   };

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { generationToAdd } from '../../src/rules/sync/syncRows.js';
 import { CHILD_KINDS, SYNCED_TABLES } from '../../src/rules/sync/tables.js';
-import { openChangeSet, rowOf } from './changeSet.js';
+import { createChangeSet, rowOf } from './changeSet.js';
 
 const BATCH_ROWS = 1000;
 
@@ -15,12 +15,12 @@ export async function emptyCollection(store, collection, limits) {
     const before = hasGenerations(kind) ? generationToAdd(collection) : undefined;
     const records = await held.childrenOf(kind, collection.id, { before, limit: BATCH_ROWS });
     if (records.length === 0) return 0;
-    const changes = await openChangeSet(held, limits);
-    await changes.remove(
+    const changes = createChangeSet(held, (await held.readStanding()).ledger, limits);
+    changes.remove(
       kind,
       records.map((record) => rowOf(kind, record)),
     );
-    await changes.save();
+    changes.save();
     return records.length;
   }
 

@@ -1,11 +1,15 @@
 import { LIMITS } from '../../src/rules/limits.js';
 import { extendSummary, foldHistory, summariseHistory } from '../../src/rules/study/history.js';
-import { openChangeSet, rowOf } from './changeSet.js';
+import { createChangeSet, rowOf } from './changeSet.js';
 
 /** By item, the stored answers that belong to these progress rows, with `unsaved` laid over them. */
 async function readHistories(store, rows, unsaved = []) {
   const histories = new Map(rows.map((row) => [row.id, { row, answers: new Map() }]));
-  const stored = rows.length === 0 ? [] : await store.answersOf(rows);
+  let stored = [];
+  for (const collectionId of new Set(rows.map((row) => row.collectionId))) {
+    const itemIds = rows.filter((row) => row.collectionId === collectionId).map(({ id }) => id);
+    stored = stored.concat(await store.answersTo(collectionId, itemIds));
+  }
   for (const answer of [...stored.map((record) => rowOf('answers', record)), ...unsaved]) {
     const history = histories.get(answer.itemId);
     if (history?.row.generation === answer.generation) history.answers.set(answer.id, answer);
@@ -45,19 +49,20 @@ export async function summariseChanges(store, changes) {
 
 /** Past the account's limit, the oldest answers become part of their items' starting points. */
 export async function foldOldestAnswers(store, limits) {
-  const changes = await openChangeSet(store, limits);
+  const { ledger } = await store.readStanding();
+  const changes = createChangeSet(store, ledger, limits);
   const limit = Math.min(changes.allowance.extraAnswers(), 2 * LIMITS.syncPageRows);
   if (limit <= 0) return;
   const records = await store.changed('answers', {
     after: 0,
-    upTo: changes.before.answerCounter,
+    upTo: ledger.answerCounter,
     limit,
   });
   const oldest = records.map((record) => rowOf('answers', record));
   const stamps = new Map();
   for (const { itemId, updatedAt } of oldest)
     stamps.set(itemId, Math.max(updatedAt, stamps.get(itemId) ?? 0));
-  await changes.load('progress', stamps.keys());
+  await changes.load({ progress: [...stamps.keys()] });
 
   const gone = new Map(oldest.map((answer) => [answer.id, answer]));
   const rows = [...stamps.keys()].flatMap((id) => changes.get('progress', id) ?? []);
@@ -66,6 +71,6 @@ export async function foldOldestAnswers(store, limits) {
     changes.put('progress', row);
     for (const answer of folded) gone.set(answer.id, answer);
   }
-  await changes.remove('answers', [...gone.values()]);
-  await changes.save();
+  changes.remove('answers', [...gone.values()]);
+  changes.save();
 }

@@ -29,6 +29,9 @@ async function readPage(store, records, kinds, { after, upTo, limit }) {
  * moves past the `ledger`, into a later pull.
  */
 export async function pullRows(store, position, ledger) {
+  if (position.cursor === ledger.counter && position.answerCursor === ledger.answerCounter) {
+    return { records: {}, cursor: ledger.counter, answerCursor: ledger.answerCounter };
+  }
   const records = byKind(() => []);
   const limit = LIMITS.syncPageRows;
   const rows = { after: position.cursor, upTo: ledger.counter, limit };
@@ -38,7 +41,7 @@ export async function pullRows(store, position, ledger) {
   const answerCursor = await readPage(store, records, ['answers'], answers);
 
   async function sendEarly(kind, ids) {
-    const found = ids.length === 0 ? [] : await store.find(kind, [...new Set(ids)]);
+    const found = await store.find({ [kind]: ids });
     records[kind].push(...found.filter(({ seq }) => seq > cursor));
   }
   // An item's box comes with it, so that it can be studied in the middle of a long sync.

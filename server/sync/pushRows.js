@@ -5,25 +5,30 @@ import { isAhead } from '../../src/rules/sync/restamp.js';
 import { stageOf } from '../../src/rules/sync/syncRows.js';
 import { CHILD_KINDS, byKind } from '../../src/rules/sync/tables.js';
 import { isLive } from './allowance.js';
-import { dataOf, openChangeSet } from './changeSet.js';
+import { createChangeSet } from './changeSet.js';
 import { summariseChanges } from './histories.js';
 
 /** Sorts a request's rows into those worth merging, by kind, and those refused outright. */
 export function checkRows(page, now) {
   const refused = [];
+  function check(kind, values) {
+    const row = parseRow(kind, values);
+    if (row && !isAhead(row.updatedAt, now)) return row;
+    const id = typeof values?.[0] === 'string' ? values[0] : null;
+    refused.push({ kind, id, code: row ? 'stampAhead' : 'invalid' });
+  }
   const rows = byKind((kind) =>
-    (page[kind] ?? []).flatMap((values) => {
-      const row = parseRow(kind, values);
-      if (row && !isAhead(row.updatedAt, now)) return row;
-      const id = typeof values?.[0] === 'string' ? values[0] : null;
-      refused.push({ kind, id, code: row ? 'stampAhead' : 'invalid' });
-      return [];
-    }),
+    (page[kind] ?? []).map((values) => check(kind, values)).filter(Boolean),
   );
   return { rows, refused };
 }
 
 const valuesOf = (rows, field) => rows.map((row) => row[field]);
+
+const studiedIn = ({ progress, answers }) => [
+  ...valuesOf(progress, 'id'),
+  ...valuesOf(answers, 'itemId'),
+];
 
 /** An item's first answer in a generation starts its progress row. */
 function progressFor({ itemId: id, collectionId, generation }) {
@@ -32,12 +37,13 @@ function progressFor({ itemId: id, collectionId, generation }) {
 }
 
 /**
- * Merges checked rows into a store that is held exclusively. Gives the ledger before and after, the
+ * Merges checked rows into a store that is held exclusively. Gives the ledger afterwards, the
  * rows refused, the collections whose contents must go, and by kind the records that the device
  * needs back: whatever differs from what it sent.
  */
-export async function pushRows(store, { rows, refused: refusedOutright }, limits) {
-  const changes = await openChangeSet(store, limits);
+export async function pushRows(store, ledger, { rows, refused: refusedOutright }, limits) {
+  const changes = createChangeSet(store, ledger, limits);
+  const { textOf } = changes;
   const refused = [...refusedOutright];
   const returned = byKind(() => new Set());
   const refuse = (kind, { id }, code) => void refused.push({ kind, id, code });
@@ -45,7 +51,7 @@ export async function pushRows(store, { rows, refused: refusedOutright }, limits
   function merge(kind, row) {
     const stored = changes.get(kind, row.id);
     let merged = stored ? mergeRows(kind, stored, row) : row;
-    if (merged !== row && dataOf(kind, merged) !== dataOf(kind, row)) returned[kind].add(row.id);
+    if (merged !== row && textOf(kind, merged) !== textOf(kind, row)) returned[kind].add(row.id);
     if (merged === stored) return;
     if (kind === 'progress' && merged.stamps.start !== stored?.stamps.start) {
       merged = { ...merged, summary: null };
@@ -79,7 +85,11 @@ export async function pushRows(store, { rows, refused: refusedOutright }, limits
   }
 
   const parentIds = CHILD_KINDS.flatMap((kind) => valuesOf(rows[kind], 'collectionId'));
-  await changes.load('collections', [...valuesOf(rows.collections, 'id'), ...parentIds]);
+  await changes.load({
+    ...byKind((kind) => valuesOf(rows[kind], 'id')),
+    collections: [...valuesOf(rows.collections, 'id'), ...parentIds],
+    progress: studiedIn(rows),
+  });
   // A deletion that is sent again may follow a crash that left some of the contents.
   const ended = rows.collections.filter(
     (row) =>
@@ -90,11 +100,6 @@ export async function pushRows(store, { rows, refused: refusedOutright }, limits
   const [items, progress, answers] = CHILD_KINDS.map((kind) =>
     rows[kind].filter((row) => hasLiveParent(kind, row)),
   );
-  const studied = [...valuesOf(progress, 'id'), ...valuesOf(answers, 'itemId')];
-  await changes.load('preferences', valuesOf(rows.preferences, 'id'));
-  await changes.load('items', valuesOf(items, 'id'));
-  await changes.load('progress', studied);
-  await changes.load('answers', valuesOf(answers, 'id'));
   if (items.length > 0) {
     const counts = await store.readItemCounts([...new Set(valuesOf(items, 'collectionId'))]);
     for (const { id, count } of counts) changes.allowance.itemCounts.set(id, count);
@@ -105,12 +110,14 @@ export async function pushRows(store, { rows, refused: refusedOutright }, limits
   for (const row of progress) merge('progress', row);
   answers.forEach(mergeAnswer);
   await summariseChanges(store, changes);
-  returned.progress = new Set(studied.filter((id) => changes.get('progress', id)));
+  returned.progress = new Set(
+    studiedIn({ progress, answers }).filter((id) => changes.get('progress', id)),
+  );
 
   const winners = byKind((kind) =>
-    [...returned[kind]].map((id) => ({ id, data: dataOf(kind, changes.get(kind, id)) })),
+    [...returned[kind]].map((id) => ({ id, data: textOf(kind, changes.get(kind, id)) })),
   );
-  const after = await changes.save();
+  const after = changes.save();
   const mustFold = changes.allowance.extraAnswers() > 0;
-  return { before: changes.before, after, refused, ended, mustFold, winners };
+  return { after, refused, ended, mustFold, winners };
 }

@@ -1,11 +1,12 @@
 import { requireSameProtocol } from '../../src/rules/sync/protocol.js';
 import { syncReply, syncRequest } from '../../src/rules/sync/syncSchemas.js';
 import { SYNC_PROTOCOL } from '../../src/rules/sync/tables.js';
-import { readEpoch } from '../database/epoch.js';
+import { ACCOUNT_ROW_LIMITS } from './allowance.js';
 import { answerSync } from './answerSync.js';
 import { rowStore } from './rowStore.js';
 
 export async function syncRoutes(app) {
+  const limits = { ...ACCOUNT_ROW_LIMITS, ...app.settings.accountLimits };
   app.post(
     '/sync',
     {
@@ -18,7 +19,7 @@ export async function syncRoutes(app) {
         requireSameProtocol({ app: body?.protocol, server: SYNC_PROTOCOL }),
     },
     async ({ userId, body }, reply) => {
-      const moment = { epoch: await readEpoch(app.db), now: app.now(), limits: app.accountLimits };
+      const moment = { now: app.now(), limits };
       const text = await answerSync(rowStore(app.db, userId), body, moment);
       // Without a serializer of its own, the reply gets a charset, which JSON does not have.
       return reply.type('application/json').serializer(String).send(text);

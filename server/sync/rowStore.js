@@ -1,34 +1,34 @@
-import { sql } from 'kysely';
-import { withUser } from '../accounts/withUser.js';
+import { withUserWritingLast } from '../accounts/withUser.js';
 import { EMPTY_LEDGER, slotOf } from './ledger.js';
-import { saveRecords } from './saveRecords.js';
+import * as queries from './queries.js';
 
 const RECORD = ['id', 'seq', 'data'];
 
 /** One user's synced rows. A record is `{ id, seq, data }`, where `data` is the packed row's JSON. */
-export function rowStore(db, userId) {
-  const from = (table) => db.selectFrom(table).where('userId', '=', userId);
-
-  function upsert(table, keys, rows) {
-    const changes = Object.keys(rows[0]).map((name) => [name, sql.ref(`excluded.${name}`)]);
-    return db
-      .insertInto(table)
-      .values(rows.map((row) => ({ userId, ...row })))
-      .onConflict((on) => on.columns(['userId', ...keys]).doUpdateSet(Object.fromEntries(changes)))
-      .execute();
-  }
+export function rowStore(db, userId, reader = db, writes = null) {
+  const from = (table) => reader.selectFrom(table).where('userId', '=', userId);
+  const run = (query, values) => query.run(db, { userId, ...values }, reader);
+  const write = (query, values) => writes.push(query.bind(db, { userId, ...values }));
+  const remove = (table, ids) => write(queries.removeRows(table), { ids: JSON.stringify(ids) });
 
   return {
-    /** Runs `work(store)` in a transaction, with the user's other writers waiting their turn. */
-    exclusively: (work) => withUser(db, userId, (trx) => work(rowStore(trx, userId))),
+    /**
+     * Runs `work(store)` with the user's other writers waiting their turn. Only that store can save
+     * and remove. Its changes are made together when `work` has ended, so its reads do not see them.
+     */
+    exclusively: (work) =>
+      withUserWritingLast(db, userId, (...held) => work(rowStore(db, userId, ...held))),
 
-    readLedger: async () =>
-      (await from('syncCounters').select(Object.keys(EMPTY_LEDGER)).executeTakeFirst()) ??
-      EMPTY_LEDGER,
+    /** The database's epoch, and the account's ledger and number of entitlements. */
+    async readStanding() {
+      const [{ epoch, entitlements, ...ledger }] = await run(queries.readStanding);
+      return { epoch, entitlements, ledger: ledger.counter === null ? EMPTY_LEDGER : ledger };
+    },
 
-    async saveLedger(ledger) {
-      await upsert('syncCounters', [], [ledger]);
-      await upsert('syncMarks', ['slot'], [{ slot: slotOf(ledger.mark), mark: ledger.mark }]);
+    saveLedger(ledger, before) {
+      const values = { userId, ...ledger, markBefore: before.mark };
+      writes.push({ ...queries.saveLedger.bind(db, values), mustChange: true });
+      write(queries.saveMark, { slot: slotOf(ledger.mark), mark: ledger.mark });
     },
 
     async hasMark(mark) {
@@ -37,19 +37,26 @@ export function rowStore(db, userId) {
     },
 
     /** The number of live items in each collection, as `{ id, count }`. */
-    readItemCounts: (ids) =>
-      from('itemCounts').select(['id', 'count']).where('id', 'in', ids).execute(),
-    saveItemCounts: (counts) => upsert('itemCounts', ['id'], counts),
+    readItemCounts: (ids) => run(queries.findItemCounts, { ids: JSON.stringify(ids) }),
 
-    find: (kind, ids) => from(kind).select(RECORD).where('id', 'in', ids).execute(),
+    saveItemCounts(counts) {
+      const emptied = counts.filter(({ count }) => count === 0).map(({ id }) => id);
+      const others = counts.filter(({ count }) => count !== 0).map(({ id, count }) => [id, count]);
+      remove('itemCounts', emptied);
+      write(queries.saveItemCounts, { counts: JSON.stringify(Object.fromEntries(others)) });
+    },
 
-    /** The answers to each `{ id, collectionId }`. */
-    answersOf: (items) =>
-      from('answers')
-        .select(RECORD)
-        .where('collectionId', 'in', [...new Set(items.map((item) => item.collectionId))])
-        .where('itemId', 'in', [...new Set(items.map((item) => item.id))])
-        .execute(),
+    /** Takes lists of ids by kind. Each record that it gives has its `kind`. */
+    find(wanted) {
+      const kinds = Object.keys(wanted).filter((kind) => wanted[kind].length > 0);
+      if (kinds.length === 0) return [];
+      const lists = {};
+      for (const kind of kinds) lists[kind] = JSON.stringify([...new Set(wanted[kind])]);
+      return run(queries.findRecords(...kinds), lists);
+    },
+
+    answersTo: (collectionId, itemIds) =>
+      run(queries.findAnswers, { collectionId, itemIds: JSON.stringify(itemIds) }),
 
     /** The records with `after < seq <= upTo`, in that order, with the `columns` asked for. */
     changed: (kind, { after, upTo, limit, columns = [] }) =>
@@ -70,9 +77,11 @@ export function rowStore(db, userId) {
         .limit(limit)
         .execute(),
 
-    save: (kind, records) => saveRecords(db, userId, kind, records),
+    save: (kind, records) =>
+      write(queries.saveRecords(kind), {
+        rows: `{${records.map(({ seq, data }) => `"${seq}":${data}`)}}`,
+      }),
 
-    remove: (kind, ids) =>
-      db.deleteFrom(kind).where('userId', '=', userId).where('id', 'in', ids).execute(),
+    remove,
   };
 }

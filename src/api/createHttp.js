@@ -1,7 +1,6 @@
 import { create, isAxiosError } from 'axios';
 import { gzipSync, strToU8 } from 'fflate';
-
-const COMPRESS_FROM_LENGTH = 1024;
+import { COMPRESS_FROM_BYTES } from '../rules/limits.js';
 
 // A page of items shrinks several times over. React Native gzips a text body that has this header,
 // and mishandles one that is gzipped already: Android drops the header, and iOS gzips it again.
@@ -9,7 +8,7 @@ function encode(body, platformCompresses) {
   if (body === undefined) return {};
   const json = JSON.stringify(body);
   const bodyHeaders = { 'Content-Type': 'application/json' };
-  if (json.length < COMPRESS_FROM_LENGTH) return { data: json, bodyHeaders };
+  if (json.length < COMPRESS_FROM_BYTES) return { data: json, bodyHeaders };
   const data = platformCompresses ? json : gzipSync(strToU8(json), { level: 1 }).buffer;
   return { data, bodyHeaders: { ...bodyHeaders, 'Content-Encoding': 'gzip' } };
 }

@@ -1,5 +1,8 @@
 const MB = 1024 * 1024;
 
+/** A shorter body crosses the network in one go, so compressing it would only take time. */
+export const COMPRESS_FROM_BYTES = 8192;
+
 export const LIMITS = {
   titleLength: 80,
   descriptionLength: 500,

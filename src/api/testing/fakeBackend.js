@@ -11,7 +11,9 @@ const overTheWire = (value) => value && JSON.parse(JSON.stringify(value));
 /** A server in memory. Each `createApi` is one device's client, with the real client's methods. */
 export function createFakeBackend({ now = Date.now, courses = cannedCourses() } = {}) {
   const world = { now, courses, users: new Set(), tokens: new Map() };
-  const library = createFakeSync({ now });
+  const countEntitlements = (userId) =>
+    [...world.users].find(({ id }) => id === userId).entitlements.length;
+  const library = createFakeSync({ now, countEntitlements });
   const handlers = {
     ...fakeAccounts(world),
     ...fakeCourses(world),

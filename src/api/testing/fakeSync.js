@@ -9,7 +9,7 @@ import { byKind, SYNC_PROTOCOL } from '../../rules/sync/tables.js';
 import { requireValid } from '../../rules/validation.js';
 
 /** The server's rowStore, in memory. */
-function memoryStore() {
+function memoryStore(countEntitlements) {
   const tables = byKind(() => new Map());
   const all = (kind) => [...tables[kind].values()];
   const marks = new Set();
@@ -18,14 +18,17 @@ function memoryStore() {
   const queue = pLimit(1);
   const store = {
     exclusively: (work) => queue(work, store),
-    readLedger: () => ledger,
+    readStanding: () => ({ epoch: 'fake', entitlements: countEntitlements(), ledger }),
     saveLedger: (saved) => marks.add((ledger = saved).mark),
     hasMark: (mark) => marks.has(mark),
     readItemCounts: (ids) => ids.flatMap((id) => itemCounts.get(id) ?? []),
     saveItemCounts: (counts) => counts.forEach((count) => itemCounts.set(count.id, count)),
-    find: (kind, ids) => ids.flatMap((id) => tables[kind].get(id) ?? []),
-    answersOf: (items) =>
-      all('answers').filter(({ itemId }) => items.some(({ id }) => id === itemId)),
+    find: (wanted) =>
+      Object.entries(wanted).flatMap(([kind, ids]) =>
+        ids.flatMap((id) => tables[kind].get(id) ?? []),
+      ),
+    answersTo: (collectionId, itemIds) =>
+      all('answers').filter(({ itemId }) => itemIds.includes(itemId)),
     changed: (kind, { after, upTo, limit }) =>
       all(kind)
         .filter(({ seq }) => seq > after && seq <= upTo)
@@ -37,7 +40,7 @@ function memoryStore() {
         .slice(0, limit),
     save: (kind, records) =>
       records.forEach((record) =>
-        tables[kind].set(record.id, { ...rowOf(kind, record), ...record }),
+        tables[kind].set(record.id, { ...rowOf(kind, record), ...record, kind }),
       ),
     remove: (kind, ids) => ids.forEach((id) => tables[kind].delete(id)),
   };
@@ -45,20 +48,24 @@ function memoryStore() {
 }
 
 /** The fake API's sync: the server's own protocol, over rows kept in memory. */
-export function createFakeSync({ now = Date.now } = {}) {
+export function createFakeSync({ now, countEntitlements }) {
   const stores = new Map();
   return {
     async sync(userId, body) {
       requireSameProtocol({ app: body.protocol, server: SYNC_PROTOCOL });
       const request = requireValid(syncRequest, JSON.parse(JSON.stringify(body)));
-      if (!stores.has(userId)) stores.set(userId, memoryStore());
-      const moment = { epoch: 'fake', now: now() };
+      if (!stores.has(userId))
+        stores.set(
+          userId,
+          memoryStore(() => countEntitlements(userId)),
+        );
+      const moment = { now: now() };
       return JSON.parse(await answerSync(stores.get(userId), request, moment));
     },
 
     hasCourse(userId, courseId) {
       const [record] =
-        stores.get(userId)?.find('collections', [courseCollectionId(courseId)]) ?? [];
+        stores.get(userId)?.find({ collections: [courseCollectionId(courseId)] }) ?? [];
       return record?.deletedAt === null;
     },
 

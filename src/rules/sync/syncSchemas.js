@@ -41,6 +41,7 @@ export const syncReply = z.object({
     .object({ rows: whole, answers: whole })
     .optional()
     .describe('At most this much is still to be fetched'),
+  entitlements: whole.optional().describe('How many the account has, so that a new one is noticed'),
   restart: z.literal(true).optional().describe('Nothing was saved: push every row again'),
   refused: z
     .array(

@@ -149,8 +149,11 @@ export const SYNC_KINDS = Object.keys(SYNCED_TABLES);
 
 export const CHILD_KINDS = SYNC_KINDS.filter((kind) => SYNCED_TABLES[kind].parent);
 
-export const byKind = (valueOf) =>
-  Object.fromEntries(SYNC_KINDS.map((kind) => [kind, valueOf(kind)]));
+export function byKind(valueOf) {
+  const values = {};
+  for (const kind of SYNC_KINDS) values[kind] = valueOf(kind);
+  return values;
+}
 
 /** By kind, what `derive` makes of a table's fields, as a list in which each has its `name`. */
 export const forEachTable = (derive) =>
