@@ -66,6 +66,9 @@ async function chooseRightly(page) {
   await page.clock.fastForward(800);
 }
 
+const chooseWrongly = async (page) =>
+  page.keyboard.press(String((((await rightOption(page)) + 1) % 4) + 1));
+
 async function shootByKeys(page) {
   const lane = await rightOption(page);
   const presses = lane === 0 || lane === 3 ? 2 : 1;
@@ -100,6 +103,8 @@ describeApp('the four games', (app) => {
     const page = await open(t, 'Millionaire');
     for (let rung = 1; rung < 5; rung += 1) await chooseRightly(page);
     await see(page, 'Question 5 for 500 points');
+    // The four items have each been right once, and this is the first to come again.
+    await see(page, 'Box 1 of 5');
     const opacity = () =>
       button(page, '50/50').evaluate((node) => Number(globalThis.getComputedStyle(node).opacity));
     assert.equal(await opacity(), 1);
@@ -133,10 +138,20 @@ describeApp('the four games', (app) => {
       await eventually(rungsInView, 15);
     }
 
-    await page.keyboard.press(String((((await rightOption(page)) + 1) % 4) + 1));
+    await page.setViewportSize(SCREENS.portrait);
+    await chooseWrongly(page);
     await press(page, 'Continue');
     await expectResults(page, '4/5');
     assert.equal(await score(page), '1,000');
+    await see(page, 'Game over');
+
+    await start(page, 'Play again');
+    await chooseWrongly(page);
+    await button(page, 'Continue').waitFor();
+    assert.equal(
+      await page.getByRole('button', { name: /50\/50|Skip/, disabled: false }).count(),
+      0,
+    );
   });
 
   test('Quick Pick waits for the voice, pauses, times out, and takes one answer a tap', async (t) => {
@@ -200,6 +215,34 @@ describeApp('the four games', (app) => {
       await expectSaved(page, 4, 0);
     });
   }
+
+  test('four options of 70 characters are all in view, and Pause stops their reading', async (t) => {
+    const answer = 'movement of water molecules through a partially permeable membranes';
+    const rows = ANIMALS.map(([prompt], index) => [prompt, `${index}. ${answer}`]);
+    const page = await app.openCollection(t, rows, {
+      plan: 'study',
+      beforeLoad: installSteppedSpeech,
+    });
+    await modeButton(page, 'Invaders').click();
+    await press(page, 'Read the options');
+    await eventually(async () => Boolean(await utterance(page)), true);
+    await press(page, 'Pause');
+    await eventually(() => utterance(page), null);
+
+    const optionsInView = () =>
+      page.getByTestId('option').evaluateAll(
+        (options) =>
+          options.filter((option) => {
+            const { left, top, bottom } = option.getBoundingClientRect();
+            const isShownAt = (y) => globalThis.document.elementFromPoint(left + 2, y) === option;
+            return isShownAt(top + 1) && isShownAt(bottom - 1);
+          }).length,
+      );
+    for (const screen of Object.values(SCREENS)) {
+      await page.setViewportSize(screen);
+      await eventually(optionsInView, 4);
+    }
+  });
 
   test('both arcade games play by touch, pause, and reset a box for a wrong answer', async (t) => {
     const page = await open(t, 'Invaders', { hasTouch: true });

@@ -77,7 +77,10 @@ export async function startSpeechEngine() {
     /** Every `[voice, text]` read so far. The log's `language` says nothing about who read. */
     async spoken() {
       const text = await readFile(path.join(log, 'speech-dispatcher.log'), 'utf8');
-      return [...text.matchAll(READING)].map(([, voice, said]) => [voice, said]);
+      return [...text.matchAll(READING)].map(([, voice, said]) => [
+        voice,
+        said.replace(/<mark [^>]*>/g, ''),
+      ]);
     },
 
     browserOptions: {
