@@ -181,5 +181,8 @@ describeApp('speech', (app) => {
     await press(page, 'Back');
     await expectSaying(page, null);
     assert.equal(await masteryBar(page).getAttribute('aria-valuenow'), '0');
+    await press(page, 'Back');
+    await press(page, 'Listen to today');
+    await expectSaying(page, 'ciao');
   });
 });

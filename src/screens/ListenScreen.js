@@ -8,6 +8,7 @@ import { EmptyState } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
 import { ListenCard } from '../components/speech/ListenCard.js';
 import { ListenControls } from '../components/speech/ListenControls.js';
+import { ListenSettings } from '../components/speech/ListenSettings.js';
 import { StudyLayout } from '../components/study/StudyLayout.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { playsInPocket, useListeningRound, useListenPlayer } from '../state/speech/listen.js';
@@ -56,7 +57,8 @@ function Player({ questions, onPlayAgain }) {
       <StudyLayout
         card={<ListenCard state={state} onPress={state.playing ? player.pause : player.play} />}
         details={<Standing state={state} />}
-        controls={<ListenControls player={player} state={state} />}
+        controls={<ListenSettings player={player} state={state} />}
+        foot={<ListenControls player={player} state={state} />}
       />
     </Screen>
   );

@@ -1,20 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasKeyboard } from '../../platform/keyboard';
-import { THINKING_SECONDS } from '../../session/listenPlayer.js';
-import { changeSettings, useSettings } from '../../state/ui/settings.js';
 import { useKeys } from '../../state/ui/useKeys.js';
 import { styles } from '../../styles/components/speech/Speech.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { IconButton } from '../Button.js';
-import { SwitchChip } from '../Choice.js';
-import { Panel } from '../Panel.js';
-import { SliderField } from './SliderField.js';
 
-export function ListenControls({ player, state: { playing, repeating } }) {
+export function ListenControls({ player, state: { playing } }) {
   const { t } = useTranslation();
-  const seconds = useSettings((settings) => settings.listenPauseSeconds);
   const playOrPause = playing ? player.pause : player.play;
   useKeys({
     ' ': playOrPause,
@@ -23,22 +17,7 @@ export function ListenControls({ player, state: { playing, repeating } }) {
     r: player.toggleRepeat,
   });
   return (
-    <View style={styles.playerControls}>
-      <Panel>
-        <SliderField
-          label={t('listen.thinkingTime')}
-          range={THINKING_SECONDS}
-          value={seconds}
-          valueText={t('listen.seconds', { value: seconds })}
-          onChange={(listenPauseSeconds) => changeSettings({ listenPauseSeconds })}
-        />
-        <SwitchChip
-          icon="repeat-once"
-          label={t('listen.repeat')}
-          value={repeating}
-          onChange={player.toggleRepeat}
-        />
-      </Panel>
+    <View style={layout.tightStack}>
       <View style={styles.transport}>
         <IconButton
           kind="outline"

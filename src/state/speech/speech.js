@@ -27,6 +27,8 @@ export const useSpeech = (selector) => useStore(speaker.store, selector);
 /** Keeps the speaker in step with the device. The app calls this once, at its root. */
 export function useSpeechUpkeep() {
   useEffect(() => {
+    // Android may have unmounted the app while it was in the background.
+    speaker.setInBackground(false);
     let stopWatching = () => {};
     const timer = setTimeout(() => (stopWatching = speaker.watchVoices()), WARM_UP_DELAY_MS);
     const subscription = AppState.addEventListener('change', (state) => {

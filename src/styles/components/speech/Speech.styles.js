@@ -21,7 +21,6 @@ export const styles = StyleSheet.create({
   tools: { flexDirection: 'row', gap: space.xs },
   slider: { height: size.target },
   voiceRow: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  playerControls: { gap: 12 },
   transport: { flexDirection: 'row', gap: space.sm },
   skip: { flex: 1, minHeight: 64 },
   play: { flex: 2, minHeight: 64 },
