@@ -63,6 +63,7 @@ const STORES = {
     noticedLanguages: listOf(text),
     /** By collection, what was last found to be English, or that a correction was declined. */
     languageChecks: recordOf(text),
+    storageWarningPutOffAt: where(Number.isFinite, 0),
   }),
   account: fields({
     hasEntered: flag,

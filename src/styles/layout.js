@@ -10,6 +10,7 @@ export const layout = StyleSheet.create({
   tightStack: { gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  wholeLine: { width: '100%' },
   spread: { justifyContent: 'space-between' },
   centre: { alignItems: 'center', justifyContent: 'center' },
   startText: { textAlign: 'left' },

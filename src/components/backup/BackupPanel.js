@@ -4,24 +4,10 @@ import { useBackup } from '../../state/backup/useBackup.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';
-import { ErrorNotice, Notice } from '../Notice.js';
 import { Panel } from '../Panel.js';
 import { WorkProgress } from '../WorkProgress.js';
+import { BackupOutcome } from './BackupOutcome.js';
 import { RestoreDialog } from './RestoreDialog.js';
-
-function Outcome({ made, restored, error }) {
-  const { t } = useTranslation();
-  if (!made && !restored) return <ErrorNotice error={error} />;
-  const result = t(made ? 'backup.made' : `backup.${restored.changed ? 'restored' : 'unchanged'}`);
-  const gaps = [
-    made?.isPartial && t('backup.partial'),
-    made?.absentMedia && t('backup.absentMedia', { count: made.absentMedia }),
-    restored?.leftOut && t('backup.leftOut', { count: restored.leftOut }),
-  ].filter(Boolean);
-  return (
-    <Notice kind={gaps.length > 0 ? 'info' : 'success'} message={[result, ...gaps].join(' ')} />
-  );
-}
 
 export function BackupPanel() {
   const { t } = useTranslation();
@@ -55,7 +41,7 @@ export function BackupPanel() {
           />
         </View>
       )}
-      <Outcome {...backup.outcome} />
+      <BackupOutcome {...backup.outcome} />
       {chosen && !restoring.busy && (
         <RestoreDialog backup={chosen} onRestore={backup.restore} onCancel={backup.dismiss} />
       )}

@@ -14,6 +14,23 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
+// Its contexts and images hold a size, and saving writes that in place of pixels.
+jest.mock('expo-image-manipulator', () => {
+  const fileSystem = require('expo-file-system');
+  const imageOf = ({ width, height }) => ({
+    width,
+    height,
+    release() {},
+    resize: imageOf,
+    renderAsync: async () => imageOf({ width, height }),
+    async saveAsync({ format }) {
+      const file = new fileSystem.File(fileSystem.Paths.cache, 'redrawn');
+      file.write(`${format} ${width}x${height}`);
+      return { uri: file.uri };
+    },
+  });
+  return { ImageManipulator: { manipulate: () => imageOf({ width: 8192, height: 6144 }) } };
+});
 // A voice that never finishes.
 jest.mock('expo-speech', () => ({
   getAvailableVoicesAsync: async () => [{ identifier: 'alice', name: 'Alice', language: 'it-IT' }],
@@ -22,9 +39,9 @@ jest.mock('expo-speech', () => ({
 }));
 
 /** What the picker gives: a copy in the cache. */
-function picked(name, details) {
+function picked(name, details, content = 'the bytes') {
   const file = new File(Paths.cache, name);
-  file.write('the bytes');
+  file.write(content);
   return { canceled: false, assets: [{ uri: file.uri, width: 640, height: 480, ...details }] };
 }
 
@@ -72,6 +89,17 @@ test('a photo moves into app storage, stays there for its item, and shows on its
   expect(kept.name).toMatch(/\.jpg$/);
   await press('Enlarge image');
   await press('Close');
+});
+
+test('a photo with the camera’s details is stored as its pixels alone', async () => {
+  const photo = picked('home.jpeg', { type: 'image' }, 'Exif\0\0 and a position');
+  ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce(photo);
+  await openEditor();
+  await press('Choose image or video');
+  await eventually(async () => expect(await mediaFiles.list()).toHaveLength(1));
+  const [kept] = new Directory(Paths.document, 'media').list();
+  expect(await kept.text()).toBe('jpeg 4096x3072');
+  await eventually(() => expect(new File(photo.assets[0].uri).exists).toBe(false));
 });
 
 test('a denied permission points to Settings, and the item is saved without media', async () => {

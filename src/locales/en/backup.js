@@ -21,6 +21,18 @@ export default {
     partial: 'It lacks what this device has yet to sync. Back up again once syncing has finished.',
     absentMedia_one: 'It lacks {{count, number}} picture or video that is not on this device.',
     absentMedia_other: 'It lacks {{count, number}} pictures or videos that are not on this device.',
+    risk: {
+      warning: 'Your library is only in this browser, which may erase it while you are away.',
+      putOff: 'Remind me later',
+      install: 'Install',
+      installTitle: 'Install the app',
+      steps: {
+        ios: 'Tap Share, then Add to Home Screen.\n\nThe installed app starts empty. Sign up or back up here first, then sign in or restore there.',
+        mac: 'In Chrome or Edge, choose Install from the browser’s menu.\n\nIn Safari, choose File, then Add to Dock. That app starts empty: sign up or back up here first, then sign in or restore there.',
+        other:
+          'Choose Install, or Add to Home screen, from the browser’s menu. If it has neither, sign up or back up instead.',
+      },
+    },
     question: 'Restore this backup?',
     madeAt: 'Made on {{date, datetime(dateStyle: long)}}',
     counts: {

@@ -7,6 +7,8 @@ export default {
       'It was saved by a newer version of the app, and has not been touched. Update the app to open it.',
     insecureAddress:
       'Browsers keep a library only for https:// addresses and localhost. Open the app at one of those.',
+    noStorage:
+      'This window has no storage for a library: it is a private window, or the browser blocks site data. Open the app in an ordinary window.',
     collectionGone: 'This collection is not in your library. It may have been deleted.',
     itemGone: 'This item is not in your library. It may have been deleted.',
     resultsGone: 'These results are not on this device.',
