@@ -6,6 +6,7 @@ import collection from './en/collection.js';
 import common from './en/common.js';
 import courses from './en/courses.js';
 import deck from './en/deck.js';
+import deckPreview from './en/deckPreview.js';
 import errors from './en/errors.js';
 import files from './en/files.js';
 import games from './en/games.js';
@@ -53,6 +54,7 @@ for (const area of [
   courses,
   speech,
   deck,
+  deckPreview,
   files,
   backup,
   games,

@@ -37,17 +37,6 @@ export function itemRepository(scope) {
         return (await selectItems(sql, clauses, [ownerId, collectionId]))[0] ?? null;
       }),
 
-    /** `[promptKey, answerKey]` of every item, for finding duplicates. */
-    keys: (collectionId) =>
-      read(async (sql) => {
-        const { json } = await sql.first(
-          `SELECT json_group_array(json_array(prompt_key, answer_key)) AS json
-          FROM items ${IN_COLLECTION}`,
-          [ownerId, collectionId],
-        );
-        return JSON.parse(json);
-      }),
-
     /** The language tags in use, the most used first. It reads every item. */
     languages: () =>
       read(async (sql) => {

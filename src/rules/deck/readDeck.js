@@ -41,8 +41,6 @@ export async function readDeck(given, settings = {}, { existing = [], onStep } =
   const remark = (kind, line, text) =>
     (deck.remarks[kind] ??= []).push({ line, text: excerptOf(text) });
   const listing = await LISTERS[source.kind](source, settings, remark);
-  const languageOf = (side, draft) =>
-    settings[`${side}Lang`] ?? draft[`${side}Lang`] ?? listing.languages?.[side];
   // In the app's own export, `δ` and `Δ` were two items.
   const keyOf = (item) =>
     listing.isExact ? JSON.stringify(item) : `${pairKey(item)}\n${item.picture}`;
@@ -51,8 +49,8 @@ export async function readDeck(given, settings = {}, { existing = [], onStep } =
   function take(draft) {
     const { line } = draft;
     const { item, remarks, fault } = checkDraft(draft, {
-      promptLang: languageOf('prompt', draft),
-      answerLang: languageOf('answer', draft),
+      promptLang: settings.promptLang ?? draft.promptLang ?? listing.languages.prompt,
+      answerLang: settings.answerLang ?? draft.answerLang ?? listing.languages.answer,
     });
     if (fault) return deck.rejected.push({ line, text: textOf(draft), ...fault });
     const key = keyOf(item);
