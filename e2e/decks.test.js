@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { buildPackage } from '../src/rules/anki/testing/buildPackage.js';
 import { describeApp } from './support/app.js';
 import { queryDevice } from './support/deviceDatabase.js';
 import {
@@ -13,6 +14,7 @@ import {
   press,
   see,
 } from './support/learner.js';
+import { drawImage } from './support/sampleMedia.js';
 
 const storedItems = (page, title) =>
   queryDevice(
@@ -121,12 +123,17 @@ describeApp('import, export and print', (app) => {
     assert.equal((await storedItems(page, 'Italian')).length, 3000);
   });
 
-  test('on A4 and Letter, each back lies behind its front and holds its text', async (t) => {
+  test('on A4 and Letter, each back lies behind its front and holds its text and picture', async (t) => {
     const longest = [
       ['W'.repeat(300), 'a few words '.repeat(25)],
       ['=1+1', '<b>two</b>'],
     ];
-    const page = await app.openCollection(t, [...longest, ...numberedPairs(7)]);
+    const page = await app.openCollection(t, [...longest, ...numberedPairs(6)]);
+    const media = { 'sun.png': (await drawImage(page)).buffer };
+    await press(page, 'Import');
+    const notes = [{ fields: ['sole', 'sun<img src="sun.png">'] }];
+    await chooseFile(page, 'Sky.apkg', Buffer.from(buildPackage(notes, { media })));
+    await addItems(page);
     await press(page, 'More actions');
     await press(page, 'Print');
     await see(page, '9 cards on 2 sheets');
@@ -137,6 +144,7 @@ describeApp('import, export and print', (app) => {
 
     const sheet = await page.context().newPage();
     await sheet.setContent(html);
+    assert.equal(await sheet.locator('.back img').evaluate((image) => image.naturalHeight), 420);
     for (const [format, width] of Object.entries({ A4: 794, Letter: 816 })) {
       const pdf = (await sheet.pdf({ format })).toString('latin1');
       assert.equal(pdf.match(/\/Type \/Page\b/g).length, 4);
@@ -146,7 +154,7 @@ describeApp('import, export and print', (app) => {
           [...document.querySelectorAll(`${side} .card`)].map((card) => {
             const { left, right, top, height } = card.getBoundingClientRect();
             const pageTop = card.closest('section').getBoundingClientRect().top;
-            const fits = card.firstChild.offsetHeight < height - 20;
+            const fits = [...card.children].every((part) => part.offsetHeight < height - 20);
             return { left, right, top: top - pageTop, fits };
           }),
         ),
