@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View } from 'react-native';
 import { Button, IconButton } from '../components/Button.js';
@@ -7,6 +7,7 @@ import { CollectionGone } from '../components/library/CollectionGone.js';
 import { CollectionOverview } from '../components/library/CollectionOverview.js';
 import { ItemRow } from '../components/library/ItemRow.js';
 import { ListHeader } from '../components/library/ListHeader.js';
+import { StudyOptionsDialog } from '../components/library/StudyOptions.js';
 import { Screen } from '../components/Screen.js';
 import { LanguageOffer } from '../components/speech/LanguageOffer.js';
 import { Unavailable } from '../components/Unavailable.js';
@@ -50,6 +51,8 @@ function Collection({ collection, list }) {
   const lockOn = useLocks();
   const open = useGuardedNavigate();
   const picker = { modes: MODE_VIEWS, starts: useModeStarts(collection), list };
+  // Kept here, because turning the screen moves the overview to another column.
+  const [showsOptions, setShowsOptions] = useState(false);
   const listRef = useRef(null);
   const overviewHeight = useRef(0);
   const editItem = useCallback(
@@ -59,7 +62,13 @@ function Collection({ collection, list }) {
 
   const isOwn = collection.source === 'own';
   const isLocked = Boolean(lockOn({ action: 'read', collection }));
-  const overview = <CollectionOverview collection={collection} {...picker} />;
+  const overview = (
+    <CollectionOverview
+      collection={collection}
+      onOptions={() => setShowsOptions(true)}
+      {...picker}
+    />
+  );
   const makeRoomForMatches = () =>
     listRef.current.scrollToOffset({ offset: overviewHeight.current });
   const addButtons = isOwn && !collection.isRecovered && (
@@ -134,6 +143,9 @@ function Collection({ collection, list }) {
           )}
         />
       </View>
+      {showsOptions && (
+        <StudyOptionsDialog collection={collection} onClose={() => setShowsOptions(false)} />
+      )}
     </Screen>
   );
 }

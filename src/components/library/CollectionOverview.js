@@ -14,7 +14,7 @@ import { Notice } from '../Notice.js';
 import { Touchable } from '../Touchable.js';
 import { MasteryPanel } from './MasteryPanel.js';
 import { ModePicker } from './ModePicker.js';
-import { StudyOptions } from './StudyOptions.js';
+import { StudyOptionsButton } from './StudyOptions.js';
 
 const FITS_TWO_LINES = /^.{0,90}$/;
 
@@ -59,7 +59,7 @@ function Standing({ collection }) {
 }
 
 /** All of a collection's screen but its list. */
-export function CollectionOverview({ collection, ...picker }) {
+export function CollectionOverview({ collection, onOptions, ...picker }) {
   const { t } = useTranslation();
   return (
     <View style={layout.tightStack}>
@@ -71,7 +71,7 @@ export function CollectionOverview({ collection, ...picker }) {
           <AppText variant="heading" level={2}>
             {t('collection.study')}
           </AppText>
-          <StudyOptions collection={collection} />
+          <StudyOptionsButton collection={collection} onPress={onOptions} />
         </View>
         <ModePicker {...picker} />
       </View>
