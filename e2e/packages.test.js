@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { buildPackage, CREATED_AT } from '../src/rules/anki/testing/buildPackage.js';
+import { buildPackage, CLOZE, CREATED_AT } from '../src/rules/anki/testing/buildPackage.js';
 import { DAY } from '../src/rules/time.js';
 import { buildWorkbook } from '../src/rules/workbook/testing/buildWorkbook.js';
 import { describeApp } from './support/app.js';
@@ -38,7 +38,7 @@ describeApp('packages, workbooks and backups', (app) => {
       [
         { fields: ['<img src="sun.png">', 'sole'], deck: 'It::Sky', cards: review(5, -2) },
         { fields: ['dog[sound:a.mp3]', 'cane'], deck: 'It', tags: 'pets', cards: review(90, 40) },
-        { fields: ['cat', 'gatto'], deck: 'It', cards: review(1, -2, -1) },
+        { type: CLOZE, fields: ['il {{c1::gatto}}', ''], deck: 'It', cards: review(1, -2, -1) },
       ],
       { media: { 'sun.png': (await drawImage(page)).buffer } },
     );
@@ -56,7 +56,7 @@ describeApp('packages, workbooks and backups', (app) => {
     assert.deepEqual(imported.map(Object.values), [
       ['In Italian?', 'sole', '["Sky"]', 3, 0, 'image'],
       ['dog', 'cane', '["pets"]', 5, 0, 'none'],
-      ['cat', 'gatto', '[]', 1, 1, 'none'],
+      ['il ___', 'gatto', '[]', 1, 1, 'none'],
     ]);
 
     await press(page, 'Back');

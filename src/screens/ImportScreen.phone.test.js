@@ -57,7 +57,7 @@ test('a picked file becomes a collection, which is shared as CSV and as a PDF', 
   await press('Choose file');
   await press('Read as Windows-1252 (Western)');
   await press('Add items');
-  await see('Mastery');
+  await see('mastered');
   expect(copy.exists).toBe(false);
 
   await press('Export');
@@ -94,7 +94,7 @@ test('an Anki package brings its picture, and a backup brings it back', async ()
   willPick('Sky.apkg', deck);
   await press('Choose file');
   await press('Add items');
-  await see('Mastery');
+  await see('mastered');
 
   await press('Back');
   await press(/^Profile/, Platform.OS === 'ios' ? 'button' : 'tab');

@@ -42,6 +42,8 @@ export async function prepareRestore(device, file, onStep) {
   const { offers, mediaIds } = await library.rows.survey(backup, onStep);
 
   async function restore(wanted, onRestoreStep) {
+    // A file that the system has lost must not count as present.
+    await store.sweep();
     const taken = offers.filter(({ id }) => wanted.includes(id));
     const lacking = new Set([...mediaIds, ...taken.flatMap((offer) => offer.mediaIds)]);
     for (const { id } of await store.openFor(library.ownerId).find([...lacking]))

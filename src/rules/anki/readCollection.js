@@ -41,9 +41,13 @@ async function readJsonLayout(all) {
   };
 }
 
+// In a browser, expo-sqlite overwrites each row's blob with the next row's.
+const fromHex = (text) => Uint8Array.from(text.match(/../g) ?? [], (byte) => parseInt(byte, 16));
+
 async function readTableLayout(all) {
   const types = await all(
-    `SELECT ${textOf('id')} AS id, ${textOf('notetypes.name')} AS name, templates.config,
+    `SELECT ${textOf('id')} AS id, ${textOf('notetypes.name')} AS name,
+      hex(templates.config) AS config,
       (SELECT json_group_array(${textOf('name')})
         FROM (SELECT name FROM fields WHERE ntid = notetypes.id ORDER BY ord)) AS fields
     FROM notetypes JOIN templates ON ntid = notetypes.id AND ord = 0`,
@@ -54,7 +58,7 @@ async function readTableLayout(all) {
       id,
       name,
       fields: JSON.parse(fields),
-      ...decodeTemplate(config),
+      ...decodeTemplate(fromHex(config)),
     })),
     decks: new Map(decks.map(({ id, name }) => [id, name.split(SEPARATOR)])),
   };
