@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeLanguage } from '../../rules/speech/languages.js';
 import { styles } from '../../styles/components/deck/Import.styles.js';
+import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { SwitchChip, SwitchRow } from '../Choice.js';
 import { Disclosure } from './Disclosure.js';
