@@ -3,7 +3,7 @@ import { shorthandPatterns } from './shorthandPatterns.js';
 import { rewrite } from './tracedText.js';
 
 const MATHS_OR_CODE =
-  /[=^<>×÷√]|:\/\/|\b(?:sin|cos|tan|log|ln|exp|det|len|max|min|abs|sqrt|print)\(/;
+  /[\^<>×÷√]|(?<!, )=|:\/\/|[A-Z][a-z]?\(s\)|\b(?:sin|cos|tan|log|ln|exp|det|len|max|min|abs|sqrt|print)\(/;
 
 const rowsByLanguage = {};
 

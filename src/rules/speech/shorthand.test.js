@@ -48,6 +48,8 @@ const CASES = {
     (a)b
     x, -y
     rad/s
+    metres/s
+    NaCl(s)
     ~5 km
     a ~ b
     (v.)`,
@@ -57,11 +59,15 @@ const CASES = {
     dottore/ssa → dottore
     sono andato(a) → sono andato
     cane (s.m.) → cane
+    andare v. intr. → andare
     cane s.m. → cane
     dare qc. a qn. → dare qualcosa a qualcuno
     e/o`,
   es: `cansado, -a → cansado
     trabajador(a) → trabajador
+    rojo, a → rojo
+    niño (a) → niño
+    hacia, a
     nosotros/as → nosotros
     el/la profesor/a → el, la profesor
     mano (f.) → mano
@@ -77,6 +83,9 @@ const CASES = {
     vacances (f. pl.) → vacances
     chien, n.m. → chien
     étudiant(e) → étudiant
+    un(e) ami(e) → un ami
+    petit (e) → petit
+    maison nf → maison
     allé(e)(s) → allé
     étudiant·e·s → étudiant
     heureux, -euse → heureux
@@ -95,6 +104,10 @@ const CASES = {
     der Apfel, ¨- → der Apfel
     das Haus, -¨er → das Haus
     die Stadt, "-e → die Stadt
+    der Baum, -äu-e → der Baum
+    der Ball, =e → der Ball
+    Hund {m} → Hund
+    helfen + Dat. → helfen
     der Lehrer, - → der Lehrer
     die E-Mail, -s → die E-Mail
     der/die Lehrer/in → der, die Lehrer
@@ -138,6 +151,7 @@ const CASES = {
     устал(а) → устал
     книга (ж.) → книга
     делать (несов.) → делать
+    деньги (мн. ч.) → деньги
     дверь ж.р. → дверь
     помогать кому-л. → помогать кому-либо
     вода (H2O)

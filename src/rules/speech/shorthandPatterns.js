@@ -18,7 +18,7 @@ const LETTER = raw`[${LATIN}\u0300-\u04ff]`;
 const NOT_LATIN = raw`[\u0370-\u1dff\u1f00-\u1fff\u3005-\ud7af]`;
 const WORD_END = `(?!${LETTER})`;
 const ENTRY_END = raw`(?= *(?:[,;/()[\n]|$))`;
-const BRACKET = /[(（[]/;
+const BRACKET = /[(（[{]/;
 
 const IPA = raw`[\u0250-\u02b8\u02c8-\u02d0]`;
 const PHONETIC = [
@@ -71,7 +71,7 @@ function labels(table) {
     // chien (m.), ante (Präp. mit Akk.)
     {
       cue: BRACKET,
-      find: raw`(?: +|^|(?<=${LETTER}{3}|${NOT_LATIN})(?!..[)）]))[(（]([^()（）]+)[)）]`,
+      find: raw`(?: +|^|(?<=${LETTER}{3}|${NOT_LATIN})(?!..[)）]))[(（{]([^()（）{}]+)[)）}]`,
       say: leaveOutLabels({
         dotted: [...DOTTED_IN_BRACKETS, ...genders],
         undotted: [...IN_BRACKETS, ...letters],
@@ -85,8 +85,14 @@ function labels(table) {
     // schola f.
     {
       cue: / \S+\. ?(?:[,;/()[\n]|$)/,
-      find: raw`(?<=(?:${LETTER}|-)${LETTER}),?((?: [^ ,;()]+\.)+)${ENTRY_END}`,
+      find: raw`(?<=(?:${LETTER}|-)${LETTER}),?(?: [nsv]\.(?= \S+\.))?((?: [^ ,;()]+\.)+)${ENTRY_END}`,
       say: leaveOutLabels({ dotted: [...PLAIN, ...genders] }),
+    },
+    // warten auf + Akk.
+    {
+      cue: /\+/,
+      find: raw` \+ ?(\S+?)${ENTRY_END}`,
+      say: leaveOutLabels({ dotted: IN_BRACKETS, undotted: IN_BRACKETS }),
     },
     // Hund m, run v.; but not after several words, as in "Solve for n."
     {
@@ -104,7 +110,7 @@ function labels(table) {
 }
 
 // A formula, a symbol, a label or initials stay: H2O, Na, f., WHO.
-const ROMANISED = raw`(?![A-Z](?:[A-Z\d]|.?[)）])|[a-z]{1,5}\.)(?:[aeiouy]|[${LATIN}][${LATIN}\u0300-\u036f1-6'’ʹ .,!?-]+)`;
+const ROMANISED = raw`(?![A-Z](?:[A-Z\d]|.?[)）])|[a-z]{1,5}\.)(?:[aeiouy]|[ㄅ-ㄯˊˇˋ˙ ]+|[${LATIN}][${LATIN}\u0300-\u036f1-6'’ʹ .,!?-]+)`;
 const ROMANISATIONS = [
   // привет (privet), privet (привет)
   {
@@ -123,33 +129,36 @@ const hasOwnScript = (language) =>
     ({ languages }) => languages[0] !== 'en' && languages.map(baseLanguage).includes(language),
   );
 
-function endings({ endings: table, afterComma }, language) {
+function endings({ endings: table, looseEndings }, language) {
   const listed = `${anyOf(wordsIn(table))}${WORD_END}`;
+  const loose = raw`(?:${anyOf(wordsIn(looseEndings))}|(?<=o, |o \()(?=${listed})a)`;
   // English has few endings, and its dashes are more often signs or a program's options.
   const letters =
-    language === 'en' ? listed : raw`(?:(?:\(e\))?${LETTER}{1,8}(?=[ ,;/)\n]|$)|${ENTRY_END})`;
-  const dashed = raw`(?:[äöü¨"]?[-–~]{1,3}["¨]?|¨)${letters}`;
+    language === 'en'
+      ? listed
+      : raw`(?:(?:\(e\)|(?:äu|[äöü])-)?${LETTER}{1,8}-?(?=[ ,;/)\n]|$)|${ENTRY_END})`;
+  const dashed = raw`(?:(?:äu|[äöü¨"\u0308])?[-–~=]{1,3}["¨]?|¨)${letters}`;
   const afterWord = (length) =>
     raw`(?<=(?:^|[ (/'’]|${LETTER}-)${LETTER}{${length},}(?:\)| [1-4M])?)`;
   return [
     // cansado, -a; der Apfel, ¨-; laudo 1, -avi
-    { cue: /[,;/] ?.?[-–~¨]/, find: raw`${afterWord(2)}(?: ?[,;/] ?${dashed})+` },
-    // dignus, a, um
+    { cue: /[,;/] ?.{0,2}[-–~¨=]/, find: raw`${afterWord(2)}(?: ?[,;/] ?${dashed})+` },
+    // dignus, a, um; petit (e); rojo, a
     {
-      cue: /[,;] ?\S{1,4}(?:[ ,;]|$)/,
-      find: raw`${afterWord(4)}(?:[,;] ?${anyOf(wordsIn(afterComma))}${ENTRY_END})+`,
+      cue: /[,;(] ?\S{1,4}(?:[ ,;)]|$)/,
+      find: raw`${afterWord(4)}(?:(?:[,;] ?${loose}| \(${loose}\))${ENTRY_END})+`,
     },
     // der Hund (-e)
     { cue: /\(.?[-–~¨]/, find: raw`${afterWord(2)} ?\(${dashed}(?:[,;/] ?${dashed})*\)` },
     // bonus -a -um
     { cue: / -\S/, find: raw`${afterWord(4)}(?:,? -${listed})+${ENTRY_END}` },
-    // bello/a, Lehrer*innen; not sie/es or rad/s
+    // bello/a, Lehrer*innen; not sie/es, rad/s or metres/s
     {
       cue: /\S[/·*:]\S/,
-      find: raw`(?:(?<=${LETTER}{4})|(?<=${LETTER}{3})(?=.[^s]${WORD_END}))(?:[/·*:]-?${listed})+`,
+      find: raw`(?:(?<=${LETTER}{4})|(?<=${LETTER}{3})(?=.[^s]${WORD_END}))(?<!s(?=/s))(?:[/·*:]-?${listed})+`,
     },
     // étudiant(e), letzte(r, s)
-    { cue: /\S\(/, find: raw`(?<=${LETTER}{3})(?:\(${listed}(?:[,/] ?${listed})*\))+${WORD_END}` },
+    { cue: /\S\(/, find: raw`(?<=${LETTER}{2})(?:\(${listed}(?:[,/] ?${listed})*\))+${WORD_END}` },
     // colo(u)r and (er)bitten are said as one word
     {
       cue: /\)[a-zà-ü]/,
