@@ -1,5 +1,5 @@
-import { existsSync, statSync } from 'node:fs';
-import { copyFile, cp, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { constants, copyFileSync, existsSync, mkdirSync, readdirSync, statSync } from 'node:fs';
+import { copyFile, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY } from '../src/rules/time.js';
 import { carryOverAccounts } from './accounts/carryOver.js';
@@ -33,16 +33,21 @@ function withSqlite(file, options, work) {
   }
 }
 
-/** A running server may delete a file between its listing and its copy, so the copy starts over. */
-async function copyMedia(from, to, triesLeft = 5) {
-  if (!existsSync(mediaFolder(from))) return;
+/** A running server may delete a file or a folder between its listing and its copy. */
+function copyIfPresent(from, to, isFolder) {
   try {
-    await cp(mediaFolder(from), mediaFolder(to), { recursive: true, force: false });
+    if (!isFolder) return copyFileSync(from, to, constants.COPYFILE_FICLONE);
+    const entries = readdirSync(from, { withFileTypes: true });
+    mkdirSync(to, { recursive: true });
+    for (const entry of entries) {
+      copyIfPresent(join(from, entry.name), join(to, entry.name), entry.isDirectory());
+    }
   } catch (error) {
-    if (error.code !== 'ENOENT' || triesLeft === 0) throw error;
-    await copyMedia(from, to, triesLeft - 1);
+    if (error.code !== 'ENOENT' || existsSync(from)) throw error;
   }
 }
+
+const copyMedia = (from, to) => copyIfPresent(mediaFolder(from), mediaFolder(to), true);
 
 /** An interrupted run leaves a copy of the accounts. A younger one may still be in use. */
 async function removeAbandoned(parent) {
@@ -74,7 +79,7 @@ export async function createBackup(dataDir, folder, now = Date.now()) {
     withSqlite(source, {}, (database) =>
       database.prepare('VACUUM INTO ?').run(databaseFile(staging)),
     );
-    await copyMedia(dataDir, staging);
+    copyMedia(dataDir, staging);
     await rename(staging, path);
   });
 
@@ -130,7 +135,7 @@ async function stageBackup(backup, staging) {
     );
   }
   await mkdir(mediaFolder(staging));
-  await copyMedia(backup, staging);
+  copyMedia(backup, staging);
 }
 
 /**
