@@ -9,7 +9,7 @@ const STAMP = path.join(ROOT, 'node_modules/.installed-for');
 const wantedStamp = () =>
   createHash('sha256')
     .update(readFileSync(path.join(ROOT, 'package-lock.json')))
-    .update(process.versions.modules)
+    .update(SQLITE_PACKAGE)
     .digest('hex');
 
 /** Records a finished install, unless it left out the development packages or SQLite. */
