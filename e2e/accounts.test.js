@@ -134,6 +134,15 @@ describeApp('Accounts and sync', (app) => {
     await modeButton(phone, 'Italian, 1 item').waitFor();
     await signIn(phone, { ...account, password: 'a new password' });
     await allSynced(phone, 1);
+
+    // A classmate's guesses from the same address do not lock out a device that has signed in.
+    await signOut(tablet);
+    const body = { email: account.email, password: 'a guess' };
+    const guess = () => httpClient(app.server.url).request('POST', '/api/auth/sign-in', { body });
+    await Promise.all(Array.from({ length: 10 }, guess));
+    assert.equal((await guess()).body.code, 'throttled');
+    await signIn(tablet, { ...account, password: 'a new password' });
+    await modeButton(tablet, 'Italian, 1 item').waitFor();
   });
 
   test('the display name and the speech rate follow the account', async (t) => {
