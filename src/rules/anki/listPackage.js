@@ -93,6 +93,7 @@ export async function listPackage(source, settings, remark) {
     title,
     count: notes.length,
     drafts: drafts(),
+    languages: {},
     layout: { types, hasProgress },
   };
 }
