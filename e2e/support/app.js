@@ -46,7 +46,7 @@ export async function serveApp(settings) {
 
 /** Runs in the page before its scripts, and stores the values unless it has been here before. */
 function storeOnce(values) {
-  if (!location.host || localStorage.length > 0) return;
+  if (location.protocol !== 'http:' || localStorage.length > 0) return;
   for (const [key, value] of Object.entries(values)) {
     if (value) localStorage.setItem(key, JSON.stringify(value));
   }

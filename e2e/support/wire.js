@@ -1,13 +1,17 @@
 import { once } from 'node:events';
 import http from 'node:http';
 
+const AFTER_FIRST_SCREEN = /\/(laterScreens-|createHttp-|service-worker)/;
+
 /** A proxy before the app's server, which sees what a page and all of its workers download. */
 export async function tapWire(serverUrl) {
   const requests = [];
   const sockets = [];
-  const proxy = http.createServer((request, response) => {
+  let held;
+  const proxy = http.createServer(async (request, response) => {
     const { url, method, headers } = request;
     requests.push(url);
+    if (AFTER_FIRST_SCREEN.test(url)) await held;
     const onward = http.request(`${serverUrl}${url}`, { method, headers }, (reply) => {
       reply.pipe(response.writeHead(reply.statusCode, reply.headers));
     });
@@ -20,6 +24,12 @@ export async function tapWire(serverUrl) {
     requests,
     /** Both directions, headers included. */
     bytes: () => sockets.reduce((sum, socket) => sum + socket.bytesRead + socket.bytesWritten, 0),
+    /** Keeps back what the app fetches in the background, until the function it gives is called. */
+    holdLaterFiles() {
+      let letThrough;
+      held = new Promise((resolve) => (letThrough = resolve));
+      return letThrough;
+    },
     close() {
       proxy.close();
       proxy.closeAllConnections();
