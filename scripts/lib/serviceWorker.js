@@ -11,7 +11,7 @@ export async function writeServiceWorker(webRoot) {
     swDest: path.join(webRoot, 'service-worker.js'),
     globDirectory: webRoot,
     // Expo keeps an asset's source path, and the icon font's passes through a hidden folder.
-    globPatterns: ['**/*.{html,js,wasm,ttf,svg,webmanifest}', 'assets/.cache/**/*.ttf'],
+    globPatterns: ['**/*.{html,js,wasm,ttf,woff2,svg,webmanifest}', 'assets/.cache/**/*.ttf'],
     globIgnores: CACHED_AT_FIRST_USE.map((name) => `**/${name}*.js`),
     runtimeCaching: [
       {

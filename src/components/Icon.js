@@ -1,4 +1,4 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { colors } from '../styles/theme.js';
 
 /** Decoration only: the control or text beside it carries the name. */

@@ -3,8 +3,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { SpeechNotice } from '../components/speech/SpeechNotice.js';
 import { Toast } from '../components/Toast.js';
 import { StartUpScreen } from '../screens/StartUpScreen.js';
@@ -14,6 +13,7 @@ import { speaker } from '../state/speech/speech.js';
 import { useStartUp } from '../state/ui/startUp.js';
 import { dismissError } from '../state/ui/toast.js';
 import { navigationColors } from '../styles/theme.js';
+import { FirstScreen } from './FirstScreen.js';
 import { linking } from './links.js';
 import { Stack } from './Stack.js';
 
@@ -28,16 +28,15 @@ function onNavigate() {
 }
 
 export function Root() {
-  const { status, error } = useStartUp();
+  // Home is drawn while the database opens, and that drawing must not start again once it has.
+  const status = useStartUp((state) => (state.status === 'opening' ? 'ready' : state.status));
+  const error = useStartUp((state) => state.error);
   const navigation = useNavigationContainerRef();
-  useEffect(() => {
-    if (status !== 'starting') hide();
-  }, [status]);
 
   if (status === 'starting') return null;
   if (status !== 'ready') return <StartUpScreen error={error} />;
   return (
-    <>
+    <FirstScreen>
       <SpeechNotice>
         <NavigationContainer
           ref={navigation}
@@ -51,6 +50,6 @@ export function Root() {
         </NavigationContainer>
       </SpeechNotice>
       <Toast />
-    </>
+    </FirstScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { currentLibrary } from '../state/library/library.js';
+import { useAccount } from '../state/account/account.js';
 
 const config = {
   initialRouteName: 'Tabs',
@@ -51,7 +51,7 @@ export const linking = {
   config,
   getStateFromPath: (path, options) => {
     const state = getStateFromPath(path, options);
-    return currentLibrary()
+    return useAccount.getState().hasEntered
       ? withCoursesBelow(withCollectionBelow(state))
       : withWelcomeBelow(state);
   },

@@ -6,7 +6,8 @@ const RELOAD_GRACE_MS = 600;
 const RETRIED = 'reopened-library';
 
 /** Only one tab can hold the database's files. This one waits its turn, and then keeps it. */
-function claimForThisTab(onWaiting) {
+export function awaitTurn(onWaiting) {
+  if (!window.isSecureContext) throw new Refusal('insecureAddress');
   const timer = setTimeout(onWaiting, RELOAD_GRACE_MS);
   return new Promise((resolve, reject) => {
     navigator.locks
@@ -21,22 +22,21 @@ function claimForThisTab(onWaiting) {
 
 /**
  * Finalizing a failed statement fails too, and expo-sqlite reports that in place of the cause.
- * Writes are committed by a statement of their own, so finalizing has nothing else to report.
+ * Writes are committed by a statement of their own, so finalizing has nothing else to report, and
+ * nothing waits for the worker to answer it.
  */
 function keepFirstErrors(connection) {
   const prepare = connection.prepareAsync.bind(connection);
   connection.prepareAsync = async (text) => {
     const statement = await prepare(text);
     const finalize = statement.finalizeAsync.bind(statement);
-    statement.finalizeAsync = () => finalize().catch(() => {});
+    statement.finalizeAsync = async () => void finalize().catch(() => {});
     return statement;
   };
   return connection;
 }
 
-export async function connect({ onWaiting }) {
-  if (!window.isSecureContext) throw new Refusal('insecureAddress');
-  await claimForThisTab(onWaiting);
+export async function connect() {
   try {
     const connection = await openDatabaseAsync(NAME);
     sessionStorage.removeItem(RETRIED);

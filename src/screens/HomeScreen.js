@@ -58,7 +58,8 @@ export function HomeScreen({ navigation }) {
     maxToRenderPerBatch: 3,
     windowSize: 5,
   };
-  const footer = (
+  // At a launch Home is drawn before the library is open, which these buttons need.
+  const footer = (data || error) && (
     <>
       <Button
         kind={today?.next ? 'outline' : 'primary'}

@@ -15,7 +15,7 @@ import { useLeaveQuestion } from '../state/study/useLeaveQuestion.js';
 import { useRunningSession } from '../state/study/useRunningSession.js';
 import { styles } from '../styles/components/study/StudyLayout.styles.js';
 
-function RunningSession({ session }) {
+export function RunningSession({ session }) {
   const state = useStore(session.store);
   const { leave } = useRunningSession(session);
   const question = useLeaveQuestion(session);

@@ -78,9 +78,9 @@ export async function countUnsynced() {
 
 export const freshenLibrary = () => useConnection.getState().engine?.freshen();
 
-/** Catches up on coming back to the app and to the network. Called once, at start. */
+/** Connects, and catches up on coming back to the app and to the network. Called once, at start. */
 export function watchConnection() {
-  if (!useLibraryStore.getState().library) revokeQuietly();
+  reconnect();
   AppState.addEventListener('change', (status) => status === 'active' && catchUp());
   addNetworkStateListener(({ isConnected }) => isConnected && catchUp());
   useAccount.subscribe(({ user, token }, before) => user && !token && before.token && reconnect());

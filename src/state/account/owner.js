@@ -46,12 +46,20 @@ async function migrateStudyChoices() {
   useSettings.setState({ studyChoices: {} });
 }
 
-/** Opens the library of whoever used the app last. */
-export async function resumeOwner(grant) {
+export async function recallAccount() {
+  const [grant] = await Promise.all([tokenStore.read(), useAccount.persist.rehydrate()]);
+  const { user } = useAccount.getState();
+  useAccount.setState({ token: user && grant?.userId === user.id ? grant.token : null });
+}
+
+/** Opens the library of whoever used the app last. Sync waits until it is on screen. */
+export async function resumeOwner(beforeShowing) {
   await migrateStudyChoices();
   const { hasEntered, user } = useAccount.getState();
-  const token = user && grant?.userId === user.id ? grant.token : null;
-  if (hasEntered) become({ token }, await openLibraryOf(user?.id ?? GUEST));
+  if (!hasEntered) return;
+  const library = await openLibraryOf(user?.id ?? GUEST);
+  await beforeShowing(library);
+  useLibraryStore.setState({ library });
 }
 
 export async function continueAsGuest() {

@@ -1,23 +1,19 @@
-import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
 import { canFormOptions } from '../../session/deal.js';
 import { requirePlan, usePlanAction } from '../plans/access.js';
 import { useSettings } from '../ui/settings.js';
 import { currentLibrary } from './library.js';
 import { useLibraryQuery } from './queries.js';
 
-const FIRST_ROWS = 30;
-
 // Every write and every new day refreshes these, so a second screen need not read them again.
 const FIGURES = { follows: 'progress', staleTime: Infinity };
 
-export const useCollections = () =>
-  useLibraryQuery(['collections'], (library) => library.collections.list(), FIGURES);
+export const COLLECTIONS = [['collections'], (library) => library.collections.list(), FIGURES];
+export const IS_PARTIAL = [['isPartial'], (library) => library.sync.isPartial(), FIGURES];
+
+export const useCollections = () => useLibraryQuery(...COLLECTIONS);
 
 /** Whether some of the account's rows have yet to reach this device; undefined until it is known. */
-export const useIsLibraryPartial = () =>
-  useLibraryQuery(['isPartial'], (library) => library.sync.isPartial(), { follows: 'progress' })
-    .data;
+export const useIsLibraryPartial = () => useLibraryQuery(...IS_PARTIAL).data;
 
 /** The collection with its `figures`; null when it does not exist. */
 export const useCollection = (id) =>
@@ -37,25 +33,6 @@ export function useCanFormOptions(collectionId, reverse) {
   const read = (library) => canFormOptions(library, collectionId, { reverse, aloud });
   const key = ['canFormOptions', collectionId, reverse, aloud, figures?.asideCount];
   return useLibraryQuery(key, read).data ?? true;
-}
-
-/** The rows in view of a collection's item list, which grows as it is scrolled. */
-export function useItemList(collectionId) {
-  const [{ search, limit }, setView] = useState({ search: '', limit: FIRST_ROWS });
-  const { data: items, error } = useLibraryQuery(
-    ['items', collectionId, search, limit],
-    (library) => library.items.list(collectionId, { search, limit }),
-    { follows: 'progress', placeholderData: keepPreviousData },
-  );
-  return {
-    items,
-    error,
-    search,
-    setSearch: (text) => setView({ search: text, limit: FIRST_ROWS }),
-    showMore() {
-      if (items?.length === limit) setView({ search, limit: Math.ceil(limit * 1.5) });
-    },
-  };
 }
 
 export const removeCollection = (id) => currentLibrary().collections.remove(id);

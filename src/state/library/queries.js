@@ -11,20 +11,28 @@ export const queryClient = new QueryClient({
   },
 });
 
+const libraryQuery = (library, key, read, { follows, ...options } = {}) => ({
+  queryKey: ['library', library?.ownerId, ...key],
+  queryFn: () => read(library),
+  enabled: library !== null,
+  meta: { follows },
+  ...options,
+});
+
 /**
  * Reads from the current library, and again whenever it changes. Answers and finished sessions are
  * frequent, so they refresh only the queries whose `follows` is `progress` or `sessions`.
  */
-export function useLibraryQuery(key, read, { follows, ...options } = {}) {
-  const library = useLibrary();
-  return useQuery({
-    queryKey: ['library', library?.ownerId, ...key],
-    queryFn: () => read(library),
-    enabled: library !== null,
-    meta: { follows },
-    ...options,
-  });
-}
+export const useLibraryQuery = (key, read, options) =>
+  useQuery(libraryQuery(useLibrary(), key, read, options));
+
+const UNTIL_DRAWN_MS = 5000;
+
+/** Starts a query for a screen that is about to be drawn. */
+export const readAhead = (library, key, read, options) =>
+  queryClient.prefetchQuery(
+    libraryQuery(library, key, read, { ...options, gcTime: UNTIL_DRAWN_MS }),
+  );
 
 // The screens under a session wait this long after an answer, so that the session's own work is first.
 const AFTER_ANSWER_MS = 50;

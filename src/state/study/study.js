@@ -27,7 +27,7 @@ async function roundFor(library, asked) {
 }
 
 /** Every session starts here, so every one passes the plan's rule. */
-async function openSession(params) {
+export async function openSession(params) {
   const library = currentLibrary();
   const { collection, request, round } = await roundFor(library, toStudyRequest(params));
   const aloud = request.byEar || useSettings.getState().readOptions;

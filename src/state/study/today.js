@@ -9,10 +9,13 @@ import { useSettings } from '../ui/settings.js';
 import { showError } from '../ui/toast.js';
 import { useStartStudy } from './study.js';
 
-const usePreferences = () =>
-  useLibraryQuery(['preferences'], (library) => library.preferences.get());
+export const PREFERENCES = [
+  ['preferences'],
+  (library) => library.preferences.get(),
+  { staleTime: Infinity },
+];
 
-export const useDailyGoal = () => usePreferences().data?.dailyGoal;
+export const useDailyGoal = () => useLibraryQuery(...PREFERENCES).data?.dailyGoal;
 
 export const setDailyGoal = (dailyGoal) =>
   currentLibrary().preferences.update({ dailyGoal }).catch(showError);
