@@ -9,8 +9,6 @@ const project = (platform) => ({
   moduleNameMapper: {
     // The server chooses its SQLite package with a top-level await, which Jest cannot run.
     '/database/Sqlite\\.js$': SQLITE_PACKAGE,
-    // zip.js offers its smaller builds to `import` alone.
-    '^@zip\\.js/zip\\.js/lib/zip-core-native\\.js$': '@zip.js/zip.js/index-native.cjs',
   },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|bcp-47|is-|uuid|entities|htmlparser2|dom(elementtype|handler|utils|-serializer)|@exodus|react-error-boundary|pbf|p-limit|yocto-queue))',

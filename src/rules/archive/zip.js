@@ -1,10 +1,12 @@
+// The build that zip.js gives React Native, which needs no WebAssembly. Being one file, it also stays
+// one script on the web.
 import {
   configure,
   Reader,
   Uint8ArrayReader,
   ZipReader,
   ZipWriter,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+} from '@zip.js/zip.js/index-native.cjs';
 import { Refusal } from '../Refusal.js';
 import { orDamaged } from './archiveFaults.js';
 
