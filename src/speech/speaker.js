@@ -8,6 +8,8 @@ import { createVoiceList, UNASKED } from './voiceList.js';
 export const SPEECH_RATES = { min: 0.5, max: 2, step: 0.1 };
 
 const SLOW_FACTOR = 0.6;
+// The patterns behind spokenText compile over their first two uses, which would cost a tap half a frame.
+const WARM_UP_TEXTS = ['warm up', 'once more'];
 
 function rateFor({ slow }, { speechRate }) {
   const rate = Math.min(SPEECH_RATES.max, Math.max(SPEECH_RATES.min, Number(speechRate) || 1));
@@ -86,9 +88,10 @@ export function createSpeaker({ engine, getSettings, updateSettings }) {
       else if (!current?.request.inPocket || before.consentFor) stop();
     },
 
-    /** Reads the voice list and keeps it current. Gives the function that ends this. */
+    /** Gets ready to speak, and keeps the voice list current. Gives the function that ends this. */
     watchVoices() {
       voiceList.load();
+      WARM_UP_TEXTS.forEach((text) => spokenText({ text, lang: 'en' }));
       return engine.watch(voiceList.reload);
     },
 

@@ -6,10 +6,24 @@ import { styles } from '../../styles/components/speech/Speech.styles.js';
 import { IconButton } from '../Button.js';
 import { AutoReadButton } from './AutoReadButton.js';
 
+/** Apart from the other buttons, since what a tap draws again comes before the speech. */
+function SpeakOrStop({ onPress }) {
+  const { t } = useTranslation();
+  const isSpeaking = useSpeech((speech) => speech.speakingKey !== null);
+  return (
+    <IconButton
+      kind={isSpeaking ? 'primary' : 'secondary'}
+      icon={isSpeaking ? 'stop' : 'volume-high'}
+      label={t('study.speak')}
+      aria-pressed={isSpeaking}
+      onPress={onPress}
+    />
+  );
+}
+
 /** A session's speech buttons and their keys: S speaks, D slowly, O the options and R the prompt. */
 export function SpeechTools({ narrator, state: { question, phase, face } }) {
   const { t } = useTranslation();
-  const isSpeaking = useSpeech((speech) => speech.speakingKey !== null);
   const hasOptions = question.options?.length > 1;
   const speaksAnswer = phase !== 'asking' || face === 'answer';
   useKeys({
@@ -28,13 +42,7 @@ export function SpeechTools({ narrator, state: { question, phase, face } }) {
         : hasOptions && tool('playlist-play', 'study.readOptions', narrator.readOptions)}
       <AutoReadButton session={narrator.session} question={question} />
       {tool('tortoise', 'study.slowReplay', narrator.replaySlowly)}
-      <IconButton
-        kind={isSpeaking ? 'primary' : 'secondary'}
-        icon={isSpeaking ? 'stop' : 'volume-high'}
-        label={t('study.speak')}
-        aria-pressed={isSpeaking}
-        onPress={narrator.toggle}
-      />
+      <SpeakOrStop onPress={narrator.toggle} />
     </View>
   );
 }
