@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
+import { printPicture } from '../../platform/printPicture';
+import { fitForPrint } from '../../rules/deck/printSheets.js';
 import { createMediaApi } from '../../api/createMediaApi.js';
 import { mediaFiles } from '../../platform/mediaFiles';
 import { currentLibrary } from '../../state/library/library.js';
@@ -23,10 +25,10 @@ jest.mock('expo-image-manipulator', () => {
     release() {},
     resize: imageOf,
     renderAsync: async () => imageOf({ width, height }),
-    async saveAsync({ format }) {
+    async saveAsync({ format, base64 }) {
       const file = new fileSystem.File(fileSystem.Paths.cache, 'redrawn');
       file.write(`${format} ${width}x${height}`);
-      return { uri: file.uri };
+      return { uri: file.uri, base64: base64 && btoa(file.textSync()) };
     },
   });
   return { ImageManipulator: { manipulate: () => imageOf({ width: 8192, height: 6144 }) } };
@@ -163,4 +165,12 @@ test('the system sends and fetches a file by its path, with the token', async ()
   expect(upload.mock.contexts[0].uri).toBe(path);
   expect(upload.mock.calls).toMatchObject([[url, { httpMethod: 'PUT', headers }]]);
   expect(download.mock.calls).toMatchObject([[url, { uri: path }, { headers }]]);
+});
+
+test('a picture is reduced for print, keeps a clear background, and leaves no file', async () => {
+  for (const [extension, format] of Object.entries({ jpg: 'jpeg', webp: 'png' })) {
+    const address = await printPicture(`file:///media/a.${extension}`, fitForPrint);
+    expect(address).toBe(`data:image/${format};base64,${btoa(`${format} 560x420`)}`);
+  }
+  expect(new File(Paths.cache, 'redrawn').exists).toBe(false);
 });
