@@ -84,7 +84,7 @@ describeApp('import, export and print', (app) => {
     assert.deepEqual(prompts, ['città', 'l’acqua']);
   });
 
-  test('chosen columns are stored, and the export imports again unchanged', async (t) => {
+  test('chosen columns are stored, and the export imports again with its title', async (t) => {
     const page = await openImport(app, t);
     await field(page, 'Paste items').fill('<b>two</b>\t=1+1\tthree\tone plus one\n"a, ""b"""\tsì');
     await press(page, 'Swap sides');
@@ -109,7 +109,10 @@ describeApp('import, export and print', (app) => {
     await importFromHome(page);
     await chooseFile(page, 'Copy.csv', await readFile(await download.path()));
     await addItems(page);
-    assert.deepEqual(await storedItems(page, 'Copy'), items);
+    assert.deepEqual(
+      await storedItems(page, 'Italian'),
+      items.flatMap((item) => [item, item]),
+    );
   });
 
   test('a long paste stays out of the field and is added whole', async (t) => {

@@ -11,8 +11,8 @@ function Detail({ name, value }) {
   const text = listed(value);
   if (!text) return null;
   return (
-    <AppText variant="caption" numberOfLines={3}>
-      {t(`deck.preview.${name}`, { text })}
+    <AppText variant="caption" numberOfLines={name === 'note' ? 2 : undefined}>
+      {t(`deck.preview.${name}`, { text: text.replaceAll('\n', ' · ') })}
     </AppText>
   );
 }

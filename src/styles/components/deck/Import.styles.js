@@ -17,6 +17,7 @@ export const styles = StyleSheet.create({
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   previewRow: {
     ...darkRow,
+    gap: space.xs,
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
   },
