@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { describeLanguage } from '../../rules/speech/languages.js';
 import { useLanguageOffer } from '../../state/speech/languageOffer.js';
 import { showError, showToast } from '../../state/ui/toast.js';
 import { useAction } from '../../state/ui/useAction.js';
 import { layout } from '../../styles/layout.js';
-import { Button } from '../Button.js';
+import { Button, IconButton } from '../Button.js';
 import { Notice } from '../Notice.js';
 
 /** Offers to correct a side that is read in English and plainly is not. */
@@ -25,15 +24,14 @@ export function LanguageOffer({ collection }) {
   const language = second ? t('languages.offer.two', { first, second }) : first;
   return (
     <Notice message={t(`languages.offer.${otherSide ? 'both' : side}`, { language })}>
-      <View style={[layout.wrap, layout.shrink]}>
-        <Button
-          kind="secondary"
-          label={t('languages.offer.accept', { language })}
-          busy={correct.busy}
-          onPress={correct.run}
-        />
-        <Button kind="quiet" label={t('languages.offer.decline')} onPress={decline} />
-      </View>
+      <IconButton icon="close" label={t('languages.offer.decline')} onPress={decline} />
+      <Button
+        kind="secondary"
+        label={t('languages.offer.accept', { language })}
+        busy={correct.busy}
+        onPress={correct.run}
+        style={layout.wholeLine}
+      />
     </Notice>
   );
 }

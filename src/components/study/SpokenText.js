@@ -3,7 +3,7 @@ import { splitAtReadings } from '../../rules/speech/readings.js';
 import { useSpeech } from '../../state/speech/speech.js';
 import { styles } from '../../styles/components/study/CardFrame.styles.js';
 import { AppText } from '../AppText.js';
-import { RubyText } from './RubyText.js';
+import { RubyText } from './RubyText';
 
 /**
  * A side's text in its own language and direction, with any readings above their characters and
