@@ -16,7 +16,7 @@ export function awaitTurn(onWaiting) {
         resolve();
         return new Promise(() => {});
       })
-      .catch(reject);
+      .catch(() => reject(new Refusal('noStorage')));
   });
 }
 
@@ -36,14 +36,25 @@ function keepFirstErrors(connection) {
   return connection;
 }
 
-export async function connect() {
+/** Private windows in Safari and Firefox refuse the file system that the database lives in. */
+async function requireStorage() {
   try {
-    const connection = await openDatabaseAsync(NAME);
+    await navigator.storage.getDirectory();
+  } catch {
+    throw new Refusal('noStorage');
+  }
+}
+
+export async function connect() {
+  const storage = requireStorage();
+  try {
+    const [connection] = await Promise.all([openDatabaseAsync(NAME), storage]);
     sessionStorage.removeItem(RETRIED);
     // The browser may say no; the library works either way.
     navigator.storage.persist?.().catch(() => {});
     return keepFirstErrors(connection);
   } catch (error) {
+    await storage;
     // A closed tab's worker can outlive its lock by a moment, and only a new page can try again.
     if (sessionStorage.getItem(RETRIED)) throw error;
     sessionStorage.setItem(RETRIED, 'yes');

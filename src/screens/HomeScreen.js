@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SyncNotices } from '../components/account/SyncNotices.js';
 import { SyncIndicator, SyncProgress } from '../components/account/SyncStatus.js';
 import { AppText } from '../components/AppText.js';
+import { StorageWarning } from '../components/backup/StorageWarning.js';
 import { Button, IconButton } from '../components/Button.js';
 import { CollectionTile } from '../components/library/CollectionTile.js';
 import { EmptyState, ErrorNotice } from '../components/Notice.js';
@@ -95,6 +96,7 @@ export function HomeScreen({ navigation }) {
       {collections && search === '' && (
         <ContinueStudying today={today} collections={collections} onOpen={openCollection} />
       )}
+      <StorageWarning collections={search === '' ? collections : []} />
       {collections && (
         <View style={styles.listHeading}>
           <AppText variant="heading" level={2}>
