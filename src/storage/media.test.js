@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { memoryFiles } from '../sync/testing/mediaDevice.js';
 import { GUEST } from './library.js';
 import { createMediaStore } from './media.js';
-import { eraseOwner } from './owners.js';
+import { eraseOwner } from './eraseOwner.js';
 import { addCollection, testItem, testLibrary } from './testing/testLibrary.js';
 
 const fileCalled = (id) => ({ id, mimeType: 'image/png', bytes: 1 });

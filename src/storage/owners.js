@@ -13,7 +13,7 @@ import { byId, editRows, findRows, saveRows, selectRows } from './rows.js';
 import { requeueSynced } from './syncQueue.js';
 
 /** Asks the schema, so that a table added later cannot be forgotten. */
-async function tablesWith(sql, column) {
+export async function tablesWith(sql, column) {
   const rows = await sql.all(
     `SELECT tables.name FROM sqlite_schema tables, pragma_table_info(tables.name) columns
     WHERE tables.type = 'table' AND columns.name = ?`,
@@ -22,15 +22,11 @@ async function tablesWith(sql, column) {
   return rows.map(({ name }) => name);
 }
 
-async function deleteRowsOf(sql, ownerId) {
+export async function deleteRowsOf(sql, ownerId) {
   for (const table of await tablesWith(sql, 'owner_id')) {
     await sql.run(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
   }
 }
-
-/** Removes every row of an owner. Stop that owner's sync engine first. */
-export const eraseOwner = (database, ownerId) =>
-  database.write((sql) => deleteRowsOf(sql, ownerId));
 
 export const hasCollections = (database, ownerId) =>
   database.read(async (sql) => {

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cannedCourses } from '../api/testing/cannedCourses.js';
-import { eraseOwner, hasCollections } from './owners.js';
+import { eraseOwner } from './eraseOwner.js';
+import { hasCollections } from './owners.js';
 import { readPendingPage } from './syncQueue.js';
-import { addCollection, numberedItems, testLibrary } from './testing/testLibrary.js';
+import { addCollection, numberedItems, testItem, testLibrary } from './testing/testLibrary.js';
 
 const [, course] = cannedCourses();
 const COURSE = 'course-italian-numbers';
@@ -98,6 +99,29 @@ test('erasing an owner empties every table of theirs, and leaves the others', as
     assert.deepEqual(owners, ['guest'], table);
   }
 });
+
+for (const guestItems of [3, 5001]) {
+  test(`erasing beside ${guestItems} other items leaves none of its text, and the rest as it was`, async () => {
+    const { library: guest, open, database, connection } = await testLibrary();
+    const account = await open('ada');
+    await addCollection(account, Array(300).fill(testItem('segreto', 'secret')));
+    const id = await addCollection(guest, numberedItems(guestItems));
+    const [item] = await guest.items.list(id, { limit: 1 });
+    await guest.progress.recordAnswer(item.id, false, 'flashcards');
+    const rest = () =>
+      ['SELECT sql FROM sqlite_schema ORDER BY name', 'PRAGMA user_version', 'PRAGMA secure_delete']
+        .concat(
+          ['items', 'progress'].map((table) => `SELECT * FROM ${table} WHERE owner_id = 'guest'`),
+        )
+        .map((query) => connection.raw.prepare(query).all());
+    const before = rest();
+    assert.ok(connection.raw.serialize().includes('segreto'));
+
+    await eraseOwner(database, 'ada');
+    assert.ok(!connection.raw.serialize().includes('segreto'));
+    assert.deepEqual(rest(), before);
+  });
+}
 
 test('a guest’s older collections rank after the account’s, and recovered items never count', async () => {
   const { guest, account } = await setUp();

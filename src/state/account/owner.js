@@ -1,9 +1,9 @@
 import { newId } from '../../platform/newId.js';
 import { tokenStore } from '../../platform/tokenStore';
 import { Refusal } from '../../rules/Refusal.js';
+import { eraseOwner } from '../../storage/eraseOwner.js';
 import { GUEST, openLibrary } from '../../storage/library.js';
 import {
-  eraseOwner,
   findEarlierAccounts,
   hasCollections,
   rememberAccount,
