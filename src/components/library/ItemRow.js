@@ -23,53 +23,53 @@ export const ItemRow = memo(function ItemRow({ item, number, onEdit }) {
   const { t } = useTranslation();
   const { prompt, answer } = item;
   const text = { numberOfLines: onEdit ? 2 : undefined, dir: 'auto', style: layout.startText };
+  const marks = onEdit && [...(item.isJustAdded ? [t('list.justAdded')] : []), ...item.tags];
   // A note can be read in the editor, where there is one.
-  const detail = (onEdit ? item.tags.join(' · ') : item.note) ?? '';
-  const content = (
-    <View style={styles.content}>
-      <AppText variant="figure" style={styles.number}>
-        {number}
+  const detail = marks ? marks.join(' · ') : item.note;
+  const texts = (
+    <View>
+      <AppText
+        variant="strong"
+        tone={item.setAside ? 'muted' : 'text'}
+        lang={item.promptLang}
+        {...text}
+      >
+        {prompt}
       </AppText>
-      <View style={layout.fill}>
-        {item.isJustAdded && (
-          <AppText variant="figure" tone="gold">
-            {t('list.justAdded')}
-          </AppText>
-        )}
-        <AppText
-          variant="strong"
-          tone={item.setAside ? 'muted' : 'text'}
-          lang={item.promptLang}
-          {...text}
-        >
-          {prompt}
+      <AppText tone="muted" lang={item.answerLang} {...text}>
+        {answer}
+      </AppText>
+      {Boolean(detail) && (
+        <AppText variant="caption" {...text} style={[layout.startText, styles.detail]}>
+          {detail}
         </AppText>
-        <AppText tone="muted" lang={item.answerLang} {...text}>
-          {answer}
-        </AppText>
-        {detail !== '' && (
-          <AppText variant="caption" {...text} style={[layout.startText, styles.detail]}>
-            {detail}
-          </AppText>
-        )}
-      </View>
-      {item.mediaId && <Icon name={MEDIA_ICONS[item.mediaType]} tone="muted" />}
-      <Standing item={item} />
+      )}
     </View>
   );
   return (
-    <View style={[panelStyles.row, styles.row]}>
+    <View testID="item" style={[panelStyles.row, styles.row, item.isJustAdded && styles.justAdded]}>
+      <AppText variant="figure" style={styles.number}>
+        {number}
+      </AppText>
       {onEdit ? (
         <Touchable
-          aria-label={t('collection.editItem', { prompt, answer })}
+          aria-label={t(detail ? 'collection.editMarkedItem' : 'collection.editItem', {
+            prompt,
+            answer,
+            detail,
+          })}
           onPress={() => onEdit(item.id)}
           style={styles.main}
         >
-          {content}
+          {texts}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={styles.main}>{texts}</View>
       )}
+      <View style={layout.row}>
+        {item.mediaId && <Icon name={MEDIA_ICONS[item.mediaType]} tone="muted" />}
+        <Standing item={item} />
+      </View>
       <SpeakButton
         speechKey={`row-${item.id ?? number}`}
         side={sidesOf(item).prompt}

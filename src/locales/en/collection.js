@@ -39,6 +39,7 @@ export default {
     listensToShown: 'To what is shown',
     locked: 'Locked',
     editItem: 'Edit {{prompt}}: {{answer}}',
+    editMarkedItem: 'Edit {{prompt}}: {{answer}}. {{detail}}',
     playItem: 'Play {{prompt}}',
   },
   studyOptions: {
@@ -126,6 +127,7 @@ export default {
     noMatch: 'No tag matches that.',
     noneYet:
       'No item here has a tag. Tags mark a part of a list, such as a chapter or a topic, so that you can study it alone.',
+    more: 'Search to find {{count, number}} more.',
     noneHere: 'These items have no tags.',
   },
   item: {

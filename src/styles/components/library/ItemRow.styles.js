@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../../theme.js';
+import { colors, radius, space } from '../../theme.js';
 
 export const styles = StyleSheet.create({
   row: {
@@ -12,10 +12,10 @@ export const styles = StyleSheet.create({
     flex: 1,
     minHeight: 60,
     justifyContent: 'center',
-    paddingLeft: 12,
-    paddingVertical: space.sm,
+    padding: space.sm,
+    borderRadius: radius.small,
   },
-  content: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  justAdded: { borderColor: colors.gold },
   detail: { fontSize: 13, lineHeight: 18, color: colors.figure },
-  number: { minWidth: 20 },
+  number: { minWidth: 24, marginLeft: 12 },
 });
