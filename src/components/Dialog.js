@@ -12,8 +12,9 @@ import { ErrorNotice } from './Notice.js';
 
 /**
  * Shown for as long as it is mounted. React Native's Modal traps the focus and turns Escape and
- * Android's back button into `onClose`. A `tall` dialog brings its own list. An `error` stays in view
- * wherever the rest is scrolled to.
+ * Android's back button into `onClose`. An `error` stays in view wherever the rest is scrolled to.
+ * A `tall` dialog brings its own scroller, but no FlatList: in a browser that does not scroll when the
+ * dialog is opened from within another.
  */
 export function Dialog({ title, onClose, actions, error, tall = false, children }) {
   const { t } = useTranslation();

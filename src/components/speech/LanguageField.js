@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { hasKeyboard } from '../../platform/keyboard';
 import { describeLanguage, searchLanguages } from '../../rules/speech/languages.js';
 import { speaker, useSpeech } from '../../state/speech/speech.js';
@@ -8,6 +8,7 @@ import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { ChoiceRow } from '../Choice.js';
 import { Dialog } from '../Dialog.js';
+import { FormScroll } from '../FormScroll.js';
 import { Icon } from '../Icon.js';
 import { PickerField, SearchField } from '../TextField.js';
 
@@ -36,14 +37,11 @@ export function LanguageDialog({ title, value, onChoose, onClose }) {
         onChangeText={setQuery}
         onSubmitEditing={() => query && languages.length > 0 && onChoose(languages[0].tag)}
       />
-      <FlatList
-        data={languages}
-        keyExtractor={({ tag }) => tag}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={12}
-        ListEmptyComponent={<AppText tone="muted">{t('languages.noMatch')}</AppText>}
-        renderItem={({ item: { tag, name, nativeName } }) => (
+      <FormScroll>
+        {languages.length === 0 && <AppText tone="muted">{t('languages.noMatch')}</AppText>}
+        {languages.map(({ tag, name, nativeName }) => (
           <ChoiceRow
+            key={tag}
             label={name}
             hint={nativeName === name ? undefined : nativeName}
             selected={tag === value}
@@ -51,8 +49,8 @@ export function LanguageDialog({ title, value, onChoose, onClose }) {
           >
             <VoiceMark tag={tag} />
           </ChoiceRow>
-        )}
-      />
+        ))}
+      </FormScroll>
     </Dialog>
   );
 }
