@@ -63,6 +63,27 @@ test('a guest makes a collection, studies it in both modes, and mastery grows', 
   );
 });
 
+test('Study today deals the library as it is at the tap, ends the day, and shows in Progress', async () => {
+  await openCollectionOf(3);
+  await press('Back');
+  await eventually(() => screen.getByRole('button', { name: 'Study today: 0 due, 3 new' }));
+  const { collections, items } = currentLibrary();
+  const [first] = await items.list((await collections.list())[0].id);
+  await act(() => items.update(first.id, { prompt: 'corretta' }));
+  await press(/^Study today/);
+  await see('corretta');
+  await press('Card actions');
+  await press('I know this');
+  for (const step of ["Didn't", 'Knew it', 'Next round', 'Knew it']) {
+    if (step !== 'Next round') await press('Flip');
+    await press(step);
+  }
+  await see('Tomorrow: 2 due · 0 new');
+  await press('Back');
+  await press('Progress');
+  await see('3 answers · 67% right');
+});
+
 test('an extra collection carries a lock, and recovered items take no new ones', async () => {
   await openCollectionOf(1);
   await press('Back');

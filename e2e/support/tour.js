@@ -73,6 +73,9 @@ export async function tour(page, visit, pairs = numberedPairs(4)) {
   await modeButton(page, 'Multiple Choice').click();
   await chooseOption(page, pairs, { rightly: false });
   await stop('multiple-choice', button(page, 'Continue'));
+  await press(page, 'Card actions');
+  await stop('card-actions', 'I know this');
+  await press(page, 'Close');
   await press(page, 'Leave session');
   await modeButton(page, 'Listen').click();
   await stop('listen', page.getByRole('heading', { name: 'Listen' }));
@@ -108,4 +111,6 @@ export async function tour(page, visit, pairs = numberedPairs(4)) {
   await stop('profile', 'Study plan');
   await openTab(page, 'Home');
   await stop('home', 'Continue studying');
+  await press(page, 'Progress');
+  await stop('progress', 'Most missed');
 }
