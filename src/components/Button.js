@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { styles } from '../styles/components/Button.styles.js';
 import { colors } from '../styles/theme.js';
@@ -29,7 +30,14 @@ export function Button({ label, icon, kind = 'primary', busy, disabled, style, .
   );
 }
 
-export function IconButton({ label, icon, kind = 'quiet', disabled, style, ...props }) {
+export const IconButton = memo(function IconButton({
+  label,
+  icon,
+  kind = 'quiet',
+  disabled,
+  style,
+  ...props
+}) {
   return (
     <Touchable
       aria-label={label}
@@ -40,4 +48,4 @@ export function IconButton({ label, icon, kind = 'quiet', disabled, style, ...pr
       <Icon name={icon} size={24} tone={TONES[kind] ?? 'text'} />
     </Touchable>
   );
-}
+});

@@ -13,8 +13,9 @@ import { useIsConcealed } from '../state/speech/useIsConcealed.js';
 export function MultipleChoiceMode({ session, state, narrator }) {
   const { t } = useTranslation();
   const concealed = useIsConcealed(session, state);
+  const showsNote = state.revealed && state.question.note !== '';
   // A note keeps a right answer in view for longer.
-  const moveOnEarly = state.outcome?.correct ? session.next : undefined;
+  const moveOnEarly = showsNote && state.outcome.correct ? session.next : undefined;
   return (
     <StudyLayout
       tallControls
@@ -27,7 +28,7 @@ export function MultipleChoiceMode({ session, state, narrator }) {
           concealed={concealed}
           onPress={concealed ? narrator.toggle : moveOnEarly}
         >
-          {state.revealed && <CardNote question={state.question} />}
+          {showsNote && <CardNote question={state.question} />}
         </CardFrame>
       }
       details={<CardDetails state={state} narrator={narrator} />}

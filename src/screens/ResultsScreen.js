@@ -8,6 +8,7 @@ import { ChainEnd, ChainPanel, TodayPanel } from '../components/study/TodayPanel
 import { Unavailable } from '../components/Unavailable.js';
 import { Refusal } from '../rules/Refusal.js';
 import { NEW_AT_A_TIME } from '../rules/study/today.js';
+import { useDealAhead } from '../state/study/dealing.js';
 import { useResults } from '../state/study/results.js';
 import { undoFor, useStartStudy } from '../state/study/study.js';
 import { useStartToday } from '../state/study/today.js';
@@ -33,6 +34,7 @@ function NextSteps({ record: { request, today, pass, again, retry }, onBack }) {
   const start = useStartStudy({ replace: true });
   const { learnMore } = useStartToday({ replace: true });
   const goesOn = Boolean(today?.next) || pass?.left > 0;
+  useDealAhead(goesOn ? request : (retry ?? again));
   const steps = [
     {
       label: t('common.back'),

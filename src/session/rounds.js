@@ -52,7 +52,7 @@ export async function collectionRound(library, asked, { collection, plan }) {
   if (request.chain) request.since ??= library.clock.corrected();
   const round = {
     ...request,
-    fallsBack: !asked.mode || Boolean(request.chain),
+    fallsBack: !asked.mode || Boolean(request.chain || request.retry),
     ...(request.chain && passPool(request)),
     ...(request.retry && (await retryPool(library, request))),
   };

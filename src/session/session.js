@@ -24,12 +24,12 @@ function edited(question, dealtAgain) {
 }
 
 /**
- * Deals and runs one session of any mode. `round` is what rounds.js made of the request. `store`
- * holds the state of moves.js, with the recorder's `saveError` and `recordId`.
+ * Runs one session of any mode. `round` is what rounds.js made of the request, and may be `dealt`
+ * already. `store` holds the state of moves.js, with the recorder's `saveError` and `recordId`.
  */
 export async function startSession(library, asked, options = {}) {
   const { collection = { courseId: null }, round = asked, random = Math.random } = options;
-  const { mode, questions } = await deal(library, round, random);
+  const { mode, questions } = options.dealt ?? (await deal(library, round, random));
   // A chain tries its usual mode again in each round, and a retry leads back to the mode it came from.
   const request = asked.chain || asked.retry ? asked : { ...asked, mode };
   const store = createStore(() => ({

@@ -19,7 +19,7 @@ export function LastStudied({ collection, onOpen }) {
     >
       <View style={layout.row}>
         <View style={layout.fill}>
-          <AppText variant="caption" numberOfLines={1}>
+          <AppText variant="caption">
             {t('home.lastStudied')} <AppText variant="strong">{title}</AppText>
           </AppText>
           <MasteryLine collection={collection} />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeLanguage } from '../../rules/speech/languages.js';
@@ -51,7 +51,7 @@ function AutoReadDialog({ session, question, onClose }) {
 }
 
 /** Opens the collection's auto-read choice. The session waits meanwhile, then reads by the new one. */
-export function AutoReadButton({ session, question }) {
+export const AutoReadButton = memo(function AutoReadButton({ session, question }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
@@ -67,4 +67,4 @@ export function AutoReadButton({ session, question }) {
       )}
     </>
   );
-}
+});

@@ -56,7 +56,12 @@ const Watermark = memo(function Watermark() {
  * scrolls. An image or video takes the room that the text leaves, and stays when `concealed` hides
  * the text, for By ear. Children stand below the text.
  */
-export function CardFrame({ face = 'prompt', side, concealed = false, ...props }) {
+export const CardFrame = memo(function CardFrame({
+  face = 'prompt',
+  side,
+  concealed = false,
+  ...props
+}) {
   const { isInView, onPress, children } = props;
   const { t } = useTranslation();
   const screen = useWindowDimensions();
@@ -97,4 +102,4 @@ export function CardFrame({ face = 'prompt', side, concealed = false, ...props }
       </ScrollView>
     </View>
   );
-}
+});

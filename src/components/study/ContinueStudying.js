@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NEW_AT_A_TIME } from '../../rules/study/today.js';
+import { useDealAhead } from '../../state/study/dealing.js';
 import { useStartToday } from '../../state/study/today.js';
+import { useSettings } from '../../state/ui/settings.js';
 import { styles } from '../../styles/components/study/Today.styles.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
@@ -20,6 +22,8 @@ function TodayButtons({ today }) {
   const navigation = useNavigation();
   const { study, learnMore } = useStartToday();
   const { next, dueCount, newCount, moreUpTo } = today;
+  const length = useSettings((settings) => settings.sessionLength);
+  useDealAhead(next && { chain: 'today', length });
   if (!next) {
     const label = t('today.learnMore', { number: NEW_AT_A_TIME });
     return moreUpTo && <Button kind="secondary" label={label} onPress={() => learnMore(today)} />;

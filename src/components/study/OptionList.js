@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef } from 'react';
+import { memo, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSpeech } from '../../state/speech/speech.js';
@@ -14,10 +14,32 @@ const MARKS = { right: 'check-bold', wrong: 'close-thick' };
 // Drawn as icons, so that an option's text is its answer and nothing else.
 const NUMBERS = ['numeric-1', 'numeric-2', 'numeric-3', 'numeric-4'];
 
+const speechKeyOf = (index) => `option-${index}`;
+
+const OptionContent = memo(function OptionContent({ option, index, verdict, isSpoken }) {
+  return (
+    <View style={styles.content}>
+      <View style={styles.marker}>
+        <Icon
+          name={MARKS[verdict] ?? (isSpoken ? 'volume-high' : NUMBERS[index])}
+          size={24}
+          tone={verdict ?? 'figure'}
+        />
+      </View>
+      <SpokenText
+        testID="option"
+        variant="strong"
+        side={option}
+        speechKey={speechKeyOf(index)}
+        style={[styles.text, option.text.length > 60 && styles.longText]}
+      />
+    </View>
+  );
+});
+
 function Option({ option, index, verdict, isOpen, isCompact, onPress }) {
   const { t } = useTranslation();
-  const speechKey = `option-${index}`;
-  const isSpoken = useSpeech((speech) => speech.speakingKey === speechKey);
+  const isSpoken = useSpeech((speech) => speech.speakingKey === speechKeyOf(index));
   const row = useRef(null);
   const reveal = useContext(RevealContext);
   useEffect(() => {
@@ -38,22 +60,7 @@ function Option({ option, index, verdict, isOpen, isCompact, onPress }) {
         styles[verdict],
       ]}
     >
-      <View style={styles.content}>
-        <View style={styles.marker}>
-          <Icon
-            name={MARKS[verdict] ?? (isSpoken ? 'volume-high' : NUMBERS[index])}
-            size={24}
-            tone={verdict ?? 'figure'}
-          />
-        </View>
-        <SpokenText
-          testID="option"
-          variant="strong"
-          side={option}
-          speechKey={speechKey}
-          style={[styles.text, option.text.length > 60 && styles.longText]}
-        />
-      </View>
+      <OptionContent option={option} index={index} verdict={verdict} isSpoken={isSpoken} />
     </Touchable>
   );
 }

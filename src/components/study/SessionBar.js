@@ -25,7 +25,11 @@ export function SessionCaption({ session: { collection, request }, state }) {
           {t(`study.actions.${dismissal.kind}.done`, dismissal.question.prompt)}
         </AppText>
       ) : (
-        <RoundCaption {...request} title={collection.title} mode={state.mode} />
+        <RoundCaption
+          {...request}
+          title={request.chain === 'today' && collection.title}
+          mode={state.mode}
+        />
       )}
     </View>
   );

@@ -13,7 +13,5 @@ export function sidesOf(item, reverse = false) {
 }
 
 /** A choice mode's card never turns, so after a miss it takes on the answer's picture or video. */
-export const missedCard = ({ prompt, answer }) => ({
-  ...prompt,
-  media: prompt.media ?? answer.media,
-});
+export const missedCard = ({ prompt, answer }) =>
+  answer.media ? { ...prompt, media: answer.media } : prompt;

@@ -21,7 +21,7 @@ const libraryQuery = (library, key, read, { follows, ...options } = {}) => ({
 
 /**
  * Reads from the current library, and again whenever it changes. Answers and finished sessions are
- * frequent, so they refresh only the queries whose `follows` is `progress` or `sessions`.
+ * frequent, so they refresh only the queries whose `follows` names `progress` or `sessions`.
  */
 export const useLibraryQuery = (key, read, options) =>
   useQuery(libraryQuery(useLibrary(), key, read, options));
@@ -34,8 +34,6 @@ export const readAhead = (library, key, read, options) =>
     libraryQuery(library, key, read, { ...options, gcTime: UNTIL_DRAWN_MS }),
   );
 
-// The screens under a session wait this long after an answer, so that the session's own work is first.
-const AFTER_ANSWER_MS = 50;
 const EVERYTHING = 'everything';
 
 const outdated = new Set();
@@ -45,14 +43,13 @@ const waitingForRefresh = [];
 
 async function refreshOutdated() {
   isRefreshing = true;
-  if (outdated.has('progress')) await new Promise((resume) => setTimeout(resume, AFTER_ANSWER_MS));
   while (outdated.size > 0) {
     const topics = new Set(outdated);
     outdated.clear();
     const waiting = waitingForRefresh.splice(0);
     const filter = {
       queryKey: ['library'],
-      predicate: ({ meta }) => topics.has(EVERYTHING) || topics.has(meta.follows),
+      predicate: ({ meta }) => [EVERYTHING, meta.follows].flat().some((each) => topics.has(each)),
     };
     // A first read that is under way may have begun before the change. It finishes all the same,
     // or a long download would keep a screen from ever opening.
@@ -66,13 +63,42 @@ async function refreshOutdated() {
   isRefreshing = false;
 }
 
-/** Hears of each change to the library. Bursts of changes coalesce. */
-export function refreshLibraryQueries({ origin, topic = EVERYTHING }) {
+function refresh({ origin, topic = EVERYTHING }) {
   outdated.add(topic);
   if (origin === 'local')
     ownChangesShown = new Promise((resolve) => waitingForRefresh.push(resolve));
   if (!isRefreshing) refreshOutdated();
 }
 
+// Long enough for Results to go first.
+const AFTER_SESSION_MS = 50;
+
+let isSessionInFront = false;
+let heldChange = null;
+
+function showHeldChange() {
+  if (heldChange) refresh(heldChange);
+  heldChange = null;
+}
+
+/** Hears of each change to the library. Bursts of changes coalesce. */
+export function refreshLibraryQueries(change) {
+  const isAnswer = change.origin === 'local' && change.topic === 'progress';
+  if (isSessionInFront && isAnswer) heldChange = change;
+  else refresh(change);
+}
+
+/** Spares the screens under a session its answers, until the function that it gives is called. */
+export function holdAnswersBack() {
+  isSessionInFront = true;
+  return () => {
+    isSessionInFront = false;
+    setTimeout(showHeldChange, AFTER_SESSION_MS);
+  };
+}
+
 /** Resolves once every open screen shows what the user has changed. It never waits for sync. */
-export const whenOwnChangesShow = () => ownChangesShown;
+export function whenOwnChangesShow() {
+  showHeldChange();
+  return ownChangesShown;
+}

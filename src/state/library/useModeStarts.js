@@ -3,6 +3,7 @@ import { OPTION_COUNT } from '../../rules/study/options.js';
 import { awaitsItems } from '../../rules/sync/syncRows.js';
 import { useGuardedNavigate } from '../plans/access.js';
 import { useLocks } from '../plans/plan.js';
+import { useDealAhead } from '../study/dealing.js';
 import { useStartStudy } from '../study/study.js';
 import { toStudyParams } from '../study/studyRequest.js';
 import { useSettings } from '../ui/settings.js';
@@ -30,6 +31,10 @@ export function useModeStarts(collection) {
     return figures.itemCount === figures.asideCount ? 'allSetAside' : null;
   }
 
+  const choices = { collectionId, length, reverse, byEar };
+  useDealAhead(!obstacleTo('flashcards') && { ...choices, mode: 'flashcards' });
+  useDealAhead(!obstacleTo('multiple') && { ...choices, mode: 'multiple' });
+
   return {
     /** `obstacle` says why a mode cannot start, and comes before `lockedBy`, a plan's tier. */
     statusOf(mode) {
@@ -41,7 +46,7 @@ export function useModeStarts(collection) {
     /** `part` holds a filter's keys and `chain`. Without a `mode`, the last one is used. */
     start({ mode, ...part }) {
       if (mode === LISTEN) open('Listen', toStudyParams({ collectionId, reverse, ...part }));
-      else study({ collectionId, mode, length, reverse, byEar, ...part });
+      else study({ ...choices, mode, ...part });
     },
   };
 }

@@ -87,9 +87,10 @@ async function underLatestPlan(action, values) {
 }
 
 /** Like useAction, but a plan's refusal opens the Paywall, and a purchase runs the action again. */
-export function usePlanAction(action, { onDone } = {}) {
+export function usePlanAction(action, { onDone, hasStatus } = {}) {
   const navigation = useNavigation();
   const planAction = useAction((...values) => underLatestPlan(action, values), {
+    hasStatus,
     onDone(...values) {
       dismissError();
       onDone?.(...values);
@@ -109,5 +110,5 @@ export function useGuardedNavigate() {
     dismissGoodNews();
     navigation.navigate(screen, params);
   };
-  return usePlanAction(requireAccess, { onDone }).run;
+  return usePlanAction(requireAccess, { onDone, hasStatus: false }).run;
 }

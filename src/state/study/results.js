@@ -22,5 +22,6 @@ async function readResults(library, { collectionId, recordId }, plan) {
 export function useResults(params) {
   const plan = usePlan();
   const read = (library) => readResults(library, params, plan);
-  return useLibraryQuery(['results', params.recordId, plan], read, { follows: 'sessions' });
+  const follows = ['sessions', 'progress'];
+  return useLibraryQuery(['results', params.recordId, plan], read, { follows });
 }

@@ -23,7 +23,7 @@ async function readStats({ stats }, readable, inToday) {
 /** What falls due is counted over Today's collections, so that its first day is Home's figure. */
 export function useStats() {
   const plan = usePlan();
-  const { data: collections = [], isPending } = useCollections({ refetchOnMount: false });
+  const { data: collections = [], isPending } = useCollections();
   const open = collections.filter(
     (collection) => !missingTier(plan, { action: 'read', collection }),
   );

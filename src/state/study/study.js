@@ -1,40 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { canUndo, latestDismissal } from '../../session/moves.js';
-import { collectionRound, readToday, todaysRound } from '../../session/rounds.js';
 import { startSession } from '../../session/session.js';
 import { currentLibrary } from '../library/library.js';
-import {
-  offerPlan,
-  requireCollection,
-  requirePlan,
-  requireReadable,
-  usePlanAction,
-} from '../plans/access.js';
-import { currentPlan } from '../plans/plan.js';
-import { useSettings } from '../ui/settings.js';
+import { offerPlan, requirePlan, usePlanAction } from '../plans/access.js';
 import { dismissGoodNews } from '../ui/toast.js';
-import { toStudyParams, toStudyRequest } from './studyRequest.js';
-
-async function roundFor(library, asked) {
-  const plan = currentPlan();
-  if (asked.chain === 'today') {
-    return todaysRound(library, asked, await readToday(library, plan, asked));
-  }
-  const collection = await requireCollection(library, asked.collectionId);
-  await requireReadable(library, collection);
-  return collectionRound(library, asked, { collection, plan });
-}
+import { dealRound } from './dealing.js';
+import { toStudyParams } from './studyRequest.js';
 
 /** Every session starts here, so every one passes the plan's rule. */
 export async function openSession(params) {
   const library = currentLibrary();
-  const { collection, request, round } = await roundFor(library, toStudyRequest(params));
-  const aloud = request.byEar || useSettings.getState().readOptions;
   // Dealt first, so that a mode which cannot start says so rather than asking for money.
-  const session = await startSession(library, request, { collection, round: { ...round, aloud } });
-  requirePlan({ action: 'study', collection, mode: session.store.getState().mode });
-  return session;
+  const { request, ...round } = await dealRound(library, params);
+  requirePlan({ action: 'study', collection: round.collection, mode: round.dealt.mode });
+  return startSession(library, request, round);
 }
 
 // A session dealt before its screen opens lets the first render show the first card.
@@ -51,7 +31,7 @@ function showSession(open, session) {
 export function useStartStudy({ replace = false } = {}) {
   const navigation = useNavigation();
   const onDone = (session) => showSession(navigation[replace ? 'replace' : 'navigate'], session);
-  return usePlanAction(openSession, { onDone }).run;
+  return usePlanAction(openSession, { onDone, hasStatus: false }).run;
 }
 
 /** The Study screen's session: the one handed over, or after a reload or a link, a new one. */

@@ -1,3 +1,4 @@
+import { isModesOwnDraw } from '../../session/rounds.js';
 import { currentLibrary } from '../library/library.js';
 import { queryClient } from '../library/queries.js';
 import { showError } from '../ui/toast.js';
@@ -10,4 +11,11 @@ export function rememberStudyChoices(collectionId, changes) {
   if (shown && Object.keys(changes).every((name) => shown[name] === changes[name])) return;
   if (shown) queryClient.setQueryData(key, { ...shown, ...changes });
   library.collections.setChoices(collectionId, changes).catch(showError);
+}
+
+/** Today plays a collection in the mode last chosen for it. The screens below can learn of it later. */
+export function rememberMode({ collection, request }) {
+  const { mode } = request;
+  if (!isModesOwnDraw(request) || mode === collection.mode) return;
+  currentLibrary().collections.setChoices(collection.id, { mode }).catch(showError);
 }

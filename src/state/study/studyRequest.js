@@ -2,7 +2,7 @@ import { toItemFilter } from '../../rules/study/itemFilter.js';
 import { MODE_IDS, MODES, SESSION_LENGTHS } from '../../rules/study/modes.js';
 
 // An address carries text, and anyone can type one.
-export const isOn = (value) => value === true || value === 'true';
+const isOn = (value) => value === true || value === 'true';
 
 const wholeNumber = (value) => (/^[1-9]\d{0,14}$/.test(value) ? Number(value) : undefined);
 

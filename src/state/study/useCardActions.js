@@ -7,7 +7,7 @@ import { showError } from '../ui/toast.js';
 export function useCardActions(session) {
   const [isOpen, setIsOpen] = useState(false);
   const navigate = useGuardedNavigate();
-  const hasEdited = useRef(false);
+  const isEditing = useRef(false);
 
   function setOpen(value) {
     session.setPaused(value, 'menu');
@@ -16,12 +16,18 @@ export function useCardActions(session) {
 
   useFocusEffect(
     useCallback(() => {
-      if (hasEdited.current) session.reread().catch(showError);
+      function carryOn() {
+        isEditing.current = false;
+        session.setPaused(false, 'edit');
+      }
+      if (isEditing.current) session.reread().catch(showError).then(carryOn);
+      // Paused until the card is corrected, so that its old text is not read aloud.
+      return () => session.setPaused(isEditing.current, 'edit');
     }, [session]),
   );
 
   async function edit() {
-    hasEdited.current = true;
+    isEditing.current = true;
     const { itemId } = session.store.getState().question;
     await navigate('ItemEditor', { collectionId: session.request.collectionId, itemId });
     setOpen(false);

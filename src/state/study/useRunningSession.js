@@ -5,11 +5,11 @@ import { i18n } from '../../locales/i18n.js';
 import { announce } from '../../platform/announce';
 import { feelAnswer, feelFlip } from '../../platform/haptics.js';
 import { MODES } from '../../rules/study/modes.js';
-import { isModesOwnDraw } from '../../session/rounds.js';
 import { useSyncHold } from '../account/connection.js';
+import { holdAnswersBack } from '../library/queries.js';
 import { enlargedImage } from '../media/enlargedImage.js';
 import { showResults } from './study.js';
-import { rememberStudyChoices } from './studyChoices.js';
+import { rememberMode } from './studyChoices.js';
 import { showError } from '../ui/toast.js';
 import { useAction } from '../ui/useAction.js';
 
@@ -72,13 +72,8 @@ export function useRunningSession(session) {
   const navigation = useNavigation();
   useSyncHold();
   usePausing(session);
-
-  useEffect(() => {
-    const { collection, request } = session;
-    if (isModesOwnDraw(request) && request.mode !== collection.mode) {
-      rememberStudyChoices(collection.id, { mode: request.mode });
-    }
-  }, [session]);
+  useFocusEffect(holdAnswersBack);
+  useEffect(() => rememberMode(session), [session]);
 
   useEffect(() => {
     const unsubscribe = session.store.subscribe((state, before) => {

@@ -4,6 +4,7 @@ import { whenOwnChangesShow } from '../library/queries.js';
 /**
  * Runs an async action once at a time, so a double tap does nothing twice. `onDone` comes after the
  * screens underneath show its result. A failure is kept in `error`, or handed to `onError`.
+ * Without `hasStatus`, running it does not draw the calling screen again.
  */
 export function useAction(work, handlers) {
   const latest = useRef(null);
@@ -14,17 +15,18 @@ export function useAction(work, handlers) {
   const [{ busy, error }, setStatus] = useState({ busy: false, error: null });
 
   const run = useCallback(async (...values) => {
-    const { action, onDone, onError } = latest.current;
+    const { action, onDone, onError, hasStatus = true } = latest.current;
+    const report = (status) => hasStatus && setStatus(status);
     if (isRunning.current) return;
     isRunning.current = true;
-    setStatus({ busy: true, error: null });
+    report({ busy: true, error: null });
     try {
       const result = await action(...values);
       await whenOwnChangesShow();
-      setStatus({ busy: false, error: null });
+      report({ busy: false, error: null });
       onDone?.(result, ...values);
     } catch (failure) {
-      setStatus({ busy: false, error: onError ? null : failure });
+      report({ busy: false, error: onError ? null : failure });
       onError?.(failure, ...values);
     } finally {
       isRunning.current = false;
