@@ -12,7 +12,7 @@ import {
   promptText,
   rateCard,
   see,
-  switchStudyOption,
+  toggle,
 } from './support/learner.js';
 
 const FORTY = numberedPairs(40).map((pair, index) => [
@@ -23,7 +23,6 @@ const FORTY = numberedPairs(40).map((pair, index) => [
 const rows = (page) => page.getByTestId('item').filter({ visible: true });
 const numbers = async (page) => (await rows(page).allTextContents()).map((text) => parseInt(text));
 const showsRows = (page, expected) => eventually(() => numbers(page), expected);
-const toggle = (page, name) => page.getByRole('switch', { name, exact: true }).click();
 const heightOf = async (control) => (await control.boundingBox()).height;
 
 describeApp('The item list', (app) => {
@@ -79,7 +78,8 @@ describeApp('The item list', (app) => {
     await press(page, 'Show all');
     await see(page, '34 items');
 
-    await switchStudyOption(page, 'Include in Today');
+    await modeButton(page, 'Study options').click();
+    await toggle(page, 'Include in Today');
     await eventually(
       () => queryDevice(page, 'SELECT in_today FROM collections'),
       [{ in_today: 0 }],

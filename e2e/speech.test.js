@@ -13,7 +13,7 @@ import {
   promptText,
   rateCard,
   see,
-  switchStudyOption,
+  toggle,
 } from './support/learner.js';
 import {
   endUtterance,
@@ -34,7 +34,7 @@ describeApp('speech', (app) => {
 
   test('with no engine the button explains, and studying goes on, By ear too', async (t) => {
     const page = await app.openCollection(t, [['ciao', 'hello']]);
-    await switchStudyOption(page, 'By ear');
+    await toggle(page, 'By ear');
     await modeButton(page, 'Flashcards').click();
     assert.equal(await promptText(page), 'ciao');
     await press(page, 'Dismiss');
@@ -90,14 +90,14 @@ describeApp('speech', (app) => {
     await expectSaying(page, 'hello');
     await press(page, 'Leave session');
     await expectSaying(page, null);
-    await switchStudyOption(page, 'Reverse');
+    await toggle(page, 'Reverse');
     await modeButton(page, 'Flashcards').click();
     await expectSaying(page, 'hello');
   });
 
   test('By ear shows a prompt that has nothing to say', async (t) => {
     const page = await open(t, [['@', 'at']]);
-    await switchStudyOption(page, 'By ear');
+    await toggle(page, 'By ear');
     await modeButton(page, 'Flashcards').click();
     assert.equal(await promptText(page), '@');
     assert.match(page.url(), /byEar=true/);
@@ -122,7 +122,7 @@ describeApp('speech', (app) => {
   test('By ear hides the prompt, the options are read in turn, and moving on waits', async (t) => {
     const pairs = numberedPairs(4);
     const page = await open(t, pairs, { settings: { readOptions: true } });
-    await switchStudyOption(page, 'By ear');
+    await toggle(page, 'By ear');
     await modeButton(page, 'Multiple Choice').click();
     await expectVoice(page, 'Alice');
     const prompt = await sayingNow(page);

@@ -133,9 +133,9 @@ describeApp('Studying', (app) => {
 
   test('Reverse asks the answer, and the session length is kept', async (t) => {
     const page = await app.openCollection(t, numberedPairs(30));
+    await page.getByRole('switch', { name: 'Reverse' }).press('Space');
     await modeButton(page, 'Study options').click();
     await page.getByRole('radio', { name: '15' }).click();
-    await page.getByRole('switch', { name: 'Reverse' }).press('Space');
     await eventually(() => queryDevice(page, 'SELECT reverse FROM collections'), [{ reverse: 1 }]);
     await page.reload();
     await modeButton(page, 'Flashcards').click();

@@ -10,6 +10,7 @@ export const press = (page, name) => button(page, name).click();
 export const see = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
 export const modeButton = (page, name) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) });
+export const toggle = (page, name) => page.getByRole('switch', { name, exact: true }).click();
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 export const masteryBar = (page) => page.getByRole('progressbar', { name: 'Mastery', exact: true });
 export const mastery = async (page) => Number(await masteryBar(page).getAttribute('aria-valuenow'));
@@ -71,13 +72,6 @@ export async function startWith(page, pairs) {
   await enterAsGuest(page);
   await createCollection(page);
   await pasteItems(page, pairs);
-}
-
-/** Flips a switch, such as "Reverse", of the open collection. */
-export async function switchStudyOption(page, name) {
-  await modeButton(page, 'Study options').click();
-  await page.getByRole('switch', { name, exact: true }).click();
-  await press(page, 'Close');
 }
 
 export async function rateCard(page, rating = 'Knew it') {

@@ -14,7 +14,7 @@ import { Notice } from '../Notice.js';
 import { Touchable } from '../Touchable.js';
 import { MasteryPanel } from './MasteryPanel.js';
 import { ModePicker } from './ModePicker.js';
-import { StudyOptionsButton } from './StudyOptions.js';
+import { StudyHeading } from './StudyOptions.js';
 
 const FITS_TWO_LINES = /^.{0,90}$/;
 
@@ -60,19 +60,13 @@ function Standing({ collection }) {
 
 /** All of a collection's screen but its list. */
 export function CollectionOverview({ collection, onOptions, ...picker }) {
-  const { t } = useTranslation();
   return (
     <View style={layout.tightStack}>
       {collection.description !== '' && <Description text={collection.description} />}
       <Standing collection={collection} />
       {!awaitsItems(collection) && <MasteryPanel figures={collection.figures} />}
       <View>
-        <View style={[layout.row, layout.spread]}>
-          <AppText variant="heading" level={2}>
-            {t('collection.study')}
-          </AppText>
-          <StudyOptionsButton collection={collection} onPress={onOptions} />
-        </View>
+        <StudyHeading collection={collection} onOptions={onOptions} />
         <ModePicker {...picker} />
       </View>
     </View>

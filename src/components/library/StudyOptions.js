@@ -10,35 +10,53 @@ import { Segments, SwitchRow } from '../Choice.js';
 import { Dialog } from '../Dialog.js';
 import { Icon } from '../Icon.js';
 import { Touchable } from '../Touchable.js';
+import { Pill } from './Pill.js';
 
 const ROUND_MODES = MODE_IDS.filter((mode) => MODES[mode].free);
 
 const useSessionLength = () => useSettings((settings) => settings.sessionLength);
 
-/** Says how the collection's sessions are set. */
-export function StudyOptionsButton({ collection, onPress }) {
+/** The modes' heading, with the two switches used most and a button for the other options. */
+export function StudyHeading({ collection, onOptions }) {
   const { t } = useTranslation();
-  const summary = [
-    t('studyOptions.cards', { length: useSessionLength() }),
-    collection.reverse && t('studyOptions.reverse'),
-    collection.byEar && t('studyOptions.byEar'),
-    !collection.inToday && t('studyOptions.notInToday'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const length = useSessionLength();
+  const summary = t(collection.inToday ? 'studyOptions.cards' : 'studyOptions.notInToday', {
+    length,
+  });
   return (
-    <Touchable
-      aria-label={t('studyOptions.label', { summary })}
-      onPress={onPress}
-      style={styles.options}
-    >
-      <View style={layout.row}>
-        <AppText variant="figure" style={styles.summary}>
-          {summary}
+    <View>
+      <View style={[styles.heading, styles.switches]}>
+        <AppText variant="heading" level={2} style={layout.grow}>
+          {t('collection.study')}
         </AppText>
-        <Icon name="tune-variant" tone="figure" />
+        {['reverse', 'byEar'].map((name) => (
+          <Pill
+            key={name}
+            role="switch"
+            label={t(`studyOptions.${name}`)}
+            accessibilityHint={t(`studyOptions.${name}Hint`)}
+            isOn={collection[name]}
+            aria-checked={collection[name]}
+            onPress={() => rememberStudyChoices(collection.id, { [name]: !collection[name] })}
+          />
+        ))}
+        <Touchable
+          aria-label={t('studyOptions.label', { summary })}
+          onPress={onOptions}
+          style={styles.options}
+        >
+          <View style={layout.row}>
+            <AppText variant="figure">{summary}</AppText>
+            <Icon name="tune-variant" tone="figure" />
+          </View>
+        </Touchable>
       </View>
-    </Touchable>
+      {collection.byEar && (
+        <AppText variant="caption" style={styles.switchNote}>
+          {t('studyOptions.byEarHint')}
+        </AppText>
+      )}
+    </View>
   );
 }
 
@@ -46,15 +64,6 @@ export function StudyOptionsDialog({ collection, onClose }) {
   const { t } = useTranslation();
   const length = useSessionLength();
   const choose = (name) => (value) => rememberStudyChoices(collection.id, { [name]: value });
-  const switchFor = (name) => (
-    <SwitchRow
-      label={t(`studyOptions.${name}`)}
-      hint={t(`studyOptions.${name}Hint`)}
-      value={collection[name]}
-      onChange={choose(name)}
-    />
-  );
-
   return (
     <Dialog title={t('studyOptions.title')} onClose={onClose}>
       <View style={[layout.wrap, layout.spread]}>
@@ -66,9 +75,12 @@ export function StudyOptionsDialog({ collection, onClose }) {
           onChange={(sessionLength) => changeSettings({ sessionLength })}
         />
       </View>
-      {switchFor('reverse')}
-      {switchFor('byEar')}
-      {switchFor('inToday')}
+      <SwitchRow
+        label={t('studyOptions.inToday')}
+        hint={t('studyOptions.inTodayHint')}
+        value={collection.inToday}
+        onChange={choose('inToday')}
+      />
       <View style={layout.tightStack}>
         <AppText aria-hidden>{t('studyOptions.mode')}</AppText>
         <Segments

@@ -50,7 +50,7 @@ export default {
     reverse: 'Reverse',
     reverseHint: 'Shows the answer, and asks for the prompt.',
     byEar: 'By ear',
-    byEarHint: 'Speaks the prompt instead of showing it, in Flashcards and Multiple Choice.',
+    byEarHint: 'Flashcards and Multiple Choice speak the prompt instead of showing it.',
     inToday: 'Include in Today',
     inTodayHint: '“Study today” on Home takes due and new items from here.',
     mode: 'Mode for Today and “Go through all”',

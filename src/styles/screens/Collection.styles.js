@@ -7,13 +7,13 @@ export const styles = StyleSheet.create({
   aboveRows: { gap: space.sm, marginBottom: space.sm },
   description: { minHeight: size.target, justifyContent: 'center', borderRadius: radius.small },
   options: {
-    flexShrink: 1,
     minHeight: size.control,
     justifyContent: 'center',
     paddingHorizontal: 10,
     borderRadius: radius.control,
   },
-  summary: { flexShrink: 1, textAlign: 'right' },
+  switches: { columnGap: 6 },
+  switchNote: { marginBottom: space.sm },
   listHeader: { gap: space.xs },
   heading: {
     flexDirection: 'row',
