@@ -9,7 +9,11 @@ export function rememberStudyChoices(collectionId, changes) {
   const key = ['library', library.ownerId, 'collection', collectionId];
   const shown = queryClient.getQueryData(key);
   if (shown && Object.keys(changes).every((name) => shown[name] === changes[name])) return;
-  if (shown) queryClient.setQueryData(key, { ...shown, ...changes });
+  if (shown) {
+    // A read that is under way would put the old choice back.
+    queryClient.cancelQueries({ queryKey: key });
+    queryClient.setQueryData(key, { ...shown, ...changes });
+  }
   library.collections.setChoices(collectionId, changes).catch(showError);
 }
 
