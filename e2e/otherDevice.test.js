@@ -77,9 +77,10 @@ describeApp('Beside another device', (app) => {
     await press(phone, 'Delete');
 
     await study(tablet);
+    await press(tablet, 'More actions');
     await press(tablet, 'Languages');
     await chooseLanguage(tablet, 'Answer language', 'German');
-    await press(tablet, 'Apply');
+    await press(tablet, 'Apply to all');
     await tablet.unrouteAll();
     const items = `SELECT answer, answer_lang, box, (SELECT count(*) FROM answers) AS answers
       FROM items WHERE deleted_at IS NULL`;
