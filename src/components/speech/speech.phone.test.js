@@ -14,6 +14,8 @@ import { queryClient } from '../../state/library/queries.js';
 import { useSettings } from '../../state/ui/settings.js';
 import { useListenPlayer } from '../../state/speech/listen.js';
 import { speaker, useNarrator } from '../../state/speech/speech.js';
+import { colors } from '../../styles/theme.js';
+import { SpokenText } from '../study/SpokenText.js';
 import { ListenControls } from './ListenControls.js';
 import { SpeakButton } from './SpeakButton.js';
 import { SpeechNotice } from './SpeechNotice.js';
@@ -222,4 +224,13 @@ describe('Listen with the screen locked', () => {
     await pass(20);
     expect(phone.isPlaying).toBe(false);
   });
+});
+
+test('a reading stands above its word, which is marked while the reading is said', async () => {
+  await show(<SpokenText side={{ text: '焼[や]き', lang: 'ja' }} speechKey="word" />);
+  act(() => speaker.store.setState({ speakingKey: 'word', word: { start: 0, end: 4 } }));
+  expect(screen.getByLabelText('焼き')).toHaveTextContent('や焼き');
+  expect(screen.getByText('焼')).toHaveStyle({ backgroundColor: colors.spokenOnCard });
+  expect(screen.getByText('き')).not.toHaveStyle({ backgroundColor: colors.spokenOnCard });
+  act(() => speaker.store.setState({ speakingKey: null, word: null }));
 });
