@@ -4,6 +4,7 @@ import * as Haptics from 'expo-haptics';
 import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import { BackHandler, Platform } from 'react-native';
+import { onReconnect } from './platform/onReconnect';
 import { useAccount } from './state/account/account.js';
 import { currentLibrary, useLibraryStore } from './state/library/library.js';
 import { addCollection, numberedItems } from './storage/testing/testLibrary.js';
@@ -156,8 +157,22 @@ test('the token is kept in secure storage, and work done offline is sent on reco
   await eventually(() => screen.getByRole('button', { name: /^Offline/ }));
   backend.setOffline(false);
   const listeners = addNetworkStateListener.mock.calls.flat();
-  await act(() => Promise.all(listeners.map((listener) => listener({ isConnected: true }))));
+  for (const isConnected of [false, true]) {
+    await act(() => Promise.all(listeners.map((listener) => listener({ isConnected }))));
+  }
   expect(await query('SELECT DISTINCT sync_state FROM items')).toEqual([{ sync_state: 'synced' }]);
+});
+
+test('gaining a network or the internet is a reconnect, and a change of signal is not', async () => {
+  const reconnected = jest.fn();
+  onReconnect(reconnected);
+  const [report] = addNetworkStateListener.mock.lastCall;
+  const counts = [];
+  for (const state of ['online', 'online', 'offline', 'local', 'local', 'online', 'online']) {
+    await report({ isConnected: state !== 'offline', isInternetReachable: state === 'online' });
+    counts.push(reconnected.mock.calls.length);
+  }
+  expect(counts).toEqual([0, 0, 0, 1, 1, 2, 2]);
 });
 
 test('Back asks before leaving a session that has answers, where the phone has such a button', async () => {

@@ -24,7 +24,7 @@ jest.mock('expo-secure-store', () => {
 });
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),
-  getNetworkStateAsync: async () => ({ isConnected: true }),
+  getNetworkStateAsync: async () => ({ isConnected: true, isInternetReachable: true }),
 }));
 jest.mock('expo-speech', () => ({
   getAvailableVoicesAsync: async () => [],

@@ -1,8 +1,8 @@
-import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create, createStore, useStore } from 'zustand';
 import { i18n } from '../../locales/i18n.js';
+import { onReconnect } from '../../platform/onReconnect';
 import { BEFORE_SYNC } from '../../rules/sync/standing.js';
 import { createSyncEngine } from '../../sync/createSyncEngine.js';
 import { revokeAbandonedTokens } from './abandonedTokens.js';
@@ -82,7 +82,7 @@ export const freshenLibrary = () => useConnection.getState().engine?.freshen();
 export function watchConnection() {
   reconnect();
   AppState.addEventListener('change', (status) => status === 'active' && catchUp());
-  addNetworkStateListener(({ isConnected }) => isConnected && catchUp());
+  onReconnect(catchUp);
   useAccount.subscribe(({ user, token }, before) => user && !token && before.token && reconnect());
   let timer;
   useSettings.subscribe(({ speechRate }, before) => {

@@ -1,0 +1,1 @@
+export const onReconnect = (listener) => window.addEventListener('online', () => listener());
