@@ -1,8 +1,12 @@
 import { gapWordIn } from './languages.js';
 import { readingsIn } from './readings.js';
+import { HAN, KANA, LATIN } from './scripts.js';
 import { sayShorthand } from './shorthand.js';
 import { edit, rewrite, traceBack, traced } from './tracedText.js';
 
+// Most texts are only words, and are spared the patterns below, which are slow at first use.
+const PLAIN_LETTER = `[${LATIN}а-яА-Я${KANA}${HAN}]`;
+const PLAIN_WORDS = new RegExp(`^${PLAIN_LETTER}+(?:(?:[,;]? |['’-])${PLAIN_LETTER}+)*[.!?]?$`);
 const LETTER = /\p{L}/u;
 const SAYABLE = /[\p{L}\p{N}\p{S}]/u;
 const GAP = /\[(?:_+|\.{3}|…)\]|[_＿]{2,}|(?<!\S)_(?![\p{L}\p{N}])/gu;
@@ -52,17 +56,9 @@ const withReadings = (script) =>
     readingsIn(script.text).map(({ start, end, said }) => ({ start, end, put: said })),
   );
 
-/**
- * What to say for a side. `text` is empty when there is nothing to say, and `shownRange` maps a
- * range of it back to the side's own text, or gives null when "Say it as" stands in for that.
- */
-export function spokenText({ text, lang, sayAs }, { readNotes = false } = {}) {
-  const isRespelled = Boolean(sayAs?.trim());
-  const gapWord = gapWordIn(lang);
-  const notes = { readNotes: readNotes || isRespelled };
-  let script = withReadings(traced(isRespelled ? sayAs : text));
-  script = sayShorthand(script, lang, notes);
-  script = rewrite(script, GAP, () => ` ${gapWord ?? PAUSE} `);
+/** Gaps, notes, emoji, slashes and spacing. */
+function withMarks(source, lang, notes) {
+  let script = rewrite(source, GAP, () => ` ${gapWordIn(lang) ?? PAUSE} `);
   script = withNotes(script, notes);
   script = rewrite(script, EMOJI, (match) => (isDecoration(match) ? ' ' : null));
   script = rewrite(script, SLASH, (match) => (separatesAlternatives(match) ? ', ' : null));
@@ -70,10 +66,22 @@ export function spokenText({ text, lang, sayAs }, { readNotes = false } = {}) {
   script = rewrite(script, /\s*\n\s*/g, ({ index, input }) =>
     /\p{P}/u.test(input[index - 1]) ? ' ' : ', ',
   );
-  script = rewrite(script, /\s{2,}|[^\S ]/g, () => ' ');
+  return rewrite(script, /\s{2,}|[^\S ]/g, () => ' ');
+}
+
+/**
+ * What to say for a side. `text` is empty when there is nothing to say, and `shownRange` maps a
+ * range of it back to the side's own text, or gives null when "Say it as" stands in for that.
+ */
+export function spokenText({ text, lang, sayAs }, { readNotes = false } = {}) {
+  const isRespelled = Boolean(sayAs?.trim());
+  const notes = { readNotes: readNotes || isRespelled };
+  const inFull = sayShorthand(withReadings(traced(isRespelled ? sayAs : text)), lang, notes);
+  const isPlain = PLAIN_WORDS.test(inFull.text);
+  const script = isPlain ? inFull : withMarks(inFull, lang, notes);
 
   return {
-    text: SAYABLE.test(script.text) ? script.text : '',
+    text: isPlain || SAYABLE.test(script.text) ? script.text : '',
     shownRange(start, end) {
       const range = { start, end: Math.min(end, script.text.length) };
       return !isRespelled && range.start < range.end ? traceBack(script, range) : null;
