@@ -9,7 +9,7 @@ import { Unavailable } from '../components/Unavailable.js';
 import { Refusal } from '../rules/Refusal.js';
 import { NEW_AT_A_TIME } from '../rules/study/today.js';
 import { useDealAhead } from '../state/study/dealing.js';
-import { useResults } from '../state/study/results.js';
+import { useLeaveResults, useResults } from '../state/study/results.js';
 import { undoFor, useStartStudy } from '../state/study/study.js';
 import { useStartToday } from '../state/study/today.js';
 import { useWindowShape } from '../state/ui/useWindowShape.js';
@@ -29,17 +29,18 @@ function PassPanel({ pass: { answered, right, done, left } }) {
   );
 }
 
-function NextSteps({ record: { request, today, pass, again, retry }, onBack }) {
+function NextSteps({ record: { request, today, pass, again, retry } }) {
   const { t } = useTranslation();
   const start = useStartStudy({ replace: true });
   const { learnMore } = useStartToday({ replace: true });
+  const leave = useLeaveResults();
   const goesOn = Boolean(today?.next) || pass?.left > 0;
   useDealAhead(goesOn ? request : (retry ?? again));
   const steps = [
     {
       label: t('common.back'),
       kind: goesOn || again || retry ? 'outline' : 'primary',
-      onPress: onBack,
+      onPress: leave,
     },
     again && {
       label: t('results.playAgain'),
@@ -70,7 +71,7 @@ export function ResultsScreen({ navigation, route }) {
     <Screen
       back={false}
       title={t('results.title')}
-      footer={<NextSteps record={record} onBack={navigation.goBack} />}
+      footer={<NextSteps record={record} />}
       actions={undo && <Button kind="quiet" icon="undo" label={t('study.undo')} onPress={undo} />}
     >
       {record.today && <TodayPanel today={record.today} />}

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { sidesOf } from '../../rules/study/sides.js';
 import { sequelTo } from '../../session/sequel.js';
-import { useLibraryQuery } from '../library/queries.js';
+import { useLibraryQuery, whenOwnChangesShow } from '../library/queries.js';
 import { requireCollection } from '../plans/access.js';
 import { usePlan } from '../plans/plan.js';
 import { toStudyRequest } from './studyRequest.js';
@@ -24,4 +25,10 @@ export function useResults(params) {
   const read = (library) => readResults(library, params, plan);
   const follows = ['sessions', 'progress'];
   return useLibraryQuery(['results', params.recordId, plan], read, { follows });
+}
+
+/** Gives the way back, which waits so that the screen below never shows figures from before. */
+export function useLeaveResults() {
+  const navigation = useNavigation();
+  return () => whenOwnChangesShow().then(() => navigation.isFocused() && navigation.goBack());
 }
