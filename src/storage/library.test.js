@@ -28,7 +28,11 @@ test('figures follow answers, time, edits and deletes', async () => {
 
   time += DAY;
   await library.items.update(first.id, testItem('edited', 'text'));
-  assert.deepEqual(await library.collections.figures(id), { ...figures, dueCount: 2 });
+  assert.deepEqual(await library.collections.figures(id), {
+    ...figures,
+    dueCount: 2,
+    missedCount: 0,
+  });
 
   await library.items.remove(first.id);
   assert.deepEqual((await library.collections.figures(id)).boxCounts, [3, 0, 0, 0, 0, 0]);
