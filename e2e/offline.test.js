@@ -21,7 +21,7 @@ import {
   see,
   startWith,
 } from './support/learner.js';
-import { GUEST } from './support/stockedAccount.js';
+import { stockedAccount } from './support/stockedAccount.js';
 import { offlineCopyReady, tapWire } from './support/wire.js';
 
 const isHashed = (address) => /^\/(_expo|assets)\//.test(address);
@@ -62,11 +62,11 @@ function defineTests(app) {
     const { wire, page, letThrough } = await visitThroughWire(t);
     await enterAsGuest(page);
     await see(page, 'No collections yet');
-    assert.ok(wire.bytes() < 850_000, `${wire.bytes()} bytes`);
+    assert.ok(wire.bytes() < 700_000, `${wire.bytes()} bytes`);
     letThrough();
     await offlineCopyReady(page);
 
-    assert.ok(wire.bytes() < 1_250_000, `${wire.bytes()} bytes`);
+    assert.ok(wire.bytes() < 1_200_000, `${wire.bytes()} bytes`);
     const files = wire.requests.filter(isHashed);
     assert.deepEqual(files, [...new Set(files)]);
     const beforeWorker = wire.requests.slice(0, wire.requests.indexOf('/service-worker.js'));
@@ -114,14 +114,16 @@ function defineTests(app) {
   });
 
   test('a screen opens on a second try when its code did not arrive on the first', async (t) => {
-    const beforeLoad = (blank) => blank.route('**/laterScreens-*.js', (route) => route.abort());
-    const page = await app.visit(t, { as: GUEST, beforeLoad });
+    const beforeLoad = (blank) =>
+      blank.route(/laterScreens-|zodLibrary-/, (route) => route.abort());
+    const page = await app.visit(t, { as: await stockedAccount(app.server), beforeLoad });
     await press(page, 'Import');
     await see(page, 'The server cannot be reached.');
     await page.unrouteAll();
     await press(page, 'Try again');
     await field(page, 'Paste items').fill('uno,one');
-    await see(page, '1 item to add');
+    await press(page, 'Add items');
+    await masteryBar(page).waitFor();
   });
 
   test('an update leaves an open session alone, and is taken up at the next start', async (t) => {

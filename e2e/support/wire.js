@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 
-const AFTER_FIRST_SCREEN = /\/(laterScreens-|createHttp-|service-worker)/;
+const AFTER_FIRST_SCREEN = /\/(__common-|laterScreens-|createHttp-|zodLibrary-|service-worker)/;
 
 /** A proxy before the app's server, which sees what a page and all of its workers download. */
 export async function tapWire(serverUrl) {

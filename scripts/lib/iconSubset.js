@@ -5,12 +5,15 @@ import subsetFont from 'subset-font';
 import { appSourceFiles } from './files.js';
 
 const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
+const VIEWS = /[\\/]src[\\/](navigation|screens|modes|components)[\\/]/;
 const require = createRequire(import.meta.url);
 
-/** Keeps every icon whose name stands in quotes in the source, so there is no list to maintain. */
+/** Keeps every icon whose name stands in quotes in a view, so there is no list to maintain. */
 export async function writeIconSubset(folder) {
   const everyIcon = require(`${ICON_PACKAGE}/glyphmaps/MaterialDesignIcons.json`);
-  const source = appSourceFiles().map((file) => readFileSync(file, 'utf8'));
+  const source = appSourceFiles()
+    .filter((file) => VIEWS.test(file))
+    .map((file) => readFileSync(file, 'utf8'));
   const quoted = new Set(source.join('\n').match(/(?<=['"])[a-z0-9-]+(?=['"])/g));
   const icons = Object.entries(everyIcon).filter(([name]) => quoted.has(name));
   const font = await subsetFont(

@@ -14,8 +14,7 @@ const CONFIGURATION = ['App.js', 'index.js', 'app.json', 'package-lock.json']
   .concat('metro.config.cjs', 'babel.config.cjs')
   .map((name) => path.join(ROOT, name));
 
-// The highest quality, 11, takes over twice as long to save 2%.
-const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 } };
+const SHARED_SCRIPT = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
 
 function sourceHash() {
   const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_API_URL ?? '');
@@ -26,8 +25,19 @@ function sourceHash() {
 
 async function precompress(file) {
   const bytes = await readFile(file);
-  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, BROTLI));
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes));
   await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
+}
+
+async function lightenPage() {
+  const page = path.join(WEB_ROOT, 'index.html');
+  const icon = await readFile(path.join(WEB_ROOT, 'icon.svg'), 'base64');
+  const html = (await readFile(page, 'utf8'))
+    // Expo would load at once what only later scripts share. See src/platform/launch.web.js.
+    .replace(SHARED_SCRIPT, '<meta name="shared-script" content="$1">')
+    // Chromium would ask for the icon again at every change of address.
+    .replaceAll('/icon.svg', `data:image/svg+xml;base64,${icon}`);
+  await writeFile(page, html);
 }
 
 export async function buildWeb() {
@@ -43,6 +53,7 @@ export async function buildWeb() {
     }),
     import('./serviceWorker.js'),
   ]);
+  await lightenPage();
   const compressible = filesIn(WEB_ROOT).filter((file) => /\.(js|wasm|ttf|html)$/.test(file));
   await Promise.all([...compressible.map(precompress), writeServiceWorker(WEB_ROOT)]);
   await writeFile(STAMP, hash);

@@ -63,28 +63,6 @@ export function TextField({
   );
 }
 
-export function SearchField({ label, ...props }) {
-  return (
-    <View>
-      <TextInput
-        mode="outlined"
-        dense
-        aria-label={label}
-        placeholder={label}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        style={styles.input}
-        contentStyle={styles.searchContent}
-        {...props}
-      />
-      <View style={styles.searchIcon}>
-        <Icon name="magnify" tone="muted" />
-      </View>
-    </View>
-  );
-}
-
 /** Looks like a field, and opens a list to choose from. */
 export function PickerField({ label, value, onPress, style }) {
   const valueId = useId();

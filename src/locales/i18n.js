@@ -5,10 +5,7 @@ import backup from './en/backup.js';
 import collection from './en/collection.js';
 import common from './en/common.js';
 import courses from './en/courses.js';
-import deck from './en/deck.js';
-import deckPreview from './en/deckPreview.js';
 import errors from './en/errors.js';
-import files from './en/files.js';
 import games from './en/games.js';
 import library from './en/library.js';
 import media from './en/media.js';
@@ -42,7 +39,10 @@ for (const [name, options] of Object.entries(DATE_FORMATS)) {
   );
 }
 
-for (const area of [
+export const addStrings = (...areas) =>
+  areas.forEach((area) => i18n.addResourceBundle('en', 'translation', area, true));
+
+addStrings(
   common,
   errors,
   library,
@@ -53,12 +53,7 @@ for (const area of [
   plans,
   courses,
   speech,
-  deck,
-  deckPreview,
-  files,
   backup,
   games,
   media,
-]) {
-  i18n.addResourceBundle('en', 'translation', area, true);
-}
+);

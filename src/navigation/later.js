@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { Unavailable } from '../components/Unavailable.js';
+import { loadZod } from '../platform/zod';
 
 const useLaterScreens = create(() => ({ screens: null, error: null }));
 
 /** Call it once the library is open, which these screens take for granted. */
 export async function loadLaterScreens() {
   try {
-    const { LATER_SCREENS } = await import('./laterScreens.js');
+    const [{ LATER_SCREENS }] = await Promise.all([import('./laterScreens.js'), loadZod()]);
     useLaterScreens.setState({ screens: LATER_SCREENS, error: null });
   } catch (error) {
     useLaterScreens.setState({ error });

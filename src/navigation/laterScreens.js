@@ -1,3 +1,5 @@
+import '../locales/laterStrings.js';
+
 // Every screen but Welcome and Home. They arrive as one script, and each runs when it first opens.
 export const LATER_SCREENS = {
   CollectionEditorScreen: () => require('../screens/CollectionEditorScreen.js'),

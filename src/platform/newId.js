@@ -1,5 +1,5 @@
-import { getRandomValues } from 'expo-crypto';
 import { v7 } from 'uuid';
+import { getRandomValues } from './randomValues';
 
 const BYTES_PER_ID = 16;
 

@@ -8,7 +8,7 @@ import { Icon } from '../components/Icon.js';
 import { Loading } from '../components/Loading.js';
 import { EmptyState, Notice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
-import { SearchField } from '../components/TextField.js';
+import { SearchField } from '../components/SearchField.js';
 import { Touchable } from '../components/Touchable.js';
 import { withTitleMatching } from '../rules/text.js';
 import { useCollections } from '../state/library/collections.js';

@@ -10,7 +10,7 @@ import { CollectionTile } from '../components/library/CollectionTile.js';
 import { EmptyState, ErrorNotice } from '../components/Notice.js';
 import { Screen } from '../components/Screen.js';
 import { ContinueStudying } from '../components/study/ContinueStudying.js';
-import { SearchField } from '../components/TextField.js';
+import { SearchField } from '../components/SearchField.js';
 import { withTitleMatching } from '../rules/text.js';
 import { useGuardedNavigate } from '../state/plans/access.js';
 import { useCollections, useIsLibraryPartial } from '../state/library/collections.js';

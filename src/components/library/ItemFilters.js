@@ -7,7 +7,7 @@ import { styles } from '../../styles/components/library/ItemFilters.styles.js';
 import { layout } from '../../styles/layout.js';
 import { Button, IconButton } from '../Button.js';
 import { Dialog } from '../Dialog.js';
-import { SearchField } from '../TextField.js';
+import { SearchField } from '../SearchField.js';
 import { Pill } from './Pill.js';
 import { areManyTags, TagList } from './TagList.js';
 

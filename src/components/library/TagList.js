@@ -6,7 +6,7 @@ import { AppText } from '../AppText.js';
 import { ChoiceRow } from '../Choice.js';
 import { FormScroll } from '../FormScroll.js';
 import { Loading } from '../Loading.js';
-import { SearchField } from '../TextField.js';
+import { SearchField } from '../SearchField.js';
 
 const SEARCH_FROM = 10;
 const MOST_ROWS = 100;

@@ -10,7 +10,8 @@ import { ChoiceRow } from '../Choice.js';
 import { Dialog } from '../Dialog.js';
 import { FormScroll } from '../FormScroll.js';
 import { Icon } from '../Icon.js';
-import { PickerField, SearchField } from '../TextField.js';
+import { SearchField } from '../SearchField.js';
+import { PickerField } from '../TextField.js';
 
 function VoiceMark({ tag }) {
   const { t } = useTranslation();

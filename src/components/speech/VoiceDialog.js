@@ -11,7 +11,7 @@ import { AppText } from '../AppText.js';
 import { ChoiceRow } from '../Choice.js';
 import { Dialog } from '../Dialog.js';
 import { SpeakButton } from './SpeakButton.js';
-import { SearchField } from '../TextField.js';
+import { SearchField } from '../SearchField.js';
 import { noticeMessage } from './noticeMessage.js';
 
 const SEARCH_FROM = 8;

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { loadFonts } from '../../platform/fonts';
 import { adoptUpdate, keepOfflineCopy } from '../../platform/offlineCopy';
 import { awaitTurn, connect } from '../../platform/sqlite';
+import { afterZod } from '../../platform/zod';
 import { openDatabase } from '../../storage/database.js';
 import { useAccount } from '../account/account.js';
 import { recallAccount, resumeOwner } from '../account/owner.js';
@@ -43,7 +44,7 @@ export async function startUp() {
       connect().then((connection) => openDatabase(connection)),
       readStoredValues(fonts),
     ]);
-    useLibraryStore.setState({ database });
+    useLibraryStore.setState({ database: { ...database, write: afterZod(database.write) } });
     await resumeOwner(readForHome);
     useStartUp.setState({ status: 'ready' });
   } catch (error) {

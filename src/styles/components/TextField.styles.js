@@ -1,5 +1,7 @@
 import { Platform, StyleSheet } from 'react-native';
-import { colors, radius, size, space } from '../theme.js';
+import { colors, radius, size, space, type } from '../theme.js';
+
+const outline = { borderRadius: radius.control, borderWidth: 1, borderColor: colors.fieldBorder };
 
 export const styles = StyleSheet.create({
   field: { gap: space.xs },
@@ -11,7 +13,7 @@ export const styles = StyleSheet.create({
     // On a phone the field grows with its text unasked.
     ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
-  searchContent: { marginLeft: 28 },
+  search: { ...type.body, ...outline, color: colors.text, paddingLeft: 44, paddingRight: space.md },
   searchIcon: {
     position: 'absolute',
     left: 12,
@@ -35,9 +37,7 @@ export const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
+    ...outline,
     backgroundColor: colors.field,
   },
 });

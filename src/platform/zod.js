@@ -1,0 +1,5 @@
+// A phone has all of the app's code from the start.
+
+export const loadZod = () => {};
+
+export const afterZod = (work) => work;
