@@ -55,7 +55,7 @@ export function HomeScreen({ navigation }) {
     // On a narrow screen each pair wraps into one column.
     numColumns: 2,
     columnWrapperStyle: [styles.grid, styles.gridRow],
-    initialNumToRender: 6,
+    initialNumToRender: 2,
     maxToRenderPerBatch: 3,
     windowSize: 5,
   };
