@@ -5,7 +5,7 @@ import { useGuardedNavigate } from '../plans/access.js';
 import { useLocks } from '../plans/plan.js';
 import { useDealAhead } from '../study/dealing.js';
 import { useStartStudy } from '../study/study.js';
-import { toStudyParams } from '../study/studyRequest.js';
+import { toStudyParams } from '../../rules/study/studyRequest.js';
 import { useSettings } from '../ui/settings.js';
 import { useCanFormOptions } from './collections.js';
 

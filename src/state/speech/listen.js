@@ -8,7 +8,7 @@ import { holdLockScreen } from '../../platform/lockScreen';
 import { createListenPlayer, dealListening } from '../../session/listenPlayer.js';
 import { ringOverdueAlarms } from '../../speech/alarms.js';
 import { useLoadedOnce } from '../library/useLoadedOnce.js';
-import { toStudyRequest } from '../study/studyRequest.js';
+import { toStudyRequest } from '../../rules/study/studyRequest.js';
 import { todayQuestions } from '../study/today.js';
 import { useSettings } from '../ui/settings.js';
 import { speaker } from './speech.js';

@@ -8,7 +8,7 @@ import { useLibrary } from '../library/library.js';
 import { requireCollection, requireReadable } from '../plans/access.js';
 import { currentPlan } from '../plans/plan.js';
 import { useSettings } from '../ui/settings.js';
-import { toStudyRequest } from './studyRequest.js';
+import { toStudyRequest } from '../../rules/study/studyRequest.js';
 
 // Items that become overdue weigh more, so even an untouched library outgrows a draw.
 const LONGEST_WAIT = 5 * MINUTE;

@@ -4,7 +4,7 @@ import { sequelTo } from '../../session/sequel.js';
 import { useLibraryQuery, whenOwnChangesShow } from '../library/queries.js';
 import { requireCollection } from '../plans/access.js';
 import { usePlan } from '../plans/plan.js';
-import { toStudyRequest } from './studyRequest.js';
+import { toStudyRequest } from '../../rules/study/studyRequest.js';
 
 async function readResults(library, { collectionId, recordId }, plan) {
   const record = await library.sessions.get(recordId);

@@ -6,7 +6,7 @@ import { currentLibrary } from '../library/library.js';
 import { offerPlan, requirePlan, usePlanAction } from '../plans/access.js';
 import { dismissGoodNews } from '../ui/toast.js';
 import { dealRound } from './dealing.js';
-import { toStudyParams } from './studyRequest.js';
+import { toStudyParams } from '../../rules/study/studyRequest.js';
 
 /** Every session starts here, so every one passes the plan's rule. */
 export async function openSession(params) {

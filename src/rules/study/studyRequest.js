@@ -1,5 +1,5 @@
-import { toItemFilter } from '../../rules/study/itemFilter.js';
-import { MODE_IDS, MODES, SESSION_LENGTHS } from '../../rules/study/modes.js';
+import { toItemFilter } from './itemFilter.js';
+import { MODE_IDS, MODES, SESSION_LENGTHS } from './modes.js';
 
 // An address carries text, and anyone can type one.
 const isOn = (value) => value === true || value === 'true';
