@@ -119,11 +119,12 @@ describe('oversized input is refused', () => {
 });
 
 describe('cut and flipped input', { timeout: FUZZING.numRuns * 2000 }, () => {
-  /** The items and their pictures, or null after a refusal. Any other error fails the test. */
+  /** The items and their pictures, or null if the learner is told that something is amiss. */
   async function contentOf(bytes) {
     try {
       const source = await openBytes(bytes, { name: 'deck.apkg' });
-      const { items } = await readDeck(source);
+      const { items, remarks } = await readDeck(source);
+      if (remarks.picture) return null;
       const names = items.flatMap(({ picture }) => picture ?? []);
       const read = await source.openPictures?.(names);
       return { items, pictures: await Promise.all(names.map((name) => read(name))) };
@@ -145,7 +146,7 @@ describe('cut and flipped input', { timeout: FUZZING.numRuns * 2000 }, () => {
 
   for (const [name, entries] of Object.entries(files)) {
     test(`of ${name} is refused, or gives just what the whole file does`, async () => {
-      const whole = zipSync(entries);
+      const whole = zipSync(entries, { mtime: '2024-01-01T12:00' });
       const expected = await contentOf(whole);
       assert.ok(expected.items.length >= 2);
       await fuzz(async (spoil) =>

@@ -89,14 +89,19 @@ export async function openWorkbook(zip, { locale, onStep }) {
   const { Parser, ...shifts } = await import('../deck/readHtml.js');
   const parse = createPartParser(zip, Parser, onStep);
   const links = await readLinks(parse);
-  const partOf = (wanted) =>
-    links.find(({ type, part }) => type === wanted && zip.sizes.has(part))?.part;
+  const partOf = (wanted) => links.find(({ type }) => type === wanted)?.part;
   const { sheets: listed, epoch1904 } = await readBook(parse, links);
   const styles = await readStyles(parse, partOf('styles'));
-  const texts = await readSharedTexts(parse, partOf('sharedStrings'), createTextReader(shifts));
+  // Some programs name this part even when they write none.
+  const textPart = zip.sizes.has(partOf('sharedStrings')) && partOf('sharedStrings');
+  const texts = await readSharedTexts(parse, textPart, createTextReader(shifts));
 
   const format = createCellFormatter(styles, { epoch1904, locale });
-  const show = (cell) => (cell.type === 's' ? (texts[parseInt(cell.value)] ?? '') : format(cell));
+  function show(cell) {
+    const text = cell.type === 's' && cell.value ? texts[Number(cell.value)] : format(cell);
+    if (text === undefined) throw new Refusal('fileDamaged');
+    return text;
+  }
   // A long text that many cells share would otherwise outgrow any text file.
   let characters = 0;
   const spend = (count) => requireUnpackedSize((characters += count), LIMITS.importBytes);
