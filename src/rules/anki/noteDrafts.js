@@ -3,6 +3,7 @@ import { clozeCards, clozeSourceId } from '../deck/cloze.js';
 /** What stands beside a picture that is all of its side, unless the learner words it. */
 export const PICTURE_TEXTS = { picturePrompt: 'What is this?', pictureAnswer: 'See the picture' };
 
+const GENERAL_NAME = /^(notes?|(back )?extra)$/i;
 const OCCLUSION = '::image-occlusion:';
 
 function percentDecoded(text) {
@@ -32,7 +33,8 @@ function choosePicture(fields, sides, pictures, backHasText) {
 /** Where several fields can fill the note, each needs its name to make sense. */
 function noteOf(fields, { names, sides }) {
   const filled = sides.note.filter((index) => fields[index].text);
-  const label = (index) => (sides.note.length > 1 ? `${names[index]}: ` : '');
+  const label = (index) =>
+    sides.note.length > 1 && !GENERAL_NAME.test(names[index]) ? `${names[index]}: ` : '';
   return filled.map((index) => label(index) + fields[index].text).join('\n');
 }
 
@@ -75,4 +77,11 @@ export function noteDrafts({ guid, cards }, fields, type, { pictures, settings, 
   }
   cards.slice(1).forEach(() => remark('otherCard', prompt || answer));
   return [{ ...draft, sourceId: guid, card: cards[0] }];
+}
+
+/** A stock text never replaces the words that the learner gave a picture at an earlier import. */
+export function withEarlierPictureText(item, before) {
+  const side = item.mediaSide;
+  if (!item.picture || !Object.values(PICTURE_TEXTS).includes(item[side])) return item;
+  return { ...item, [side]: before[side], [`${side}Lang`]: null };
 }

@@ -4,6 +4,7 @@ import { describe, test } from 'node:test';
 import { zipSync } from 'fflate';
 import { memoryFile } from '../archive/testing/memoryFile.js';
 import { NOW, openBytes, openFile } from '../archive/testing/openBytes.js';
+import { readDeck } from '../deck/readDeck.js';
 import { DAY, HOUR } from '../time.js';
 import { listPackage } from './listPackage.js';
 import { buildPackage, CLOZE, CREATED_AT, packageEntries } from './testing/buildPackage.js';
@@ -100,6 +101,16 @@ test('a side that is only a picture gets a text, and pictures left out are count
     ['a.png prompt', 'b.png answer', undefined],
   );
   assert.deepEqual(remarks.picture, ['1 b.png', '2 a.png', '3 c.svg', '3 gone.png', '3 huge.png']);
+});
+
+test('importing again keeps the words that the learner gave a picture', async () => {
+  const notes = [{ fields: ['<img src="a.png">', 'Perù'] }];
+  const source = await openBytes(buildPackage(notes, { media: { 'a.png': PICTURE } }));
+  const settings = { picturePrompt: 'Quale paese?', promptLang: 'it', answerLang: 'it' };
+  const [item] = (await readDeck(source, settings)).items;
+  const existing = [{ ...item, answer: 'Peru', mediaType: 'image' }];
+  const { match } = await readDeck(source, {}, { existing });
+  assert.deepEqual(match.rows[0].changes, { answer: 'Perù' });
 });
 
 describe('progress', () => {

@@ -1,3 +1,4 @@
+import { withEarlierPictureText } from '../anki/noteDrafts.js';
 import { comparisonKey } from '../text.js';
 
 const isSameText = (a, b) => a === b || comparisonKey(a) === comparisonKey(b);
@@ -10,10 +11,11 @@ const languageAfter = (before, named) =>
   !named || before.startsWith(`${named}-`) ? before : named;
 
 /**
- * The fields in which an imported `item` corrects the one stored `before`. What the source leaves
+ * The fields in which an `imported` item corrects the one stored `before`. What the source leaves
  * empty may be the learner's own work, and stays unless the new text makes it wrong.
  */
-export function itemChanges(before, item) {
+export function itemChanges(before, imported) {
+  const item = withEarlierPictureText(imported, before);
   const sayAsAfter = (side, field) =>
     item[field] || (isSameText(item[side], before[side]) ? before[field] : '');
   const after = {
