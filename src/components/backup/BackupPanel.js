@@ -21,6 +21,7 @@ export function BackupPanel() {
   return (
     <Panel title={t('backup.title')}>
       <AppText>{t('backup.about')}</AppText>
+      <BackupOutcome {...backup.outcome} />
       {running ? (
         <WorkProgress label={t(`backup.${running}`)} action={backup[running]} />
       ) : (
@@ -41,7 +42,6 @@ export function BackupPanel() {
           />
         </View>
       )}
-      <BackupOutcome {...backup.outcome} />
       {chosen && !restoring.busy && (
         <RestoreDialog backup={chosen} onRestore={backup.restore} onCancel={backup.dismiss} />
       )}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { layout } from '../../styles/layout.js';
 import { AppText } from '../AppText.js';
 import { SwitchRow } from '../Choice.js';
 import { ConfirmDialog } from '../Dialog.js';
@@ -41,7 +42,7 @@ export function RestoreDialog({ backup: { madeAt, counts, offers }, onRestore, o
       </View>
       <AppText>{t('backup.merges')}</AppText>
       {offers.length > 0 && (
-        <View>
+        <View style={layout.tightStack}>
           <AppText variant="panelTitle" level={3}>
             {t('backup.deletedSince')}
           </AppText>
