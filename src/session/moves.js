@@ -133,6 +133,12 @@ export function revise(state, question) {
   return { ...state, questions, question, outcome: { ...state.outcome, question, chosen } };
 }
 
+/** Puts `fresh` questions, none of which has been shown, in place of those of the same items. */
+export function renew(state, fresh) {
+  const freshFor = (stale) => fresh.find(({ itemId }) => itemId === stale.itemId) ?? stale;
+  return { ...state, questions: state.questions.map(freshFor) };
+}
+
 export const canUndo = (state) =>
   latestDismissal(state) !== null || (MODES[state.mode].selfRated && state.answers.length > 0);
 

@@ -137,3 +137,22 @@ test('an edited card comes back corrected, and a deleted one gives way', async (
   await session.reread();
   assert.deepEqual([state().length, promptsOf(session).includes(prompt.text)], [10, false]);
 });
+
+test('no later card offers an answer that was corrected or deleted in the round', async () => {
+  const { library, start, collectionId } = await learnerWith(6);
+  const session = await start({ collectionId, mode: 'multiple' });
+  const state = session.store.getState;
+  const changes = [(id) => library.items.update(id, { answer: 'corrected' }), library.items.remove];
+  for (const change of changes) {
+    const { itemId, answer } = state().question;
+    const isOfferedLater = () =>
+      state()
+        .questions.slice(state().position + 1)
+        .some(({ options }) => options.some(({ text }) => text === answer.text));
+    assert.ok(isOfferedLater());
+    await change(itemId).then(session.reread);
+    assert.ok(!isOfferedLater());
+    answerCard(session, false);
+    session.next();
+  }
+});

@@ -16,6 +16,8 @@ function pauseAfter({ mode, question }) {
 const optionSource = ({ prompt, answer, distractors }) =>
   JSON.stringify([prompt.text, answer.text, answer.lang, answer.sayAs, distractors]);
 
+const offers = (side) => (question) => question.options?.some(({ text }) => text === side.text);
+
 /** An edit leaves a card its box, and its options unless it changed what they are made of. */
 function edited(question, dealtAgain) {
   const { box, isNew, options, rightIndex } = question;
@@ -80,6 +82,13 @@ export async function startSession(library, asked, options = {}) {
     return dealIfAny(library, { ...round, ...rest }, random);
   }
 
+  function dealAgain(stale) {
+    const { collectionId, reverse, aloud } = round;
+    const among = stale.map(({ itemId }) => itemId);
+    const same = { collectionId, mode, reverse, aloud, among, length: among.length };
+    return among.length > 0 ? dealIfAny(library, same, random) : [];
+  }
+
   return {
     store,
     request,
@@ -101,13 +110,16 @@ export async function startSession(library, asked, options = {}) {
       playIfSame(moves.dismiss, kind, await dealSpare());
     },
 
-    /** Reads the card again after an edit. One that was deleted, or lost its options, gives way. */
+    /**
+     * Reads the card again after an edit, and the later ones that have its answer as a filler. A card
+     * that was deleted, or lost its options, gives way.
+     */
     async reread() {
       const playIfSame = playOnThisCard();
-      const { question } = store.getState();
-      const { collectionId, reverse, aloud } = round;
-      const itself = { collectionId, mode, reverse, aloud, length: 1, among: [question.itemId] };
-      const [dealtAgain] = await dealIfAny(library, itself, random);
+      const { question, questions: dealt, position } = store.getState();
+      const offering = dealt.slice(position + 1).filter(offers(question.answer));
+      playIfSame(moves.renew, await dealAgain(offering));
+      const [dealtAgain] = await dealAgain([question]);
       if (dealtAgain) playIfSame(moves.revise, edited(question, dealtAgain));
       else playIfSame(moves.drop, await dealSpare());
     },
