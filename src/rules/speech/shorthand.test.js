@@ -54,6 +54,7 @@ const CASES = {
     a ~ b
     (v.)`,
   it: `bello/a → bello
+    stanco/a/hi/he → stanco
     mio/a → mio
     tutti/e i giorni → tutti i giorni
     dottore/ssa → dottore
@@ -66,6 +67,7 @@ const CASES = {
   es: `cansado, -a → cansado
     trabajador(a) → trabajador
     rojo, a → rojo
+    trabajador, ra → trabajador
     niño (a) → niño
     hacia, a
     nosotros/as → nosotros
@@ -102,6 +104,7 @@ const CASES = {
     der Hund (-e) → der Hund
     der Hund, -(e)s, -e → der Hund
     der Apfel, ¨- → der Apfel
+    der Arzt, Ä-e → der Arzt
     das Haus, -¨er → das Haus
     die Stadt, "-e → die Stadt
     der Baum, -äu-e → der Baum

@@ -137,7 +137,7 @@ function endings({ endings: table, looseEndings }, language) {
     language === 'en'
       ? listed
       : raw`(?:(?:\(e\)|(?:äu|[äöü])-)?${LETTER}{1,8}-?(?=[ ,;/)\n]|$)|${ENTRY_END})`;
-  const dashed = raw`(?:(?:äu|[äöü¨"\u0308])?[-–~=]{1,3}["¨]?|¨)${letters}`;
+  const dashed = raw`(?:(?:äu|[äöüÄÖÜ¨"\u0308])?[-–~=]{1,3}["¨]?|¨)${letters}`;
   const afterWord = (length) =>
     raw`(?<=(?:^|[ (/'’]|${LETTER}-)${LETTER}{${length},}(?:\)| [1-4M])?)`;
   return [

@@ -43,7 +43,7 @@ export const SHORTHAND = {
   },
   it: {
     genders: 'm f sm sf',
-    endings: 'a e i o ca che chi ga ghe ghi essa ssa trice rice',
+    endings: 'a e i o he hi ca che chi ga ghe ghi essa ssa trice rice',
     abbreviations: {
       qualcuno: 'qn qcn qno qlcn qlcu qlcno qcno qd',
       qualcosa: 'qc qcs qsa qlc qlco qlcs qlcsa qcsa qcosa q.c.',
@@ -52,6 +52,7 @@ export const SHORTHAND = {
   es: {
     genders: 'm f nm nf sm sf',
     endings: 'a as o os s es n da ra na ca ta esa triz se',
+    looseEndings: 'ra na ca ta',
     abbreviations: {
       alguien: 'algn alg.',
       'algo, a': 'algo/a',
