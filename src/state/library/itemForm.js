@@ -61,7 +61,7 @@ export const useEditedItem = (params) => useLoadedOnce((library) => loadItem(lib
 /** What was typed is kept even if another device has deleted its item or its collection meanwhile. */
 async function saveItem(library, { collectionId, itemId }, input, changes) {
   try {
-    await requireAccess('ItemEditor', { collectionId });
+    await requireAccess('ItemEditor', { collectionId, itemId });
     if (itemId) await library.items.update(itemId, changes, input);
     else noteJustAdded(await library.items.add(collectionId, input));
     return { isRecovered: false };
