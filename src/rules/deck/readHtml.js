@@ -35,7 +35,11 @@ const raise = shifter(
   ' ⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻ',
   '^',
 );
-export const raised = (text) => (ORDINAL_ENDING.test(text.trim()) ? text : raise(text));
+
+/** The text `before` tells `1st` from `eˢᵗ`. */
+export const raised = (text, before) =>
+  ORDINAL_ENDING.test(text.trim()) && /[\dIVX]/.test(before.at(-1)) ? text : raise(text);
+
 export const lowered = shifter(
   ' 0123456789+-−–=()aehijklmnoprstuvx',
   ' ₀₁₂₃₄₅₆₇₈₉₊₋₋₋₌₍₎ₐₑₕᵢⱼₖₗₘₙₒₚᵣₛₜᵤᵥₓ',
@@ -50,6 +54,9 @@ const REWRITES = new Map([
   ['pre', (code) => code.replaceAll('\t', '  ').replaceAll(' ', KEPT_SPACE)],
   ['anki-mathjax', (formula) => `\\(${formula}\\)`],
 ]);
+
+// Word processors paste raised and lowered text as a style.
+const SHIFTING_STYLE = /vertical-align:\s*(sup|sub)/;
 
 /** Escapes what only looks like a tag, as in `a<b` and `List<String>`, which a parser would drop. */
 function escapeLookAlikes(html) {
@@ -81,30 +88,32 @@ function textOf(html, { pictures, sounds }) {
   // The text so far, and above it that of each open element that is to be rewritten.
   const texts = [''];
   const write = (text) => (texts[texts.length - 1] += text);
-  let depth = 0;
+  const rewrites = [];
+  const isTooDeep = () => rewrites.length > MAX_DEPTH;
   let cellsInRow = 0;
 
   const parser = new Parser({
     ontext: write,
-    onopentag(name, { src }) {
-      depth += 1;
-      if (depth > MAX_DEPTH) parser.pause();
+    onopentag(name, { src, style = '' }) {
+      const styled = REWRITES.get(SHIFTING_STYLE.exec(style)?.[1]);
+      rewrites.push(REWRITES.get(name) ?? (styled && !rewrites.includes(styled) && styled));
+      if (isTooDeep()) parser.pause();
       if (src && name === 'img') pictures.push(src);
       if (src && ['audio', 'video', 'source'].includes(name)) sounds.push(src);
       if (name === 'tr') cellsInRow = 0;
       if (CELLS.has(name) && cellsInRow++ > 0) write(CELL_GAP);
       if (BLOCKS.has(name)) write('\n');
-      if (REWRITES.has(name)) texts.push('');
+      if (rewrites.at(-1)) texts.push('');
     },
     onclosetag(name) {
-      if (depth > MAX_DEPTH) return;
-      depth -= 1;
-      if (REWRITES.has(name) && texts.length > 1) write(REWRITES.get(name)(texts.pop()));
+      if (isTooDeep()) return;
+      const rewrite = rewrites.pop();
+      if (rewrite) write(rewrite(texts.pop(), texts.at(-1)));
       if (BLOCKS.has(name)) write('\n');
     },
   });
   parser.end(escapeLookAlikes(html));
-  return depth > MAX_DEPTH ? html : texts.join('');
+  return isTooDeep() ? html : texts.join('');
 }
 
 /**

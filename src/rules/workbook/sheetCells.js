@@ -35,7 +35,7 @@ export function createTextReader({ raised, lowered }) {
     close(name) {
       if (name === 'rPh') isGuide = false;
       if (run === null) return;
-      text += shift ? shift(unescaped(run)) : unescaped(run);
+      text += shift ? shift(unescaped(run), text) : unescaped(run);
       run = null;
       shift = undefined;
     },
