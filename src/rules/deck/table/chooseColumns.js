@@ -1,6 +1,12 @@
 import { Refusal } from '../../Refusal.js';
 import { isFilled } from '../rows.js';
-import { isKana, isTranscription, labelsTheRows, numbersTheRows } from './columnContents.js';
+import {
+  differInEachRow,
+  isKana,
+  isTranscription,
+  labelsTheRows,
+  numbersTheRows,
+} from './columnContents.js';
 import { describeColumnNames, namesASide } from './columnNames.js';
 import { findQuiz } from './quiz.js';
 
@@ -13,6 +19,7 @@ const SIDE_ORDER = [
   undefined,
   'prompt',
   'answer',
+  'heading',
   'reading',
   'note',
   'group',
@@ -80,14 +87,17 @@ function withRolesByContent(columns) {
   return columns.map((column) => ({ ...column, role: roles.get(column) ?? column.role }));
 }
 
+/** A "Topic" that is other words in each row groups nothing: it heads its row. */
+function sideRole({ role, texts }) {
+  if (role === 'group' && differInEachRow(texts)) return 'heading';
+  return role === 'detail' ? undefined : role;
+}
+
 function guessSides(columns, quiz) {
-  const sideRole = (role) => (role === 'detail' ? undefined : role);
-  const rankOf = ({ role, language }) =>
-    language && !role ? -1 : SIDE_ORDER.indexOf(sideRole(role));
+  const rankOf = (column) =>
+    column.language && !column.role ? -1 : SIDE_ORDER.indexOf(sideRole(column));
   const candidates = columns
-    .filter(
-      (column) => SIDE_ORDER.includes(sideRole(column.role)) && !quiz?.options.includes(column),
-    )
+    .filter((column) => SIDE_ORDER.includes(sideRole(column)) && !quiz?.options.includes(column))
     .sort((a, b) => rankOf(a) - rankOf(b) || a.index - b.index);
   const named = (role) => candidates.find((column) => column.role === role);
   const [prompt, answer] = [named('prompt'), quiz?.key ?? named('answer')];

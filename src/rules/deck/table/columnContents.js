@@ -14,6 +14,7 @@ const PINYIN_SYLLABLE =
 const TONE = /[a-z][1-5]|[āēīōūǎěǐǒǔǖǘǚǜàèìòùáéíóú]/i;
 const ROMAJI_SYLLABLE = /(?:([kstp])(?=\1|ch))?(?:sh|ch|ts|[kgnhbpmr]y?|[sztdfjwy])?[aeiou]|n/g;
 const MAX_LENGTH = 300;
+const MAX_STEP = 5;
 
 const isMadeOf = (syllable) => (text) =>
   text.length <= MAX_LENGTH &&
@@ -23,16 +24,25 @@ const isMadeOf = (syllable) => (text) =>
 const isPinyin = isMadeOf(PINYIN_SYLLABLE);
 const isRomaji = isMadeOf(ROMAJI_SYLLABLE);
 
-export const numbersTheRows = (texts) =>
-  texts.length >= (Number(texts[0]) <= 1 ? 2 : 3) &&
-  texts.every((text, row) => Number(text) === Number(texts[0]) + row);
+/** Deleted rows leave small gaps. Numbers that start higher could be years, and may have none. */
+export function numbersTheRows(texts) {
+  const steps = texts.slice(1).map((text, row) => Number(text) - Number(texts[row]));
+  const isNext = (step) => step === 1;
+  if (Number(texts[0]) > 1) return steps.length >= 2 && steps.every(isNext);
+  return areMost(steps, isNext) && steps.every((step) => step >= 1 && step <= MAX_STEP);
+}
 
-/** As in `Lesson 1,cane,dog` and `Italian,English,cane,dog`. */
+export const withoutNumbers = (text) => text.replace(/\d+/g, '#');
+
+/** In their words, and so unlike `Unit 1` and `Unit 2`. */
+export const differInEachRow = (texts) =>
+  texts.length > 1 && new Set(texts.map(withoutNumbers)).size === texts.length;
+
+/** As in `Lesson 1,cane,dog` and `Italian,English,cane,dog`, but not in a list of languages. */
 export const labelsTheRows = (texts) =>
   texts.length > 0 &&
-  texts.every(
-    (text) => text.length <= MAX_LENGTH && (isNumberedGroup(text) || languageNamed(text)),
-  );
+  texts.every((text) => text.length <= MAX_LENGTH) &&
+  (texts.every(isNumberedGroup) || (texts.every(languageNamed) && !differInEachRow(texts)));
 
 export const isKana = (texts) =>
   areMost(texts, (text) => HAS_KANA.test(text) && !HAS_HAN.test(text));

@@ -41,6 +41,16 @@ test('named columns fill the note and the tags, and the unused ones are reported
   ]);
 });
 
+test('row numbers may have gaps, and other leading columns are prompts', async () => {
+  for (const [text, pair] of [
+    ['1,cane,dog\n2,re,king\n4,via,road\n5,zio,uncle', 'cane → dog'],
+    ['1,uno,m\n2,due,m\n3,tre,m\n10,dieci,m', '1 → uno'],
+    ['English,inglés,m\nGerman,alemán,m', 'English → inglés'],
+  ]) {
+    assert.equal(pairsOf(await readDeck(text))[0], pair);
+  }
+});
+
 test('a transcription between the sides becomes the note', async () => {
   for (const [text, pair, note] of [
     ['你好\tni3hao3\thello\n谢谢\txie4xie5\tthanks', '你好 → hello', 'ni3hao3'],
@@ -90,7 +100,7 @@ describe('a quiz sheet', () => {
   const readQuiz = async (...lines) => answersOf(await readDeck(lines.join('\n')));
 
   test('names its answer by number, letter or text', async () => {
-    for (const key of ['2', '２', 'b', 'B)', 'Answer 2', 'lima']) {
+    for (const key of ['2', '２', 'b', 'B)', 'Answer 2', 'lima', 'Lima.', 'B) Lima', '2. Lima']) {
       assert.deepEqual(await readQuiz(HEADER, `Peru?,Quito,Lima,Bern,Oslo,${key}`), [
         'Lima / Quito,Bern,Oslo',
       ]);
@@ -106,11 +116,27 @@ describe('a quiz sheet', () => {
   test('may name its columns in other ways', async () => {
     for (const header of [
       'Question,A,B,Answer',
+      'Question,Option 1,Option 2,Key',
+      'Item,Answer option 1,Answer option 2,Correct answer number',
+      'Frage,Antwort A,Antwort B,Richtig',
+      'Question,Choix 1,Choix 2,Réponse correcte',
+      'Вопрос,Вариант 1,Вариант 2,Правильный ответ',
       'question_text,option_a,option_b,correct',
       'Question - max 120 characters,Answer 1 - max 75 characters,Answer 2 (Optional),Correct answer(s) - choose at least one',
     ]) {
       assert.deepEqual(await readQuiz(header, 'Peru?,Quito,Lima,2'), ['Lima / Quito'], header);
     }
+  });
+
+  test('may have a worked solution, and questions without options', async () => {
+    assert.deepEqual(
+      await readQuiz(
+        'Question,A,B,Answer,Solution',
+        'Peru?,Quito,Lima,B,See map',
+        'Cuba?,,,Havana',
+      ),
+      ['Lima / Quito', 'Havana / '],
+    );
   });
 
   test('counts its options by their names, in whatever order they stand', async () => {

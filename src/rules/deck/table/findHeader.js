@@ -1,6 +1,7 @@
 import { areMost, filledCells, isFilled, isFullRow, isWideRow } from '../rows.js';
-import { numbersTheRows } from './columnContents.js';
+import { numbersTheRows, withoutNumbers } from './columnContents.js';
 import { describeColumnNames, isIdName, isNumberedGroup, namesASide } from './columnNames.js';
+import { findQuiz } from './quiz.js';
 
 const MAX_ROWS_ABOVE = 20;
 const MAX_FULL_ROWS_ABOVE = 4;
@@ -11,9 +12,13 @@ const SUPPORTING_ROLES = ['note', 'tags', 'group', 'wrong', 'sourceId'];
 const opensInLowerCase = (text) => /^\p{Ll}/u.test(text);
 const isCapitalised = ({ text }) => /^[\p{Lu}#]/u.test(text) && !/[?!]$/.test(text);
 const isNumber = (text) => /^[-+$€£]?\d[\d.,/ %-]*$/.test(text);
-const withoutNumbers = (text) => text.replace(/\d+/g, '#');
-const meaningOf = ({ text, language, role, subject }) =>
-  isNumberedGroup(text) ? undefined : (language ?? role ?? subject);
+
+function meaningOf({ text, language, role, subject }) {
+  if (isNumberedGroup(text)) return undefined;
+  // "Hiragana" and "Romaji" are both readings, but neither translates the other.
+  return language ?? (role === 'reading' ? text.toLowerCase() : role) ?? subject;
+}
+
 const couldBeASide = (column) =>
   namesASide(column) ||
   column.role === 'detail' ||
@@ -45,10 +50,10 @@ function areKnownNames(columns) {
 
   const [first, second = {}] = columns.filter(({ role }, index) => index > 0 || role !== 'number');
   const sides = new Set(known.filter(namesASide).map(meaningOf));
-  if (known.length === columns.length || sides.size >= 2 || namesASide(first)) return true;
-  return (
-    Boolean(meaningOf(second)) && (Boolean(meaningOf(first)) || (isTitled && namesASide(second)))
-  );
+  if (sides.size >= 2) return true;
+  if (!isTitled && meaningOf(first) === meaningOf(second)) return false;
+  if (known.length === columns.length || namesASide(first)) return true;
+  return Boolean(meaningOf(second)) && (Boolean(meaningOf(first)) || (isTitled && sides.size > 0));
 }
 
 /** Names that are not known still differ in kind from what stands under them. */
@@ -70,6 +75,13 @@ function standsOut(columns) {
   return namesASupport || headsNumbers(2) || columns.slice(0, 2).every(headsLowerCase);
 }
 
+function namesAQuiz(columns) {
+  const quiz = findQuiz(
+    columns.slice(1).map((column) => ({ ...column, name: column.text, texts: [] })),
+  );
+  return quiz !== null && !quiz.options.some(repeatsBelow);
+}
+
 function isHeader(row, rowsBelow) {
   if (filledCells(row).length < 2) return false;
   if (isIdName(row.cells[0]) && isWideRow(row)) return true;
@@ -82,6 +94,7 @@ function isHeader(row, rowsBelow) {
   const isNamed = (side) =>
     columns.some((column) => column.role === side && !repeated.includes(column));
   if (columns.length > 2 && isNamed('prompt') && isNamed('answer')) return true;
+  if (namesAQuiz(columns)) return true;
   // Under `Italian,English` there may well be `inglese,English`.
   const isData = repeated.length >= (columns.length > 2 ? 1 : 2);
   if (columns.length < 2 || isData) return false;
@@ -117,6 +130,17 @@ export function findHeader(rows, { hasIds = false } = {}) {
     titles.push(row);
   }
   return -1;
+}
+
+/**
+ * Anki writes neither a title nor a header. One that was added by hand comes first and names both
+ * sides, and none of its cells is the deck or the note type of the row below.
+ */
+export function findAnkiHeader(rows) {
+  if (rows.length === 0) return -1;
+  const columns = columnsUnder(rows[0], rows.slice(1, 2));
+  const sides = new Set(columns.filter(namesASide).map(meaningOf));
+  return sides.size >= 2 && !columns.some(repeatsBelow) ? 0 : -1;
 }
 
 /** The index of the first row under any title, in a list without a header. */

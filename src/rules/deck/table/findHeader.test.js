@@ -17,6 +17,10 @@ test('a header is known by its names or by what stands under it, and is reported
     ['Peak,Height', 'Everest,8849\nK2,8611\nLhotse,8516', 'Everest → 8849'],
     ['Front,Back,Wrong 1', 'a,b,Wrong 7', 'a → b'],
     ['Number,Italian', '1,uno\n2,due', '1 → uno'],
+    ['Character,Pinyin,English', '狗,gǒu,dog', '狗 → dog'],
+    ['Hiragana,Romaji', 'あ,a', 'あ → a'],
+    ['Topic,Summary,Notes', 'Ion,An atom,p. 3\nCell,A unit,p. 4', 'Ion → An atom'],
+    ['Lesson,Word,Example', '1,re,Il re\n2,via,La via', 're → Il re'],
     ['Sentence,Translation,Speaker', 'Ciao,Hi,Ada', 'Ciao → Hi'],
   ]) {
     const deck = await readDeck(`${header}\n${rows}`);
@@ -37,11 +41,24 @@ test('a first row that only resembles a header is an item', async () => {
     'remark,mot\ndog,chien',
     'tedesco,German\ncane,dog',
     'es,it\ncane,dog',
+    'word,palabra,noun\nrun,correr,verb',
     'parola inglese,English word\ncane,dog',
     'French toast,German bread\ncane,dog',
   ]) {
     assert.equal((await readDeck(text)).items.length, 2, text);
   }
+});
+
+test("no note of Anki's export is taken for a header or a title", async () => {
+  const countOf = async (text) => (await readDeck(`#separator:comma\n${text}`)).items.length;
+  for (const text of [
+    'Country,Capital\nup,down\nin,out',
+    'Hund,dog\nWort,Translation\nup,down',
+    '#notetype column:1\nBasic,Front,Back\nBasic,up,down\nBasic,in,out',
+  ]) {
+    assert.equal(await countOf(text), 3, text);
+  }
+  assert.equal(await countOf('Front,Back\nup,down'), 1);
 });
 
 test('languages are known by their names in each other, by code, and beside a role', async () => {

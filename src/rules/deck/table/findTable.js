@@ -1,10 +1,11 @@
 import { filledCells, isFullRow, isWideRow } from '../rows.js';
 import { mendRows } from '../text/mendRows.js';
-import { findFirstItem, findHeader } from './findHeader.js';
+import { findAnkiHeader, findFirstItem, findHeader } from './findHeader.js';
 
-function findStart({ rows, hasHeader, anki }, settings) {
+function findStart({ rows, hasHeader, columnNames, anki }, settings) {
   if (hasHeader) return { start: 0, header: settings.header ?? true };
-  const found = settings.header === false || anki?.columnNames ? -1 : findHeader(rows, settings);
+  const find = anki && !settings.hasIds ? findAnkiHeader : findHeader;
+  const found = settings.header === false || columnNames ? -1 : find(rows, settings);
   if (found >= 0) return { start: found, header: true };
   const start = settings.header ? Math.max(rows.findIndex(isFullRow), 0) : findFirstItem(rows);
   return { start, header: settings.header ?? false };
@@ -18,7 +19,7 @@ export function findTable(grid, settings) {
   const { marks = {}, ignored = [], anki } = grid;
   const { start, header } = findStart(grid, settings);
   const headerRow = header ? grid.rows[start] : undefined;
-  const cells = headerRow?.cells ?? anki?.columnNames?.split(marks.separator) ?? [];
+  const cells = headerRow?.cells ?? grid.columnNames ?? [];
   const names = cells.map((name) => name.trim());
 
   // Lists that were joined repeat their header. In a bulleted list, the rest is prose.

@@ -4,8 +4,11 @@ import { isComment } from './comments.js';
 // Word's own bullets paste as private-use characters, and its second level as "o" and a tab.
 const DRAWN = '[•◦▪▫■□●○‣⁃・➢➤►▶✓✔☐\\uf0a7\\uf0b7\\uf0d8\\uf0fc]|o(?=\\t)';
 const TYPED = '[-*+–—·](?: \\[[ x]\\])?(?=\\s)';
-const COUNTED =
-  '[(（]?(\\d{1,5})[.)、．）](?=[\\s*\\p{L}])|\\(?([a-z](?=[.)])|[A-Z](?=\\)))[.)](?=\\s)';
+const COUNTED = [
+  '[(（]?([\\d０-９٠-٩۰-۹]{1,5})(?:\\.?-(?=\\s)|[.)、．）](?=[\\s*¿¡\\p{L}]))',
+  '([①-⑳])',
+  '\\(?([a-zA-Z])[.)](?=\\s)',
+].join('|');
 const BULLET = new RegExp(`^\\s{0,40}("?)(?:${DRAWN}|(${TYPED})|${COUNTED})\\s*(?=\\S)`, 'u');
 
 // In the languages that write "1. Mai".
@@ -18,14 +21,29 @@ const MONTH = new RegExp(
   'iu',
 );
 const TOP_LINES = 30;
+// More names than this hardly run `A.`, `B.`, `C.` by chance.
+const MOST_INITIALS = 3;
+
+// Each of these sets of digits starts at a multiple of 16.
+const numberOf = (digits) =>
+  Number(digits.normalize('NFKC').replace(/./g, (digit) => digit.charCodeAt(0) % 16));
 
 function readBullet(line) {
-  const [whole, quote, typed, digits, letter] = BULLET.exec(line) ?? [];
+  const [whole, quote, typed, plain, circled, letter] = BULLET.exec(line) ?? [];
   if (whole === undefined) return null;
   const rest = line.slice(whole.length);
-  const number = letter ? parseInt(letter, 36) - 9 : digits && Number(digits);
+  const digits = plain ?? circled;
+  const number = letter ? parseInt(letter, 36) - 9 : digits && numberOf(digits);
   const isDate = digits && whole.endsWith('. ') && MONTH.test(rest);
-  return { text: quote + rest, typed: typed?.[0], number, isDate, isLetter: Boolean(letter) };
+  const mayBeInitial = /[A-Z]\./.test(whole) && /^\p{Lu}/u.test(rest);
+  return {
+    text: quote + rest,
+    typed: typed?.[0],
+    number,
+    isDate,
+    mayBeInitial,
+    isLetter: Boolean(letter),
+  };
 }
 
 /** Markdown lets every number be 1, and a list may start again under each heading. */
@@ -33,6 +51,8 @@ function areCounted(bullets) {
   const numbers = bullets.map(({ number }) => number);
   const mayBeTheMonths = bullets.length === 12;
   if (areMost(bullets, ({ isDate }) => isDate) && !mayBeTheMonths) return false;
+  if (bullets.length <= MOST_INITIALS && areMost(bullets, ({ mayBeInitial }) => mayBeInitial))
+    return false;
   if (numbers.every((number) => number === 1)) return !bullets.some(({ isLetter }) => isLetter);
   if (bullets[0].isLetter && numbers[0] !== 1) return false;
   const steps = numbers.slice(1).filter((number, index) => number === numbers[index] + 1);

@@ -2,12 +2,13 @@ import { LATIN } from '../../speech/scripts.js';
 import { hasGaps } from '../cloze.js';
 import { areMost, filledCells, isFilled, shareOf } from '../rows.js';
 import { findHeader } from '../table/findHeader.js';
-import { isTranscription, numbersTheRows } from '../table/columnContents.js';
+import { differInEachRow, isTranscription, numbersTheRows } from '../table/columnContents.js';
 import { findMark, TABLE_SEPARATORS, TYPED_MARKS } from './marks.js';
 import { countOf, splitLines, splitRows } from './splitRows.js';
 
 const SAMPLE_LENGTH = 16_000;
 const HEADER_WEIGHT = 10;
+const LINES_COMPARED = 10;
 /** The `fit` of a mark that parts nearly every row, and is not just punctuation. */
 export const GOOD_FIT = 0.8;
 
@@ -56,6 +57,16 @@ function weigh(sample, separator, rowEnd) {
   return { separator, share, fit: fit + (hasHeader ? HEADER_WEIGHT : 0) };
 }
 
+/** As in `Force: F = ma`, but not in `Solve: 2 + 2 = 4`, whose opening every line repeats. */
+function areNamedFormulas(lines, mark) {
+  if (![' = ', ' -> '].includes(mark)) return false;
+  const names = lines.flatMap((line) => {
+    const found = findMark(line, mark);
+    return found ? (/^([^:(]+): /.exec(line.slice(0, found.start))?.[1] ?? '') : [];
+  });
+  return names.every(isFilled) && differInEachRow(names);
+}
+
 /** The likeliest `separator`, the `share` of the rows that it parts, and how good a `fit` it is. */
 export function guessSeparator(text, rowEnd) {
   const sample = sampleOf(text);
@@ -69,6 +80,9 @@ export function guessSeparator(text, rowEnd) {
   const lines = splitLines(sample).map(({ cells }) => cells[0]);
   // A sentence with gaps is a whole item, whatever its punctuation.
   if (areMost(lines, hasGaps)) return { separator: '\t', share: 1, fit: 1 };
+  if (areNamedFormulas(lines.slice(0, LINES_COMPARED), best.separator)) {
+    return { ...best, separator: ': ' };
+  }
   if (best.share === 1 || lines.length < 2) return best;
   const [separator] =
     FAINT_MARKS.find(([, shape]) => lines.every((line) => shape.test(line))) ?? [];
@@ -88,7 +102,9 @@ export function guessRowEnd(text) {
 export function guessTwoColumns(text, { separator, rowEnd }) {
   if (TABLE_SEPARATORS.includes(separator)) return false;
   const rows = splitRows(sampleOf(text), { separator, rowEnd }).filter((row) => row.cells[1]);
-  if (rows.length === 0 || rows.some(({ cells }) => cells.length < 3)) return true;
+  // Single spaces do not show where `nǐ hǎo` ends.
+  const isOdd = ({ cells }) => cells.length < 3 || (separator === ' ' && cells.length > 3);
+  if (rows.length === 0 || rows.some(isOdd)) return true;
   const [first, second] = [0, 1].map((index) => rows.map(({ cells }) => cells[index].trim()));
   return !(separator === '  ' || numbersTheRows(first) || isTranscription(second, first));
 }

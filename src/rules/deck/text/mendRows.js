@@ -3,7 +3,8 @@ import { filledCells, isFilled, isFullRow, isWideRow } from '../rows.js';
 function withPunctuation(cells, separator) {
   const joined = [];
   for (const cell of cells) {
-    if (joined.length > 0 && cell.startsWith(' ')) joined[joined.length - 1] += separator + cell;
+    if (joined.length > 0 && cell.startsWith(' ') && isFilled(cell))
+      joined[joined.length - 1] += separator + cell;
     else joined.push(cell);
   }
   return joined;

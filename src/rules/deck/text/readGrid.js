@@ -23,6 +23,7 @@ import {
   opensWithQuestion,
   pairedRows,
 } from './stackedLines.js';
+import { isTypedQuiz, quizRows } from './typedQuiz.js';
 
 // At best, half the lines have some punctuation.
 const POOR_FIT = 0.4;
@@ -103,8 +104,17 @@ function splitMarkdown(text, context) {
   return { ...split(plain, context), hadEmphasis: plain !== text };
 }
 
+function splitQuiz(text, { declared, rowEnd, firstLine }) {
+  const linesOf = (part) =>
+    splitLines(withoutEmphasis(part), firstLine).filter((row) => !isDecoration(row));
+  if (declared !== undefined || !isTypedQuiz(linesOf(sampleOf(text)))) return null;
+  return { shape: 'quiz', marks: { separator: '\n', rowEnd }, ...quizRows(linesOf(text)) };
+}
+
 /** Bullets and Markdown go only when the list as a whole has them. */
 function splitNotes(text, context) {
+  const quiz = splitQuiz(text, context);
+  if (quiz) return quiz;
   const bullets = withoutBullets(text, context.firstLine);
   if (bullets) {
     const grid = splitMarkdown(bullets.text, context);
@@ -133,13 +143,15 @@ export function readGrid(source, settings) {
   const mayBeNotes = settings.tidy !== false && !anki && !opensLikeExport(text);
   const { shape, hadEmphasis, ...grid } = (mayBeNotes ? splitNotes : split)(text, context);
   const guesses = [
-    shape !== 'rows' && shape,
+    // A quiz is reported with its options.
+    !['rows', 'quiz'].includes(shape) && shape,
     grid.isBulleted && 'bullets',
     hadEmphasis && 'emphasis',
     grid.marks.quotes === 'needed' && 'quotesKept',
     grid.mayPairLines && 'unpaired',
   ];
   return {
+    columnNames: anki?.columnNames?.split(grid.marks.separator),
     ...grid,
     marks: { ...grid.marks, tidy: settings.tidy ?? (grid.isBulleted || hadEmphasis || undefined) },
     guesses: guesses.filter(Boolean).map((kind) => ({ kind })),

@@ -2,42 +2,67 @@ import { areMost } from '../rows.js';
 
 // Lists whose answers stand under their prompts. Each function takes rows of one line each.
 
-const labelPattern = (names) =>
-  `(${names.split(' ').join('|')}) ?\\d{0,4} ?([:：]|[.)](?=\\s))\\s*`;
+const labelPattern = (names, marks) =>
+  new RegExp(`^(${names.join('|')}) ?\\d{0,4} ?([:：]|[${marks}](?=\\s))\\s*`, 'i');
 const ASKS = 'q question front term word prompt f frage d domanda p pregunta pergunta 问 問';
 const ANSWERS =
   'a ans answer back definition meaning antwort r risposta respuesta resposta réponse 答';
-const ASK = new RegExp(`^${labelPattern(ASKS)}`, 'i');
-const ANSWER = new RegExp(`^${labelPattern(ANSWERS)}`, 'i');
+const USUAL_LABELS = [ASKS, ANSWERS].map((names) => labelPattern(names.split(' '), '.)'));
+const ANY_LABEL = /^(?!\p{Ll})([\p{L}\p{M}]{1,20})(?: \d{1,4})?(?: ?[:：]| [-–—]\s)/u;
+const CARD_NUMBER = /^\W{0,4}(?:flash ?)?card #?\d+\W{0,4}$/i;
+const TOP_LINES = 20;
+const MOST_LABELS = 3;
 const ANSWER_ON_SAME_LINE = /\s(?=(?:A|Answer):\s)/;
 const MOST_LINES_AN_ITEM = 8;
 
 const withText = (row, text) => ({ ...row, cells: [text] });
 
-const askIn = (row) => ASK.exec(row?.cells[0] ?? '');
-const answerIn = (row) => ANSWER.exec(row?.cells[0] ?? '');
+/** Any two words are labels if they take turns to open the lines, as `Spanish:` and `English:`. */
+function ownLabels(texts) {
+  const names = texts.flatMap((text) => ANY_LABEL.exec(text)?.[1] ?? []);
+  const pair = [...new Set(names.filter((name, at) => names.includes(name, at + 1)))].slice(0, 2);
+  const turns = names.filter((name) => pair.includes(name));
+  const takeTurns = turns.every((name, at) => name === pair[at % 2]);
+  const fillTheList = turns.length > texts.length / 2 && new Set(names).size <= MOST_LABELS;
+  return takeTurns && fillTheList && pair.map((name) => labelPattern([name], '-–—'));
+}
 
-const withAnswersBelow = (lines) =>
+/** Gives the functions that find the label of a question, and of an answer, in a row. */
+function labelFinders(lines) {
+  const texts = lines.slice(0, TOP_LINES).map(({ cells }) => cells[0]);
+  const areUsual = USUAL_LABELS.every((label) => texts.some((text) => label.test(text)));
+  const labels = (!areUsual && ownLabels(texts)) || USUAL_LABELS;
+  return labels.map((label) => (row) => label.exec(row?.cells[0] ?? ''));
+}
+
+const withAnswersBelow = (lines, askIn, answerIn) =>
   lines.flatMap((row, index) => {
     if (!askIn(row) || answerIn(lines[index + 1])) return row;
     return row.cells[0].split(ANSWER_ON_SAME_LINE).map((text) => withText(row, text));
   });
 
-/** Each line with its `label` taken off. An answer's label is punctuated like the questions'. */
-function readLabels(lines) {
-  const [, askName, punctuation = ':'] = askIn(lines.find(askIn)) ?? [];
-  return withAnswersBelow(lines).map((row) => {
+/** Each line with its `label` taken off. */
+function readLabels(all) {
+  const lines = all.filter(({ cells }) => !CARD_NUMBER.test(cells[0]));
+  const [askIn, answerIn] = labelFinders(lines);
+  const [, askName, askMark] = askIn(lines.find(askIn)) ?? [];
+  // `A.` is an initial or an option, unless the questions have `Q.`.
+  const isLabel = ([, name, mark]) => name.length > 1 || mark === askMark || !/[.)]/.test(mark);
+  return withAnswersBelow(lines, askIn, answerIn).map((row) => {
     const labelled = (label, [mark]) => ({
       ...withText(row, row.cells[0].slice(mark.length)),
       label,
     });
     const [ask, answer] = [askIn(row), answerIn(row)];
     if (ask && ask[1].toLowerCase() === askName.toLowerCase()) return labelled('ask', ask);
-    return answer?.[2] === punctuation ? labelled('answer', answer) : row;
+    return answer && isLabel(answer) ? labelled('answer', answer) : row;
   });
 }
 
-export const opensWithQuestion = ([first]) => Boolean(askIn(first));
+export function opensWithQuestion(lines) {
+  const [askIn] = labelFinders(lines);
+  return Boolean(askIn(lines[0]));
+}
 
 /** As in `Q: Capital of Peru?` over `A: Lima`. Questions of one line may go without their label. */
 export function areLabelled(lines) {
