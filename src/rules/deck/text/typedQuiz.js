@@ -6,6 +6,7 @@ import { KEY_SIGN, namesAKey, namesAnOption } from '../table/quiz.js';
 // takes rows of one line each.
 
 const LETTERS = [...'ABCDEFGH'];
+const MOST_LINES_AN_OPTION = 5;
 const OPTION = /^(?:[-*•]\s+)?(\*?)\(?([a-h])[.)]\s+(.+)/i;
 const BEFORE_OPTION = /(?<!^[-*•])\s(?=\(?[a-h][.)]\s)/i;
 const BEFORE_KEY = /(?<!correct|right)\s(?=(?:correct )?answer: )/i;
@@ -41,6 +42,9 @@ function readPart(text) {
 
 const isNumbered = ({ cells }) => NUMBER.test(cells[0]);
 
+const runOn = (lines) =>
+  lines.length < MOST_LINES_AN_OPTION && !lines.some((row) => row.afterGap || isNumbered(row));
+
 /** A question begins at its number, or else after the last empty line. */
 function startOfQuestion(lines) {
   const starts = [
@@ -63,7 +67,7 @@ function readQuestions(lines) {
     const last = questions.at(-1);
     if (note) return waiting.length === 0 && !last?.note && last;
     const follows = last && !last.key && (key || place === last.options.length);
-    if (follows && !waiting.some((row) => row.afterGap || isNumbered(row))) {
+    if (follows && runOn(waiting)) {
       last.options.push([last.options.pop(), ...textsOf(waiting.splice(0))].join(' '));
       return last;
     }
