@@ -180,6 +180,22 @@ describe('progress', () => {
   });
 });
 
+test('equal notes give one item, with the progress of the one that was studied', async () => {
+  const studied = { type: 2, queue: 2, ivl: 20, due: 110 };
+  for (const cards of [
+    [{}, studied],
+    [{ type: 2, queue: -1, ivl: 1 }, studied],
+    [studied, { queue: -1 }],
+  ]) {
+    const notes = cards.map((card) => ({ fields: ['via', 'road'], cards: [card] }));
+    const { items } = await readDeck(await openBytes(buildPackage(notes)));
+    assert.deepEqual(
+      items.map(({ start, setAside }) => [start.box, setAside]),
+      [[5, false]],
+    );
+  }
+});
+
 test('no sound is read from the file', async () => {
   const media = { 'a.mp3': randomBytes(2 ** 21), 'a.png': PICTURE };
   const file = memoryFile('deck.apkg', buildPackage([{ fields: ['a', 'b'] }], { media }));

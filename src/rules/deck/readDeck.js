@@ -25,6 +25,12 @@ const excerptOf = (text) =>
 const textOf = ({ prompt, answer, cells = [] }) =>
   excerptOf([prompt, answer].filter(isFilled).join(' → ') || cells.filter(isFilled).join(' '));
 
+/** Of two equal notes, an Anki user may have studied the later one, and suspended the other. */
+function keepProgress(item, { start, setAside }) {
+  if (start && !setAside && (!item.start || item.setAside))
+    Object.assign(item, { start, setAside });
+}
+
 /**
  * Reads a source, or just a text, into valid `items` and their `lines`, and accounts for every other
  * line: as `rejected`, among the `duplicates`, or in the `remarks`, which are listed by kind. `match`
@@ -44,7 +50,7 @@ export async function readDeck(given, settings = {}, { existing = [], onStep } =
   // In the app's own export, `δ` and `Δ` were two items.
   const keyOf = (item) =>
     listing.isExact ? JSON.stringify(item) : `${pairKey(item)}\n${item.picture}`;
-  const firstLines = new Map();
+  const firsts = new Map();
 
   function take(draft) {
     const { line } = draft;
@@ -54,9 +60,12 @@ export async function readDeck(given, settings = {}, { existing = [], onStep } =
     });
     if (fault) return deck.rejected.push({ line, text: textOf(draft), ...fault });
     const key = keyOf(item);
-    const firstLine = firstLines.get(key);
-    if (firstLine) return deck.duplicates.push({ line, text: textOf(item), firstLine });
-    firstLines.set(key, line);
+    const first = firsts.get(key);
+    if (first) {
+      keepProgress(first.item, item);
+      return deck.duplicates.push({ line, text: textOf(item), firstLine: first.line });
+    }
+    firsts.set(key, { item, line });
     for (const [kind, text] of remarks) remark(kind, line, text);
     deck.lines.push(line);
     return deck.items.push(item);
