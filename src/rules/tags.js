@@ -14,8 +14,10 @@ export const writeTags = (tags) => tags.join(', ');
 
 const hasTag = (tags, tag) => tags.map(comparisonKey).includes(comparisonKey(tag));
 
+export const joinTags = (tags, added) => [...tags, ...added.filter((tag) => !hasTag(tags, tag))];
+
 export function withTags({ prompt, tags }, added) {
-  const all = [...tags, ...added.filter((tag) => !hasTag(tags, tag))];
+  const all = joinTags(tags, added);
   if (all.length > LIMITS.tags) throw new Refusal('tooManyTags', { prompt, limit: LIMITS.tags });
   return all;
 }

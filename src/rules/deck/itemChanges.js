@@ -1,4 +1,6 @@
 import { withEarlierPictureText } from '../anki/noteDrafts.js';
+import { LIMITS } from '../limits.js';
+import { joinTags } from '../tags.js';
 import { comparisonKey } from '../text.js';
 
 const isSameText = (a, b) => a === b || comparisonKey(a) === comparisonKey(b);
@@ -12,7 +14,7 @@ const languageAfter = (before, named) =>
 
 /**
  * The fields in which an `imported` item corrects the one stored `before`. What the source leaves
- * empty may be the learner's own work, and stays unless the new text makes it wrong.
+ * out may be the learner's own work, and stays unless the new text makes it wrong.
  */
 export function itemChanges(before, imported) {
   const item = withEarlierPictureText(imported, before);
@@ -30,7 +32,7 @@ export function itemChanges(before, imported) {
     promptSayAs: sayAsAfter('prompt', 'promptSayAs'),
     answerSayAs: sayAsAfter('answer', 'answerSayAs'),
     note: item.note || before.note,
-    tags: item.tags.length > 0 ? item.tags : before.tags,
+    tags: joinTags(before.tags, item.tags).slice(0, LIMITS.tags),
   };
   const changes = {};
   for (const field in after) {

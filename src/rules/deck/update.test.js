@@ -55,6 +55,15 @@ test('a corrected list changes its items in place, with their progress and pictu
   assert.deepEqual([after[3].distractors, after.length], [['queen'], 11]);
 });
 
+test("a list's tags join the item's own, as far as there is room", async () => {
+  const tagged = (tags) => `Front,Back,Tags\nre,king,${tags}`;
+  const { items, bring } = await collectionOf(tagged('mine a1'));
+  assert.ok((await bring(tagged('A1'))).isEmpty);
+  await bring(tagged(Array.from({ length: 20 }, (_, n) => `t${n}`).join(' ')));
+  const [{ tags }] = await items();
+  assert.deepEqual([tags.slice(0, 3), tags.length], [['mine', 'a1', 't0'], 20]);
+});
+
 test('another lesson is added, and updating is only offered', async () => {
   const { bring, pairs } = await collectionOf('grande,big\nre,king');
   const plan = await bring('grosso,big\nre,king');
