@@ -78,7 +78,10 @@ describeApp('Courses and leaderboards', (app) => {
     const { displayName } = account;
     const page = await app.visit(t, { as: account });
     await addCourse(page, ITALIAN);
-    await playTenCards(page, 8);
+    await playTenCards(page, 10);
+    await see(page, 'Your rank this week: 1');
+    await press(page, 'Undo');
+    await rateCard(page, "Didn't");
     await see(page, 'Your rank this week: 1');
     await press(page, 'Back');
     await press(page, 'Back');
@@ -86,7 +89,7 @@ describeApp('Courses and leaderboards', (app) => {
     assert.ok(await page.getByRole('radio', { name: 'Weekly' }).isChecked());
     await eventually(
       () => page.getByTestId('leaderboard-entry').allTextContents(),
-      [`1${displayName} (you)800`],
+      [`1${displayName} (you)900`],
     );
   });
 

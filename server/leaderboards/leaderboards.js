@@ -69,6 +69,28 @@ export function recordSession(db, userId, session) {
   });
 }
 
+/** Takes a session off its board, if it is there. Those that it had beaten may lead again. */
+export function withdrawSession(db, userId, id) {
+  return withUser(db, userId, async (trx) => {
+    const board = await trx
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('id', '=', id)
+      .returning(['courseId', 'mode'])
+      .executeTakeFirst();
+    if (!board) return;
+    await sql`
+      UPDATE sessions SET beaten_at = own.beaten_at
+      FROM (
+        SELECT id, COALESCE(MAX(ended_at) OVER (ORDER BY score DESC, ended_at, id
+          ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING), 0) AS beaten_at
+        FROM sessions
+        WHERE user_id = ${userId} AND course_id = ${board.courseId} AND mode = ${board.mode}) own
+      WHERE user_id = ${userId} AND sessions.id = own.id AND sessions.beaten_at != own.beaten_at
+    `.execute(trx);
+  });
+}
+
 const withNames = (query) =>
   query
     .innerJoin('users', 'users.id', 'sessions.userId')

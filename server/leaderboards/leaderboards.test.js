@@ -5,14 +5,21 @@ import { BOARD_WEEK } from '../../src/rules/study/submissions.js';
 import { DAY } from '../../src/rules/time.js';
 import { addPlayers, FREE_COURSE, sessionOf } from '../testing/fixtures.js';
 import { onEachEngine } from '../testing/harness.js';
-import { MOST_SESSIONS, readLeaderboard, readOwnEntry, recordSession } from './leaderboards.js';
+import {
+  MOST_SESSIONS,
+  readLeaderboard,
+  readOwnEntry,
+  recordSession,
+  withdrawSession,
+} from './leaderboards.js';
 
 const START = Date.UTC(2030, 0, 1);
 const board = (period) => ({ courseId: FREE_COURSE, mode: 'multiple', period });
+const keyOf = ({ userId, id }) => `${userId} ${id}`;
 
 /** The rule as it is stated, with no index to keep. */
 function plainRanking(played, since) {
-  const byId = new Map(played.toReversed().map((play) => [`${play.userId} ${play.id}`, play]));
+  const byId = new Map(played.toReversed().map((play) => [keyOf(play), play]));
   return [...byId.values()]
     .filter(({ endedAt }) => endedAt > since)
     .sort((a, b) => b.score - a.score || a.endedAt - b.endedAt || (a.userId < b.userId ? -1 : 1))
@@ -21,7 +28,7 @@ function plainRanking(played, since) {
 }
 
 onEachEngine('leaderboards', (engine) => {
-  test('any order of late, repeated and tied sessions ranks as the plain rule does', async (t) => {
+  test('any order of late, repeated, tied and withdrawn sessions ranks as the plain rule does', async (t) => {
     const { db } = await engine.start(t);
     const players = await addPlayers(db, 3);
     const play = fc
@@ -34,9 +41,13 @@ onEachEngine('leaderboards', (engine) => {
     const property = fc.asyncProperty(
       fc.array(play, { minLength: 4, maxLength: 16 }),
       fc.nat(7),
-      async (played, wait) => {
+      fc.array(fc.nat(15), { maxLength: 4 }),
+      async (submitted, wait, places) => {
         await db.deleteFrom('sessions').execute();
-        for (const { userId, ...session } of played) await recordSession(db, userId, session);
+        for (const { userId, ...session } of submitted) await recordSession(db, userId, session);
+        const undone = places.flatMap((place) => submitted[place] ?? []);
+        for (const { userId, id } of undone) await withdrawSession(db, userId, id);
+        const played = submitted.filter((each) => !undone.map(keyOf).includes(keyOf(each)));
         const now = START + (10 + wait) * DAY;
         for (const [period, since] of [
           ['week', now - BOARD_WEEK],

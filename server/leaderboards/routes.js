@@ -5,7 +5,8 @@ import {
   sessionSubmission,
 } from '../../src/rules/study/submissions.js';
 import { requireCourse } from '../courses/catalog.js';
-import { readLeaderboard, readOwnEntry, recordSession } from './leaderboards.js';
+import { noContent } from '../http/schemas.js';
+import { readLeaderboard, readOwnEntry, recordSession, withdrawSession } from './leaderboards.js';
 
 const entry = z.object({
   rank: z.int(),
@@ -29,6 +30,18 @@ export async function leaderboardRoutes(app) {
       await recordSession(db, userId, session);
       const placeOn = (period) => readOwnEntry(db, { ...session, period }, userId, now());
       return { week: await placeOn('week'), all: await placeOn('all') };
+    },
+  });
+
+  app.delete('/sessions/:id', {
+    schema: {
+      summary: 'Take back the score of a session that was undone',
+      params: sessionSubmission.pick({ id: true }),
+      response: noContent,
+    },
+    async handler({ userId, params }, reply) {
+      await withdrawSession(db, userId, params.id);
+      return reply.code(204).send();
     },
   });
 

@@ -233,6 +233,9 @@ for (const [kind, start] of Object.entries(BACKENDS)) {
       await bob.api.submitSession(session('late', 10, { endedAt: START - DAY }));
       assert.deepEqual(await board('week'), ['1 Bob 900', '2 Ada 600']);
       assert.deepEqual(await board('all'), ['1 Bob 1000', '2 Ada 900']);
+
+      for (const id of ['one', 'one', 'late']) await ada.api.withdrawSession(id);
+      assert.deepEqual(await board('all'), ['1 Bob 1000', '2 Ada 600']);
     });
 
     test('refuses sessions that cannot rank, and boards to guests', async (t) => {

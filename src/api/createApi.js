@@ -35,6 +35,8 @@ export function createApi(settings) {
       const body = { id, courseId, mode, startedAt, endedAt, score, correct, total };
       return send({ method: 'POST', path: '/sessions', body }, options);
     },
+    withdrawSession: (id, options) =>
+      send({ method: 'DELETE', path: `/sessions/${encodeURIComponent(id)}` }, options),
     getLeaderboard({ courseId, mode, period }, options) {
       const board = [courseId, mode, period].map(encodeURIComponent).join('/');
       return send({ method: 'GET', path: `/leaderboards/${board}` }, options);

@@ -5,6 +5,9 @@ const SELECT = `
     ended_at AS endedAt, score, correct, total, ranked, submitted, report
   FROM sessions WHERE owner_id = ?`;
 
+// A ranked session that was undone stays, without its report, to take its score off the board.
+const IS_WITHDRAWN = `(report = 'null')`;
+
 const toSession = (row) =>
   row && {
     ...row,
@@ -20,7 +23,9 @@ export function sessionRepository(scope) {
 
   return {
     get: (id) =>
-      read(async (sql) => toSession(await sql.first(`${SELECT} AND id = ?`, [ownerId, id]))),
+      read(async (sql) =>
+        toSession(await sql.first(`${SELECT} AND id = ? AND NOT ${IS_WITHDRAWN}`, [ownerId, id])),
+      ),
 
     add: ({ collectionId, courseId, mode, startedAt, score, correct, total, report }) =>
       write(async (sql) => {
@@ -44,25 +49,34 @@ export function sessionRepository(scope) {
       }),
 
     remove: (id) =>
-      write((sql) => sql.run('DELETE FROM sessions WHERE owner_id = ? AND id = ?', [ownerId, id])),
+      write(async (sql) => {
+        const itself = 'WHERE owner_id = ? AND id = ?';
+        await sql.run(`DELETE FROM sessions ${itself} AND NOT ranked`, [ownerId, id]);
+        await sql.run(`UPDATE sessions SET report = 'null', submitted = 0 ${itself}`, [
+          ownerId,
+          id,
+        ]);
+      }),
 
-    /** Ranked sessions that the leaderboard has not had yet, oldest first. */
+    /** What the leaderboard has yet to hear of, oldest first. A null `report` withdraws a score. */
     toSubmit: () =>
       read(async (sql) => {
         const clauses = 'AND ranked AND NOT submitted ORDER BY ended_at';
         return (await sql.all(`${SELECT} ${clauses}`, [ownerId])).map(toSession);
       }),
 
-    /** Takes a session off the queue. One that the server refused is no longer ranked. */
-    settle: (id, { accepted }) =>
+    /**
+     * Takes a session of `toSubmit` off the queue, unless it has been undone since. One that the
+     * server refused is no longer ranked.
+     */
+    settle: ({ id, report }, { accepted }) =>
       write(
         (sql) =>
-          sql.run('UPDATE sessions SET submitted = ?, ranked = ? WHERE owner_id = ? AND id = ?', [
-            Number(accepted),
-            Number(accepted),
-            ownerId,
-            id,
-          ]),
+          sql.run(
+            `UPDATE sessions SET submitted = ?, ranked = ?
+            WHERE owner_id = ? AND id = ? AND ${IS_WITHDRAWN} = ?`,
+            [Number(accepted), Number(accepted), ownerId, id, Number(report === null)],
+          ),
         'sync',
       ),
   };

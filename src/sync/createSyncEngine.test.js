@@ -127,6 +127,25 @@ test('a held session costs one sync request, and its score is submitted once', a
   assert.equal((await library.sessions.get(id)).submitted, true);
 });
 
+test('an undone score leaves the board, even if it was on its way there', async (t) => {
+  const { engineApi, library, pass } = await setUp(t);
+  const board = { courseId: COURSE, mode: 'multiple', period: 'all' };
+  const sent = await studyCourse(library);
+  await pass(1000);
+  assert.equal((await engineApi.getLeaderboard(board)).own.score, 1000);
+  await library.sessions.remove(sent);
+  assert.equal(await library.sessions.get(sent), null);
+
+  const { submitSession } = engineApi;
+  engineApi.submitSession = (session) =>
+    library.sessions.remove(session.id).then(() => submitSession(session));
+  await studyCourse(library);
+  await pass(1000);
+  await pass(1000);
+  assert.equal((await engineApi.getLeaderboard(board)).own, null);
+  assert.deepEqual(await library.sessions.toSubmit(), []);
+});
+
 test('a session on a device that was left open builds on the boxes earned elsewhere', async (t) => {
   const { elsewhere, collectionId, library, engine, pass } = await setUp(t);
   const { id } = await library.items.last(collectionId);

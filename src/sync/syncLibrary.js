@@ -27,20 +27,25 @@ export async function syncLibrary(context) {
   }
 }
 
+function sendSession(session, { library, api, signal }) {
+  if (session.report === null) return api.withdrawSession(session.id, { signal });
+  // The clock may have been put right since the session, which cannot have ended later than now.
+  const ahead = Math.max(0, session.endedAt - library.clock.corrected());
+  const times = { startedAt: session.startedAt - ahead, endedAt: session.endedAt - ahead };
+  return api.submitSession({ ...session, ...times }, { signal });
+}
+
 /** Sends the queued leaderboard sessions. One that the server refuses for good leaves the queue. */
 export async function submitSessions({ library, api, signal, mayContinue }) {
-  for (const { report, ...session } of await library.sessions.toSubmit()) {
+  for (const session of await library.sessions.toSubmit()) {
     if (!mayContinue()) return;
     let accepted = true;
     try {
-      // The clock may have been put right since the session, which cannot have ended later than now.
-      const ahead = Math.max(0, session.endedAt - library.clock.corrected());
-      const times = { startedAt: session.startedAt - ahead, endedAt: session.endedAt - ahead };
-      await api.submitSession({ ...session, ...times }, { signal });
+      await sendSession(session, { library, api, signal });
     } catch (error) {
       if (!SESSION_REFUSALS.includes(error.code)) throw error;
       accepted = false;
     }
-    if (!signal.aborted) await library.sessions.settle(session.id, { accepted });
+    if (!signal.aborted) await library.sessions.settle(session, { accepted });
   }
 }

@@ -13,7 +13,7 @@ const summaryOf = ({ items, ...course }) => ({ ...course, itemCount: items.lengt
 
 /** The fake's courses and their leaderboards. */
 export function fakeCourses({ courses, users, now }) {
-  const sessions = [];
+  let sessions = [];
 
   function requireCourse(id) {
     const course = courses.find((candidate) => candidate.id === id);
@@ -67,6 +67,10 @@ export function fakeCourses({ courses, users, now }) {
       if (!isKnown) sessions.push({ ...session, user });
       const placeOn = (period) => leaderboard(user, { ...session, period }).own;
       return { week: placeOn('week'), all: placeOn('all') };
+    },
+
+    withdrawSession({ user }, id) {
+      sessions = sessions.filter((known) => known.user !== user || known.id !== id);
     },
 
     getLeaderboard({ user }, input) {

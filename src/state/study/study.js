@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { canUndo, latestDismissal } from '../../session/moves.js';
+import { canUndo } from '../../session/moves.js';
 import { startSession } from '../../session/session.js';
 import { currentLibrary } from '../library/library.js';
 import { offerPlan, requirePlan, usePlanAction } from '../plans/access.js';
@@ -73,8 +73,6 @@ export function undoFor(navigation, record) {
   const session = lastFinished;
   const state = session?.store.getState();
   if (state?.recordId !== record.id || !canUndo(state)) return null;
-  // The board keeps a player's best score, so one that was sent can only be raised.
-  if (record.ranked && state.answers.at(-1).correct && !latestDismissal(state)) return null;
   return () => {
     session.undo();
     showSession(navigation.replace, session);
