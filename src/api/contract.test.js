@@ -140,8 +140,9 @@ for (const [kind, start] of Object.entries(BACKENDS)) {
       const { items, ...course } = await guest.getCourseItems(free.id);
       assert.deepEqual(course, free);
       assert.equal(items.length, free.itemCount);
+      const { note, tags, ...required } = items[0];
       assert.equal(
-        keysOf(items[0]),
+        keysOf(required),
         'answer answerLang answerSayAs distractors id prompt promptLang promptSayAs',
       );
       await refuses(guest.getCourse('no-such-course'), 'notFound');
