@@ -4,7 +4,7 @@ import { sidesOf } from '../rules/study/sides.js';
 
 const FILLER_SAMPLE = 120;
 
-export const toQuestion = (item, reverse) => ({
+const toQuestion = (item, reverse) => ({
   itemId: item.id,
   box: item.box,
   isNew: item.dueAt === null,

@@ -46,24 +46,25 @@ async function retryPool(library, { retry, mode }) {
   return { among: missed, length: missed.length, mode: MODES[mode].rungs ? 'multiple' : mode };
 }
 
+/** The rounds of a chain, and a retry, take their mode from an earlier choice. */
+export const inheritsMode = (request) => Boolean(request.chain || request.retry);
+
 /** A round of one collection. Without a mode it takes the usual one. */
 export async function collectionRound(library, asked, { collection, plan }) {
   const request = { ...asked, mode: asked.mode ?? usualMode(collection, plan) };
   if (request.chain) request.since ??= library.clock.corrected();
   const round = {
     ...request,
-    fallsBack: !asked.mode || Boolean(request.chain || request.retry),
+    fallsBack: !asked.mode || inheritsMode(request),
     ...(request.chain && passPool(request)),
     ...(request.retry && (await retryPool(library, request))),
   };
   return { collection, request, round };
 }
 
-export const isModesOwnDraw = (request) =>
-  !(request.chain || request.retry || toItemFilter(request));
-
 /** A score may go on a board only if the learner had no hand in choosing the items. */
-export const isRankable = (request) => request.chain === 'today' || isModesOwnDraw(request);
+export const isRankable = (request) =>
+  request.chain === 'today' || !(inheritsMode(request) || toItemFilter(request));
 
 /** Up to `limit` of the day's items as one list of plain questions: all that is due, then the new. */
 export async function dealWholeDay(library, today, limit, random) {

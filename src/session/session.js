@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { deal, dealIfAny } from './deal.js';
 import * as moves from './moves.js';
 import { createRecorder } from './recorder.js';
+import { inheritsMode } from './rounds.js';
 
 /** How long a right answer stays in view before the next question. */
 export const RIGHT_ANSWER_PAUSE_MS = 700;
@@ -33,7 +34,7 @@ export async function startSession(library, asked, options = {}) {
   const { collection = { courseId: null }, round = asked, random = Math.random } = options;
   const { mode, questions } = options.dealt ?? (await deal(library, round, random));
   // A chain tries its usual mode again in each round, and a retry leads back to the mode it came from.
-  const request = asked.chain || asked.retry ? asked : { ...asked, mode };
+  const request = inheritsMode(asked) ? asked : { ...asked, mode };
   const store = createStore(() => ({
     ...moves.begin(mode, questions),
     saveError: null,

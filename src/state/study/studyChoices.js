@@ -1,4 +1,4 @@
-import { isModesOwnDraw } from '../../session/rounds.js';
+import { inheritsMode } from '../../session/rounds.js';
 import { currentLibrary } from '../library/library.js';
 import { queryClient } from '../library/queries.js';
 import { showError } from '../ui/toast.js';
@@ -20,6 +20,6 @@ export function rememberStudyChoices(collectionId, changes) {
 /** Today plays a collection in the mode last chosen for it. The screens below can learn of it later. */
 export function rememberMode({ collection, request }) {
   const { mode } = request;
-  if (!isModesOwnDraw(request) || mode === collection.mode) return;
+  if (inheritsMode(request) || mode === collection.mode) return;
   currentLibrary().collections.setChoices(collection.id, { mode }).catch(showError);
 }
