@@ -10,8 +10,16 @@ import { importProgress } from './progress.js';
 import { findHome } from './recoverItems.js';
 import { byId, editRows, findRow, findRows, inBatches, saveRows } from './rows.js';
 
-const NEW_LANGUAGES = ['prompt', 'answer'].map(
-  (side) => `coalesce(iif(${side}_lang || '-' LIKE $replaced, $${side}, NULL), ${side}_lang)`,
+const SIDES = ['prompt', 'answer'];
+const newLanguage = (side) =>
+  `coalesce(iif(${side}_lang || '-' LIKE $replaced, $${side}, NULL), ${side}_lang)`;
+const NEW_LANGUAGES = SIDES.map(newLanguage);
+
+// A side that keeps its language keeps its stamp, or it would undo another device's choice.
+const LANGUAGE_STAMPS = SIDES.reduce(
+  (stamps, side) => `json_patch(${stamps},
+    iif(${side}_lang = ${newLanguage(side)}, '{}', json_object('${side}Lang', CAST($stamp AS INTEGER))))`,
+  'stamps',
 );
 
 const cleaned = (input) => ({ ...input, ...requireValid(itemContent, input) });
@@ -156,14 +164,13 @@ export function itemWrites(scope) {
         await requireEditable(sql, ownerId, collectionId);
         const text = `SELECT max(updated_at) AS latest FROM items ${IN_COLLECTION}`;
         const $stamp = clock.stampAfter((await sql.first(text, [ownerId, collectionId])).latest);
-        const $stamps = JSON.stringify(Object.fromEntries(names.map((name) => [name, $stamp])));
         const within = { $owner: ownerId, $collection: collectionId, $replaced: `${inPlaceOf}-%` };
         await sql.run(
           `UPDATE items SET (prompt_lang, answer_lang) = (${NEW_LANGUAGES}), updated_at = $stamp,
-            stamps = json_patch(stamps, $stamps), sync_state = $state
+            stamps = ${LANGUAGE_STAMPS}, sync_state = $state
           WHERE owner_id = $owner AND collection_id = $collection AND deleted_at IS NULL
             AND (prompt_lang, answer_lang) != (${NEW_LANGUAGES})`,
-          { ...within, $prompt, $answer, $stamp, $stamps, $state: editedState },
+          { ...within, $prompt, $answer, $stamp, $state: editedState },
         );
       }),
   };

@@ -145,6 +145,14 @@ test('released progress is a starting point: an answer and its undo leave it as 
   assert.deepEqual(await progress.get('andare'), released);
 });
 
+test('an answer that was undone in release 1.1 erases no progress made elsewhere', async () => {
+  const undone = `INSERT INTO progress VALUES ('guest', 'course-colours~red', 'course-colours',
+    0, 0, 0, NULL, NULL, ${STORED_AT['1.1']}, 'local', NULL, NULL)`;
+  const ada = await (await openRelease('1.1', undone)).open(ADA);
+  await ada.adopt();
+  assert.deepEqual(await boxes(ada, 'course-colours'), ['red 1', 'green 1']);
+});
+
 test('each owner starts from the study choices that the device had', async () => {
   const { database, open } = await openRelease('1.1');
   const [guest, ada] = [await open(GUEST), await open(ADA)];

@@ -85,13 +85,23 @@ function dequeue(sql, ownerId, kind, rows, refusal) {
   );
 }
 
+/** An answer that was undone on its way stays in the queue, but the server's summary counts it. */
+const markArrived = (sql, ownerId, answers) =>
+  sql.run(
+    `UPDATE answers SET is_unsent = 0
+    WHERE owner_id = ? AND id IN (SELECT value FROM json_each(?)) AND is_unsent`,
+    [ownerId, JSON.stringify(answers.map(([id]) => id))],
+  );
+
 /** Records the server's answer to a pushed page. Rows stamped too far ahead stay in the queue. */
 export async function settlePage(sql, ownerId, page, refused) {
   for (const kind of SYNC_KINDS) {
     const codes = new Map(refused.filter((row) => row.kind === kind).map((r) => [r.id, r.code]));
     for (const code of new Set([null, ...codes.values()])) {
       const rows = (page[kind] ?? []).filter(([id]) => (codes.get(id) ?? null) === code);
-      if (rows.length > 0 && code !== 'stampAhead') await dequeue(sql, ownerId, kind, rows, code);
+      if (rows.length === 0 || code === 'stampAhead') continue;
+      await dequeue(sql, ownerId, kind, rows, code);
+      if (kind === 'answers' && code === null) await markArrived(sql, ownerId, rows);
     }
   }
 }

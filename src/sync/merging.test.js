@@ -61,6 +61,15 @@ test('languages for a whole collection undo no correction, picture or deletion',
   );
 });
 
+test('a new language for one side keeps what another device chose for the other', async (t) => {
+  const { phone, tablet, collectionId, itemIds, later } = await twoDevices(t);
+  await phone.library.items.update(itemIds[0], { promptLang: 'la' });
+  later();
+  await tablet.library.items.setLanguages(collectionId, { promptLang: 'it', answerLang: 'fr' });
+  const { promptLang, answerLang } = await (await reconnect(phone, tablet)).items.get(itemIds[0]);
+  assert.deepEqual([promptLang, answerLang], ['la', 'fr']);
+});
+
 test('changes to different fields of one row are all kept', async (t) => {
   const { phone, tablet, collectionId, itemIds, later } = await twoDevices(t);
   await phone.library.collections.update(collectionId, { title: 'Renamed' });
@@ -176,6 +185,17 @@ test('a new device has its boxes, and can answer and undo, before the history co
   await progress.cancelAnswer((await progress.recordAnswer(itemIds[0], false)).answerId);
   assert.equal((await progress.recordAnswer(itemIds[0], true)).after.box, 3);
   assert.equal((await (await reconnect(fresh, phone)).progress.get(itemIds[0])).wrongCount, 600);
+});
+
+test('an answer that is undone on its way to the server stays undone when the reply comes', async (t) => {
+  const { phone, itemIds } = await twoDevices(t);
+  const { progress } = phone.library;
+  await answer(phone.library, itemIds[0], true, true);
+  const slip = await progress.recordAnswer(itemIds[0], false);
+  phone.requests.length = 0;
+  phone.network = (body, send) => send().finally(() => progress.cancelAnswer(slip.answerId));
+  await syncLibrary({ ...phone.context, mayContinue: () => phone.requests.length === 0 });
+  assert.equal((await progress.recordAnswer(itemIds[0], true)).after.box, 3);
 });
 
 test('devices heal a server that was put back by hand, though its counter has passed them', async (t) => {

@@ -82,9 +82,9 @@ CREATE TABLE progress (
   is_unsent INTEGER,
   PRIMARY KEY (owner_id, id)
 );
--- A guest's progress that waited to join an account had the stamp 1, so that it would lose.
-UPDATE released_progress SET updated_at = coalesce(last_seen_at, 1)
-WHERE updated_at = 1 AND sync_state != 'synced';
+-- Progress that has yet to meet another device's ranks by its last answer. Its stamp may be that of
+-- a later Undo, or 1 if it was a guest's.
+UPDATE released_progress SET updated_at = coalesce(last_seen_at, 1) WHERE sync_state != 'synced';
 INSERT INTO progress (owner_id, id, collection_id, box, correct_count, wrong_count, last_seen_at,
   due_at, updated_at, sync_state, refusal, stamps, start)
 SELECT owner_id, item_id, collection_id, box, correct_count, wrong_count, last_seen_at,
