@@ -8,11 +8,14 @@ import { editRows, findRow, saveRows } from './rows.js';
 /** The collections that count towards a plan's limit. */
 const COUNTED = "source = 'own' AND NOT is_recovered";
 
+// recoveredCount includes deleted items, so that it rises with every recovery.
 const LIVE = `
   SELECT id, title, description, source, course_id AS courseId, course_version AS courseVersion,
     premium, is_recovered AS isRecovered, mode, reverse, by_ear AS byEar, auto_read AS autoRead,
     in_today AS inToday, created_at AS createdAt, joined_at AS joinedAt, updated_at AS updatedAt,
     sync_state AS syncState,
+    iif(is_recovered, (SELECT count(*) FROM items
+      WHERE owner_id = $owner AND collection_id = collections.id), 0) AS recoveredCount,
     count(*) FILTER (WHERE ${COUNTED}) OVER (
       ORDER BY joined_at, created_at, id ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
     ) AS ageRank

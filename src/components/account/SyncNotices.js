@@ -4,6 +4,7 @@ import { isVersionMismatch } from '../../rules/sync/standing.js';
 import { useIsSignedIn, useUser } from '../../state/account/account.js';
 import { useSync } from '../../state/account/connection.js';
 import { useNewlyRecovered } from '../../state/account/syncStatus.js';
+import { layout } from '../../styles/layout.js';
 import { Button } from '../Button.js';
 import { Notice } from '../Notice.js';
 
@@ -30,7 +31,12 @@ function RecoveredNotice() {
   }
   return (
     <Notice message={t('sync.recoveredNews')}>
-      <Button label={t('sync.showRecovered')} onPress={open} />
+      <Button
+        kind="secondary"
+        label={t('sync.showRecovered')}
+        onPress={open}
+        style={layout.wholeLine}
+      />
     </Notice>
   );
 }

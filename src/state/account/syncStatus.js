@@ -22,9 +22,9 @@ export function useStanding() {
 export function useNewlyRecovered() {
   const seen = useSettings((settings) => settings.seenRecovered);
   const collection = useCollections().data?.find(
-    ({ id, isRecovered, figures }) => isRecovered && figures.itemCount > (seen[id] ?? 0),
+    ({ id, recoveredCount, figures }) => figures.itemCount > 0 && recoveredCount > (seen[id] ?? 0),
   );
   const acknowledge = () =>
-    changeSettings({ seenRecovered: { ...seen, [collection.id]: collection.figures.itemCount } });
+    changeSettings({ seenRecovered: { ...seen, [collection.id]: collection.recoveredCount } });
   return { collection, acknowledge };
 }
