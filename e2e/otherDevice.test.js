@@ -9,6 +9,7 @@ import { queryDevice } from './support/deviceDatabase.js';
 import {
   button,
   chooseLanguage,
+  createCollection,
   eventually,
   field,
   mastery,
@@ -147,6 +148,23 @@ describeApp('Beside another device', (app) => {
     await press(page, 'Back');
     await modeButton(page, 'Deck 2, 600 items').waitFor();
     await eventually(() => page.getByText(PARTIAL).count(), 0);
+  });
+
+  test('an action finishes while a download is still going', async (t) => {
+    const account = await accountWithDecks(app.server, 1, numberedItems(600));
+    let pages = 0;
+    // Each page differs from the one before, so that the device saves every one.
+    const repeatFirstPage = (route) =>
+      route.continue({ postData: { ...route.request().postDataJSON(), cursor: pages++ % 2 } });
+    const beforeLoad = (page) => page.route('**/api/sync', repeatFirstPage);
+    const page = await app.visit(t, { as: account, beforeLoad });
+    await modeButton(page, 'Deck 1, (499|500) items').waitFor();
+    await createCollection(page);
+    await press(page, 'Back');
+    await modeButton(page, 'Italian, 0 items').waitFor();
+    await see(page, 'Syncing your library');
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await modeButton(page, 'Deck 1, 600 items').waitFor();
   });
 
   test('a course that the plan keeps from a new device leads to the Paywall, and then arrives', async (t) => {

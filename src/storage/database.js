@@ -2,6 +2,9 @@ import pLimit from 'p-limit';
 import { Refusal } from '../rules/Refusal.js';
 import { MIGRATIONS } from './migrations/index.js';
 
+// Long enough for a screen that an action has opened to start its reads.
+const LULL_MS = 25;
+
 function statementsOn(connection) {
   return {
     exec: (text) => connection.execAsync(text),
@@ -34,6 +37,14 @@ export async function openDatabase(connection, migrations = MIGRATIONS) {
       }
     });
 
+  /** Lets background work wait for a whole chain of calls, where it would slip in between each two. */
+  async function whenIdle() {
+    while (queue.activeCount + queue.pendingCount > 0) {
+      await read(() => {});
+      await new Promise((resolve) => setTimeout(resolve, LULL_MS));
+    }
+  }
+
   const { user_version: version } = await sql.first('PRAGMA user_version');
   if (version > migrations.length) throw new Refusal('databaseTooNew');
   // 32 MB keeps a large collection's indexes in memory; deleted text is overwritten on disk.
@@ -44,5 +55,5 @@ export async function openDatabase(connection, migrations = MIGRATIONS) {
     const steps = migrations.slice(version).join(';\n');
     await write(() => sql.exec(`${steps};\nPRAGMA user_version = ${migrations.length}`));
   }
-  return { read, write };
+  return { read, write, whenIdle };
 }

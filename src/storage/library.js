@@ -33,6 +33,7 @@ export async function openLibrary(database, ownerId, { now, newId }) {
     newId,
     editedState: ownerId === GUEST ? 'local' : 'pending',
     read: database.read,
+    whenIdle: database.whenIdle,
 
     /** One transaction. Listeners get `change` once it is committed; a `topic` narrows what changed. */
     async write(work, change = { origin: 'local' }) {

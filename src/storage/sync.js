@@ -75,13 +75,15 @@ export function syncRepository(scope) {
     isPartial: async () => editedState === 'pending' && !(await read(isDownloaded)),
     retryRefused: () => write((sql) => queue.requeueRefused(sql, ownerId)),
 
-    /** Saves a reply's rows and position in one transaction. */
-    saveReply: (exchange) =>
-      write(async (sql) => {
+    /** Saves a reply's rows and position in one transaction, after whatever the learner waits for. */
+    async saveReply(exchange) {
+      await scope.whenIdle();
+      await write(async (sql) => {
         if (exchange.reply.restart) await queue.requeueSynced(sql, ownerId);
         else await applyReply(sql, scope, exchange);
         await savePosition(sql, scope, exchange.reply);
-      }, topicOf(exchange)),
+      }, topicOf(exchange));
+    },
 
     noteSynced() {
       const text = 'UPDATE sync_positions SET synced_at = ? WHERE owner_id = ?';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import { startTestServer } from '../../server/testing/harness.js';
 import { meterWire } from '../../server/testing/meterWire.js';
 import { NEVER_SEEN } from '../rules/study/leitner.js';
@@ -168,6 +169,19 @@ test('a long sync goes in pages, and reports rising progress both ways', async (
     [500, 500, 500, 500],
   );
   assert.deepEqual(phone.rows(), tablet.rows());
+});
+
+test('a download saves no page between the steps of an action', async (t) => {
+  const { phone, tablet } = await twoDevices(t);
+  await addCollection(phone.library, numberedItems(600));
+  await phone.sync();
+  const countItems = () =>
+    tablet.database.read(() => pause(20).then(() => tablet.rows().items.length));
+  const act = async () => [await countItems(), await countItems(), await countItems()];
+  let action;
+  tablet.network = (body, send) => send().finally(() => void (action ??= act()));
+  await tablet.sync();
+  assert.deepEqual([...(await action), await countItems()], [3, 3, 3, 603]);
 });
 
 test('a long push sends the pages that it prepared, unless the cursor moved otherwise', async (t) => {
