@@ -11,6 +11,7 @@ import {
   completeSignUp,
   createCollection,
   enterAsGuest,
+  eventually,
   field,
   masteryBar,
   modeButton,
@@ -148,6 +149,25 @@ describeApp('Plans and referral', (app) => {
     await press(page, 'See plans');
     await modeButton(page, 'Buy Premium').click();
     await page.getByText('Premium plan', { exact: true }).waitFor({ timeout: 15_000 });
+  });
+
+  test('a code’s days follow a plan of which the server has yet to hear', async (t) => {
+    const [friend, account] = [await stockedAccount(app.server), await stockedAccount(app.server)];
+    const page = await app.visit(t, { as: account, at: '/profile' });
+    await page.route('**/api/purchases', (route) => route.abort());
+    await press(page, 'See plans');
+    await Promise.all([
+      page.waitForEvent('requestfailed'),
+      modeButton(page, 'Buy Premium').click(),
+    ]);
+    await page.getByText('Premium plan', { exact: true }).waitFor();
+    await page.unrouteAll();
+    await redeem(page, (await friend.device.api.getAccount()).referralCode);
+    const sources = async () =>
+      (await account.device.api.getAccount()).entitlements.map(({ source }) => source);
+    await eventually(sources, ['store', 'referral']);
+    const [plan, days] = (await account.device.api.getAccount()).entitlements;
+    assert.equal(days.expiresAt, plan.expiresAt + 14 * DAY);
   });
 
   test('Acceptance check 10: a code is redeemed once, and own and invalid codes say so', async (t) => {

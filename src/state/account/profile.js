@@ -31,7 +31,7 @@ async function accept(account) {
 }
 
 /** Sends this device's speech rate and purchases, and fetches the name, rate and plan. */
-export const refreshProfile = inTurn(async () => {
+async function exchangeProfile() {
   const { user, token } = useAccount.getState();
   if (!token) return;
   const api = apiWith(token);
@@ -44,7 +44,9 @@ export const refreshProfile = inTurn(async () => {
     account = { ...account, ...(await api.reportPurchase({ id, productId, purchasedAt })) };
   }
   await accept(account);
-});
+}
+
+export const refreshProfile = inTurn(exchangeProfile);
 
 export const rename = inTurn(async ({ displayName }) =>
   accept(await currentApi().updateAccount({ displayName })),
@@ -56,7 +58,10 @@ export const redeem = inTurn(async (code) => {
   // Whatever was typed, an account that has redeemed a code hears that first.
   if (useAccount.getState().user.referralRedeemed) throw new Refusal('referralUsed');
   if (!referralCode.safeParse(code).success) throw new Refusal('referralInvalid');
-  await accept(await currentApi().redeemReferral(code));
+  const api = currentApi();
+  // The days follow the plans that the server knows of.
+  await exchangeProfile();
+  await accept(await api.redeemReferral(code));
 });
 
 export function takeInPurchases(purchases) {
