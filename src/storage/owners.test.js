@@ -139,3 +139,11 @@ test('a guest’s older collections rank after the account’s, and recovered it
     code: 'recoveredOnly',
   });
 });
+
+test('each recovery raises the count that Home tells of, though earlier items were deleted', async () => {
+  const { items, collections } = (await setUp()).account;
+  const [first, second] = numberedItems(2);
+  await items.remove((await items.addRecovered('Recovered', first))[0]);
+  await items.addRecovered('Recovered', second);
+  assert.equal((await collections.list())[0].recoveredCount, 2);
+});

@@ -87,8 +87,10 @@ export function SyncDetails() {
     <>
       <View style={layout.row}>
         <Icon name={ICONS[standing]} tone="figure" />
+        <AppText style={layout.fill}>{t(`sync.${standing}`)}</AppText>
+      </View>
+      <View style={layout.row}>
         <View style={layout.fill}>
-          <AppText>{t(`sync.${standing}`)}</AppText>
           <SyncFacts />
         </View>
         <Button kind="quiet" label={t('sync.now')} onPress={catchUp} />
