@@ -67,7 +67,7 @@ function topicOf({ request, reply: { rows, waiting, position, refused, restart }
 export function syncRepository(scope) {
   const { ownerId, clock, editedState } = scope;
   const read = (query, ...values) => scope.read((sql) => query(sql, ownerId, ...values));
-  const write = (work, topic) => scope.write(work, { origin: 'sync', topic });
+  const write = (work, change) => scope.write(work, { origin: 'sync', ...change });
   return {
     position: () => read(readPosition),
     pendingPage: (after) => read(queue.readPendingPage, { after }),
@@ -77,17 +77,18 @@ export function syncRepository(scope) {
 
     /** Saves a reply's rows and position in one transaction, after whatever the learner waits for. */
     async saveReply(exchange) {
+      const change = { topic: topicOf(exchange), hasMorePages: exchange.reply.waiting.rows > 0 };
       await scope.whenIdle();
       await write(async (sql) => {
         if (exchange.reply.restart) await queue.requeueSynced(sql, ownerId);
         else await applyReply(sql, scope, exchange);
         await savePosition(sql, scope, exchange.reply);
-      }, topicOf(exchange));
+      }, change);
     },
 
     noteSynced() {
       const text = 'UPDATE sync_positions SET synced_at = ? WHERE owner_id = ?';
-      return write((sql) => sql.run(text, [clock.device(), ownerId]), 'status');
+      return write((sql) => sql.run(text, [clock.device(), ownerId]), { topic: 'status' });
     },
   };
 }

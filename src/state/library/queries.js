@@ -81,10 +81,27 @@ function showHeldChange() {
   heldChange = null;
 }
 
+// A download waits for the screens' reads, so they do not follow each of its pages.
+const DOWNLOAD_SHOWN_EVERY_MS = 2000;
+
+let downloadDueAt = 0;
+let downloadTimer = null;
+
+function showDownload() {
+  downloadTimer = null;
+  downloadDueAt = performance.now() + DOWNLOAD_SHOWN_EVERY_MS;
+  refresh({ origin: 'sync' });
+}
+
+function showDownloadSoon() {
+  downloadTimer ??= setTimeout(showDownload, Math.max(0, downloadDueAt - performance.now()));
+}
+
 /** Hears of each change to the library. Bursts of changes coalesce. */
 export function refreshLibraryQueries(change) {
   const isAnswer = change.origin === 'local' && change.topic === 'progress';
   if (isSessionInFront && isAnswer) heldChange = change;
+  else if (change.hasMorePages) showDownloadSoon();
   else refresh(change);
 }
 
