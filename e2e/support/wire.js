@@ -1,8 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
 
-const AFTER_FIRST_SCREEN = /\/(__common-|laterScreens-|createHttp-|zodLibrary-|service-worker)/;
-
 /** A proxy before the app's server, which sees what a page and all of its workers download. */
 export async function tapWire(serverUrl) {
   const requests = [];
@@ -11,7 +9,7 @@ export async function tapWire(serverUrl) {
   const proxy = http.createServer(async (request, response) => {
     const { url, method, headers } = request;
     requests.push(url);
-    if (AFTER_FIRST_SCREEN.test(url)) await held;
+    if (url.endsWith('.js') && requests.some((earlier) => earlier.endsWith('.wasm'))) await held;
     const onward = http.request(`${serverUrl}${url}`, { method, headers }, (reply) => {
       reply.pipe(response.writeHead(reply.statusCode, reply.headers));
     });
@@ -24,7 +22,7 @@ export async function tapWire(serverUrl) {
     requests,
     /** Both directions, headers included. */
     bytes: () => sockets.reduce((sum, socket) => sum + socket.bytesRead + socket.bytesWritten, 0),
-    /** Keeps back what the app fetches in the background, until the function it gives is called. */
+    /** Keeps back every script that follows SQLite, until the function it gives is called. */
     holdLaterFiles() {
       let letThrough;
       held = new Promise((resolve) => (letThrough = resolve));

@@ -2,7 +2,6 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import account from './en/account.js';
 import backup from './en/backup.js';
-import collection from './en/collection.js';
 import common from './en/common.js';
 import courses from './en/courses.js';
 import errors from './en/errors.js';
@@ -46,7 +45,6 @@ addStrings(
   common,
   errors,
   library,
-  collection,
   study,
   today,
   account,

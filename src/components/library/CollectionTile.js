@@ -33,7 +33,7 @@ export const CollectionTile = memo(function CollectionTile({ collection, onOpen 
     source === 'course' && t('home.course'),
     isWaiting ? t('home.notDownloaded') : t('common.items', { count: figures.itemCount }),
     figures.dueCount > 0 && t('home.due', { count: figures.dueCount }),
-    isLocked && t('collection.locked'),
+    isLocked && t('home.locked'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -37,7 +37,6 @@ export default {
     import: 'Import',
     needsFourAnswers: 'The choice modes need four different answers.',
     listensToShown: 'To what is shown',
-    locked: 'Locked',
     editItem: 'Edit {{prompt}}: {{answer}}',
     editMarkedItem: 'Edit {{prompt}}: {{answer}}. {{detail}}',
     playItem: 'Play {{prompt}}',

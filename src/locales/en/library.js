@@ -1,5 +1,6 @@
 export default {
   home: {
+    locked: 'Locked',
     myCollections: 'My collections',
     continueStudying: 'Continue studying',
     empty: 'No collections yet – create one or browse courses',
