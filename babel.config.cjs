@@ -7,4 +7,14 @@ const PLUGINS = {
   test: ['@babel/plugin-transform-dynamic-import'],
 };
 
-module.exports = (api) => ({ presets: ['babel-preset-expo'], plugins: PLUGINS[api.env()] ?? [] });
+// Metro leaves zip.js's `import()` of add-on codecs as it is, and Hermes cannot compile one.
+const ZIP_JS = {
+  test: (file) => Boolean(file?.includes('@zip.js')),
+  plugins: [{ visitor: { Import: (path) => void path.replaceWithSourceString('require') } }],
+};
+
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  plugins: PLUGINS[api.env()] ?? [],
+  overrides: [ZIP_JS],
+});
