@@ -1,4 +1,5 @@
 import { requireUnpackedSize } from '../archive/archiveFaults.js';
+import { isFullRow } from '../deck/rows.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../Refusal.js';
 import { createCellFormatter } from './cellFormats.js';
@@ -113,5 +114,8 @@ export async function openWorkbook(zip, { locale, onStep }) {
     await parse(part, reader);
     sheets.push({ name, rows: reader.rows() });
   }
+  // A cover sheet has no pairs, and must not be the one that is read first.
+  const hasPairs = ({ rows }) => rows.some(isFullRow);
+  sheets.sort((a, b) => hasPairs(b) - hasPairs(a));
   return { kind: 'workbook', sheets: sheets.filter(({ rows }) => rows.length > 0) };
 }

@@ -77,13 +77,19 @@ test('a cell merged down the sheet stands in each of its rows', async () => {
   ]);
 });
 
-test('sheets with rows are listed, hidden ones last, and rows keep their numbers', async () => {
-  const book = { Old: [['a']], Empty: [[' ']], Words: [[], [null, 'cane', 'dog']] };
+test('sheets with rows are listed, hidden ones and covers last, and rows keep their numbers', async () => {
+  const book = {
+    Cover: [['Read me']],
+    Old: [['a', 'b']],
+    Empty: [[' ']],
+    Words: [[], [null, 'cane', 'dog']],
+  };
   assert.deepEqual(await openBytes(buildWorkbook(book, { hidden: ['Old'] })), {
     kind: 'workbook',
     sheets: [
       { name: 'Words', rows: [{ line: 2, cells: ['', 'cane', 'dog'] }] },
-      { name: 'Old', rows: [{ line: 1, cells: ['a'] }] },
+      { name: 'Old', rows: [{ line: 1, cells: ['a', 'b'] }] },
+      { name: 'Cover', rows: [{ line: 1, cells: ['Read me'] }] },
     ],
   });
 });
