@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { seededRandom } from '../rules/random.js';
 import { sidesOf } from '../rules/study/sides.js';
 import { comparisonKey } from '../rules/text.js';
+import { DAY } from '../rules/time.js';
 import {
   addCollection,
   numberedItems,
@@ -45,6 +46,24 @@ test('stored boxes and due dates weigh the draw', async () => {
   [12, 2, 6].forEach((weight, index) =>
     assert.ok(Math.abs(counts[index] - 50 * weight) < 50, `${counts}`),
   );
+});
+
+test('a rest keeps an item from being due, and leaves its weight to its box', async () => {
+  let now = DAY;
+  const { library, collectionId } = await tableOf(numberedItems(1), { now: () => now });
+  const { id } = await library.items.last(collectionId);
+  await library.progress.markKnown(id);
+  now += 30 * DAY;
+  await library.progress.recordAnswer(id, true);
+  async function standingAfter(days) {
+    now += days * DAY;
+    const { groups } = await library.study.pool(collectionId, {});
+    const { dueCount } = await library.collections.figures(collectionId);
+    return { overdue: groups.find(({ members }) => members.length > 0).overdue, dueCount };
+  }
+  assert.deepEqual(await standingAfter(15), { overdue: false, dueCount: 0 });
+  assert.deepEqual(await standingAfter(1), { overdue: true, dueCount: 0 });
+  assert.deepEqual(await standingAfter(44), { overdue: true, dueCount: 1 });
 });
 
 test('Due draws only overdue items, with fillers from the whole collection', async () => {

@@ -38,6 +38,7 @@ const LOCAL_FIELDS = {
     { name: 'searchText', isUnread: true, from: searchText },
     { name: 'box', copied: 'coalesce(progress.box, 0)' },
     { name: 'dueAt', copied: 'max(progress.due_at, coalesce(progress.rest_until, 0))' },
+    { name: 'boxDueAt', isUnread: true, copied: 'progress.due_at' },
     { name: 'setAside', blank: false, copied: 'coalesce(progress.set_aside, 0)' },
   ],
   progress: Object.entries(NEVER_SEEN).map(([name, blank]) => ({ name, blank })),

@@ -35,8 +35,8 @@ function poolQuery({ length, newLimit, without, ...narrowing }, clock) {
 
   const lists = [
     `'boxes', (SELECT json_group_array(json_array(box, json(overdue), json(others))) FROM (
-      SELECT box, json_group_array(rowid) FILTER (WHERE due_at <= $now) AS overdue,
-        json_group_array(rowid) FILTER (WHERE (due_at <= $now) IS NOT true) AS others
+      SELECT box, json_group_array(rowid) FILTER (WHERE box_due_at <= $now) AS overdue,
+        json_group_array(rowid) FILTER (WHERE (box_due_at <= $now) IS NOT true) AS others
       FROM ${[source, DRAWABLE, ...parts.map(([condition]) => condition)].join(' AND ')}
       GROUP BY box))`,
   ];

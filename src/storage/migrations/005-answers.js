@@ -101,21 +101,23 @@ CREATE INDEX progress_by_misses ON progress (owner_id, wrong_count) WHERE wrong_
 CREATE INDEX progress_pending ON progress (owner_id) WHERE sync_state = 'pending';
 CREATE INDEX progress_refused ON progress (owner_id) WHERE refusal IS NOT NULL;
 
--- An item's due_at includes its rest.
+-- An item's due_at includes its rest. Its weight in a draw goes by box_due_at, which does not.
+ALTER TABLE items ADD COLUMN box_due_at INTEGER;
+UPDATE items SET box_due_at = due_at WHERE due_at IS NOT NULL;
 CREATE INDEX items_by_box
-  ON items (owner_id, collection_id, deleted_at, set_aside, box, due_at, position);
+  ON items (owner_id, collection_id, deleted_at, set_aside, box, due_at, position, box_due_at);
 CREATE TRIGGER progress_inserted AFTER INSERT ON progress BEGIN
-  UPDATE items SET box = new.box, set_aside = new.set_aside,
+  UPDATE items SET box = new.box, set_aside = new.set_aside, box_due_at = new.due_at,
     due_at = max(new.due_at, coalesce(new.rest_until, 0))
   WHERE owner_id = new.owner_id AND id = new.id;
 END;
 CREATE TRIGGER progress_updated AFTER UPDATE OF box, set_aside ON progress BEGIN
-  UPDATE items SET box = new.box, set_aside = new.set_aside,
+  UPDATE items SET box = new.box, set_aside = new.set_aside, box_due_at = new.due_at,
     due_at = max(new.due_at, coalesce(new.rest_until, 0))
   WHERE owner_id = new.owner_id AND id = new.id;
 END;
 CREATE TRIGGER progress_deleted AFTER DELETE ON progress BEGIN
-  UPDATE items SET box = 0, set_aside = 0, due_at = NULL
+  UPDATE items SET box = 0, set_aside = 0, box_due_at = NULL, due_at = NULL
   WHERE owner_id = old.owner_id AND id = old.id;
 END;
 
