@@ -85,7 +85,17 @@ test('Study today deals the library as it is at the tap, ends the day, and shows
   await see('3 answers · 67% right');
 });
 
-test('an extra collection carries a lock, and recovered items take no new ones', async () => {
+test('a mode that was chosen for part of a list is the one that Today takes', async () => {
+  await openCollectionOf(4);
+  await press('New', 'switch');
+  await press('Choose a mode');
+  await press(/^Items shown: Multiple Choice/);
+  await press('Leave session');
+  await press('Back');
+  await see(/^Next: Multiple Choice/);
+});
+
+test('an extra collection carries a lock, and recovered items take edits but no new ones', async () => {
   await openCollectionOf(1);
   await press('Back');
   await act(async () => {
@@ -97,6 +107,10 @@ test('an extra collection carries a lock, and recovered items take no new ones',
   await press(/^Recovered items, 1 item, /);
   await see(/after their collection was deleted/);
   expect(screen.queryByRole('button', { name: 'Add item' })).toBeNull();
+  await press('Edit parola 0: word 0');
+  await type('Answer', 'corrected');
+  await press('Save');
+  await eventually(() => screen.getByRole('button', { name: 'Edit parola 0: corrected' }));
   await press('Back');
 
   await press(/^Four, 2 items · Locked/);

@@ -9,7 +9,7 @@ import { Touchable } from '../Touchable.js';
 export const LISTEN_ICON = 'headphones';
 
 /** A mode's name, its line or what stops it, and the props of its button. */
-function useModeWords({ mode, obstacle, lockedBy, note }) {
+function useModeWords({ mode, obstacle, lockedBy, note, isForShown }) {
   const { t } = useTranslation();
   const name = t(`modes.${mode}.name`);
   const line = obstacle ? t(`errors.${obstacle}`) : (note ?? t(`modes.${mode}.line`));
@@ -18,7 +18,8 @@ function useModeWords({ mode, obstacle, lockedBy, note }) {
     line,
     plan: lockedBy && t(`plans.names.${lockedBy}`),
   });
-  return { name, line, button: { 'aria-label': label, disabled: Boolean(obstacle) } };
+  const spoken = isForShown ? t('modes.shownLabel', { label }) : label;
+  return { name, line, button: { 'aria-label': spoken, disabled: Boolean(obstacle) } };
 }
 
 /** One of the large ways to study: a third of a row, or `across` the whole of one, with its line. */

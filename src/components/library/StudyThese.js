@@ -33,6 +33,7 @@ export function StudyThese({ modes, starts, filter }) {
               <ModeTile
                 key={mode}
                 across
+                isForShown
                 mode={mode}
                 icon={modes[mode]?.icon ?? LISTEN_ICON}
                 {...starts.statusOf(mode)}

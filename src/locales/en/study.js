@@ -2,6 +2,7 @@ export default {
   modes: {
     label: '{{name}}. {{line}}',
     lockedLabel: '{{name}}. {{line}}. Locked: needs the {{plan}} plan',
+    shownLabel: 'Items shown: {{label}}',
     flashcards: { name: 'Flashcards', line: 'Recall it, turn it, rate it' },
     multiple: { name: 'Multiple Choice', line: 'Pick the right one of four' },
     listen: { name: 'Listen', line: 'Hands-free, nothing graded' },
