@@ -142,9 +142,6 @@ export function itemWrites(scope) {
         }));
       }),
 
-    /** `changes` is a list of `{ id, ...fields }`. */
-    updateMany: (collectionId, changes) => write((sql) => changeMany(sql, collectionId, changes)),
-
     addTags: (collectionId, ids, tags) => retag(collectionId, ids, (item) => withTags(item, tags)),
     removeTag: (collectionId, ids, tag) =>
       retag(collectionId, ids, (item) => withoutTag(item, tag)),

@@ -76,7 +76,9 @@ const EDITS = {
     note(world, 'items', item, { ...changes, deletedAt: null });
   }),
   tagItem: onOne(ownItems, async ({ library, world, text }, item) => {
-    await library.items.updateMany(item.collection_id, [{ id: item.id, tags: [text] }]);
+    await library.items.addMany({ collectionId: item.collection_id }, [], {
+      changed: [{ id: item.id, tags: [text] }],
+    });
     // A deletion keeps no content, so it may take this change along though a save undoes it.
     if (!world.everDeleted.has(item.id)) note(world, 'items', item, { tags: [text] });
   }),

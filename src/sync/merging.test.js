@@ -50,7 +50,7 @@ test('languages for a whole collection undo no correction, picture or deletion',
   await phone.library.items.remove(itemIds[2]);
   later();
   await tablet.library.items.setLanguages(collectionId, { promptLang: 'de', answerLang: 'fr' });
-  await tablet.library.items.updateMany(collectionId, [{ id: itemIds[2], tags: ['kept?'] }]);
+  await tablet.library.items.addTags(collectionId, [itemIds[2]], ['kept?']);
   const items = await (await reconnect(phone, tablet)).items.list(collectionId);
   assert.deepEqual(
     items.map(({ prompt, mediaId, promptLang }) => [prompt, mediaId, promptLang]),
