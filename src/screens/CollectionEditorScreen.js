@@ -10,21 +10,16 @@ import { TextField } from '../components/TextField.js';
 import { Unavailable } from '../components/Unavailable.js';
 import { useCollectionForm, useEditedCollection } from '../state/library/collectionForm.js';
 import { removeCollection, useIsLibraryPartial } from '../state/library/collections.js';
-import { useDiscardGuard } from '../state/ui/useDiscardGuard.js';
 import { styles } from '../styles/components/TextField.styles.js';
 import { layout } from '../styles/layout.js';
 
 function CollectionForm({ navigation, collection }) {
   const { t } = useTranslation();
   const { id, title } = collection;
-  const { form, save, busy } = useCollectionForm(collection, (newId) => leave(newId));
-  const guard = useDiscardGuard(form.isDirty);
+  const { form, guard, save, busy } = useCollectionForm(collection, (newId) =>
+    id ? navigation.goBack() : navigation.replace('Collection', { collectionId: newId }),
+  );
   const isPartial = useIsLibraryPartial();
-  function leave(newId) {
-    guard.release();
-    if (id) navigation.goBack();
-    else navigation.replace('Collection', { collectionId: newId });
-  }
 
   return (
     <Screen
