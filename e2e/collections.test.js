@@ -122,7 +122,10 @@ describeApp('Collections and items', (app) => {
     await press(page, 'Delete');
     await see(page, 'No collections yet');
     assert.deepEqual(
-      await queryDevice(page, 'SELECT id FROM items UNION SELECT item_id FROM progress'),
+      await queryDevice(
+        page,
+        'SELECT id FROM items UNION SELECT id FROM progress UNION SELECT id FROM answers',
+      ),
       [],
     );
     await page.goto(address);
