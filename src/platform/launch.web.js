@@ -23,6 +23,8 @@ export function launch({ open, draw }) {
     open();
     loadSharedScriptFirst();
     InteractionManager.setDeadline(LIST_WORK_MS);
-    setTimeout(draw, WORKER_HEAD_START_MS);
+    // Locks answer in order, so by this answer `open` has its lock, if free, and has made the worker.
+    const drawSoon = () => setTimeout(draw, WORKER_HEAD_START_MS);
+    Promise.resolve(navigator.locks?.query()).then(drawSoon, drawSoon);
   });
 }
