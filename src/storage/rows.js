@@ -61,11 +61,11 @@ function asPushed(field) {
 }
 
 // Unless it is materialized, json_each writes a row's text out again for every column.
-const upsertText = (kind, written, copied) => `
+const upsertText = (kind, { written, copied }, sources) => `
   WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each($rows))
   INSERT INTO ${kind} (owner_id, sync_state, ${[...written, ...copied].map(columnOf)})
   SELECT $owner, $state,
-    ${[...written.map((_, index) => `value ->> ${index}`), ...copied.map((field) => field.copied)]}
+    ${[...sources, ...copied.map((field) => field.copied)]}
   FROM incoming
     ${copied.length > 0 ? 'LEFT JOIN progress ON owner_id = $owner AND id = value ->> 0' : ''}
   WHERE true
@@ -83,7 +83,7 @@ const TABLES = forEachTable((synced, { kind }) => {
   const copied = fields.filter((field) => field.copied);
   return {
     written,
-    upsert: upsertText(kind, written, copied),
+    copied,
     object: `json_object(${read.map((field) => `'${field.name}', ${asJson(field)}`)})`,
     packed: `json_array(${synced.map(asPushed)})`,
   };
@@ -128,14 +128,33 @@ export const asColumns = (kind, row) =>
       .map((field) => [columnOf(field), field.from ? field.from(row) : row[field.name]]),
   );
 
+function storedValue({ name, blank, from, isJson }, row) {
+  const value = from ? from(row) : (row[name] ?? blank);
+  return isJson && value !== null ? JSON.stringify(value) : value;
+}
+
 /** The one way that whole rows are written: it keeps the columns that derive from them right. */
 export async function saveRows(sql, ownerId, kind, rows, syncState) {
-  const { written, upsert } = TABLES[kind];
+  const table = TABLES[kind];
   for (const batch of inBatches(rows)) {
-    const values = batch.map((row) =>
-      written.map(({ name, blank, from }) => (from ? from(row) : (row[name] ?? blank))),
+    const columns = table.written.map((field) => batch.map((row) => storedValue(field, row)));
+    // Most columns are the same in a whole batch, and SQLite then reads their value only once.
+    const varying = columns.filter(
+      (column, index) => index === 0 || column.some((value) => value !== column[0]),
     );
-    await sql.run(upsert, { $owner: ownerId, $state: syncState, $rows: JSON.stringify(values) });
+    const sources = columns.map((column, index) =>
+      varying.includes(column)
+        ? `value ->> ${varying.indexOf(column)}`
+        : `(SELECT $first ->> ${index})`,
+    );
+    await sql.run(upsertText(kind, table, sources), {
+      $owner: ownerId,
+      $state: syncState,
+      $rows: JSON.stringify(batch.map((_, row) => varying.map((column) => column[row]))),
+      ...(varying.length < columns.length && {
+        $first: JSON.stringify(columns.map(([value]) => value)),
+      }),
+    });
   }
 }
 
