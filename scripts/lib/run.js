@@ -13,8 +13,6 @@ function run(program, args, { env, ...options } = {}) {
   });
 }
 
-export const runNode = (args) => run(process.execPath, args);
-
 /** For preparations: they report on standard error, which leaves the output to the command. */
 export const runAside = (program, args, options) =>
   run(program, args, { ...options, stdio: ['inherit', process.stderr, 'inherit'] });
